@@ -1,0 +1,147 @@
+import js from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import reactHooks from "eslint-plugin-react-hooks";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const TEST_FILES = ["**/test/**"];
+
+const developmentCode = {
+  regex: "^@chancery/(dev|test|bench)(/|$)|^(\\.\\./)+(dev|test|bench)/",
+  message: "Shipped source must not import from dev/, test/ or bench/."
+};
+const serverPackage = {
+  group: ["@chancery/server", "@chancery/server/*", "node:*"],
+  message: "This code runs on the phone."
+};
+const nativeLibraries = {
+  regex:
+    "^(@notifee/|@react-native-(camera-roll|clipboard|community|documents|firebase)/|react-native-(biometrics|blob-util|compressor|create-thumbnail|geolocation-service|haptic-feedback|image-picker|keychain|mmkv|nitro-|quick-|share|tts|view-shot|webview))",
+  message: "Native-only libraries belong in platform/native/."
+};
+const barrelModules = {
+  regex: "^(lucide-react-native|date-fns|date-fns/locale)$",
+  allowTypeImports: true,
+  message: "Import by path: Metro bundles every export of a barrel module."
+};
+const userInterface = {
+  regex: "^(react$|react-native|@chancery/mobile)",
+  message: "Packages must not depend on React or on the app."
+};
+const clientPackage = {
+  group: ["@chancery/client"],
+  message: "Imports run screen → client → shared."
+};
+
+function restrictLayers(...layers) {
+  return {
+    regex: `^(\\.\\./)+(${layers.join("|")})/`,
+    message: "Imports run router → service → repository."
+  };
+}
+
+function restrictImports(files, ...patterns) {
+  return {
+    files: [files],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [developmentCode, ...patterns] }
+      ]
+    }
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    "**/dist/",
+    "**/.data/",
+    "**/test-results/",
+    "apps/mobile/android/",
+    "apps/mobile/ios/"
+  ]),
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: { eqeqeq: "error" }
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [typescript.configs.recommended]
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname
+      }
+    },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        { allowExpressions: true }
+      ]
+    }
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true }
+      ]
+    }
+  },
+  {
+    files: ["apps/mobile/src/**", "dev/**/*.tsx"],
+    plugins: { "react-hooks": reactHooks },
+    rules: {
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error"
+    }
+  },
+  restrictImports(
+    "packages/shared/src/**",
+    serverPackage,
+    userInterface,
+    clientPackage,
+    barrelModules
+  ),
+  restrictImports(
+    "packages/client/src/**",
+    serverPackage,
+    userInterface,
+    barrelModules
+  ),
+  restrictImports(
+    "apps/mobile/src/**",
+    serverPackage,
+    nativeLibraries,
+    barrelModules
+  ),
+  restrictImports(
+    "apps/mobile/src/platform/native/**",
+    serverPackage,
+    barrelModules
+  ),
+  restrictImports("apps/mobile/index.js", serverPackage),
+  restrictImports("server/src/**", clientPackage),
+  restrictImports(
+    "server/src/{routers,websocket,outbox}/**",
+    clientPackage,
+    restrictLayers("repository")
+  ),
+  restrictImports(
+    "server/src/service/**",
+    clientPackage,
+    restrictLayers("routers")
+  ),
+  restrictImports(
+    "server/src/repository/**",
+    clientPackage,
+    restrictLayers("routers", "service", "websocket", "outbox")
+  )
+);
