@@ -1,0 +1,3 @@
+export * from "./limits";
+export * from "./routes";
+export * from "./schemas";

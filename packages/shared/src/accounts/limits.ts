@@ -1,0 +1,8 @@
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_LOGIN_FAILURES = 5;
+export const LOGIN_LOCK_MINUTES = 15;
+export const ACCESS_TOKEN_TTL_SECONDS = 15 * 60;
+export const REFRESH_REPLAY_WINDOW_SECONDS = 30;
+export const SESSION_IDLE_TIMEOUT_DAYS = 30;

@@ -1,0 +1,3 @@
+export const chatClientEventSchemas = {};
+
+export type ChatServerEvents = Record<never, never>;

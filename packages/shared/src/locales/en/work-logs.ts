@@ -1,0 +1,1 @@
+export const workLogs = { text: {}, errors: {}, notifications: {} };

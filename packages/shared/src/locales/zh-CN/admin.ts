@@ -1,0 +1,12 @@
+import type { admin as english } from "../en/admin";
+
+export const admin: typeof english = {
+  text: {},
+  errors: {
+    unit_name_has_separator: "部门名称不能包含斜杠。",
+    unit_name_taken: "此处已有同名部门。",
+    unit_too_deep: "部门最多只能有 20 级。",
+    work_id_has_at_sign: "工号不能包含 @。",
+    last_root_admin: "组织至少需要一名管理员，请先指定其他管理员。"
+  }
+};

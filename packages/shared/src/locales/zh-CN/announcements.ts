@@ -1,0 +1,7 @@
+import type { announcements as english } from "../en/announcements";
+
+export const announcements: typeof english = {
+  text: {},
+  errors: {},
+  notifications: {}
+};

@@ -1,0 +1,7 @@
+import type { approvals as english } from "../en/approvals";
+
+export const approvals: typeof english = {
+  text: {},
+  errors: {},
+  notifications: {}
+};

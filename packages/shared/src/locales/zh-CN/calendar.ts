@@ -1,0 +1,7 @@
+import type { calendar as english } from "../en/calendar";
+
+export const calendar: typeof english = {
+  text: {},
+  errors: {},
+  notifications: {}
+};

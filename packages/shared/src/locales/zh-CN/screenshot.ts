@@ -1,0 +1,3 @@
+import type { screenshot as english } from "../en/screenshot";
+
+export const screenshot: typeof english = { text: {} };

@@ -1,0 +1,3 @@
+import type { workbench as english } from "../en/workbench";
+
+export const workbench: typeof english = { text: {} };
