@@ -1,0 +1,88 @@
+import { text } from "node:stream/consumers";
+import { parseArgs } from "node:util";
+import {
+  createUnitInputSchema,
+  createUserInputSchema,
+  parseInput,
+  setPasswordInputSchema
+} from "@chancery/shared";
+import { z } from "zod";
+import { systemClock } from "./clock";
+import { openDatabase } from "./db/database";
+import { runMigrations } from "./db/migrate";
+import { exitWithError } from "./exit_with_error";
+import {
+  createOrganization,
+  overrideEmail,
+  type OperatorContext
+} from "./service/admin/operator_commands";
+
+const { workId, name, email } = createUserInputSchema.shape;
+
+function parseOptions<Shape extends z.ZodRawShape>(
+  shape: Shape
+): z.output<z.ZodObject<Shape>> {
+  const options = Object.fromEntries(
+    Object.keys(shape).map(key => [key, { type: "string" as const }])
+  );
+  return parseInput(
+    z.object(shape),
+    parseArgs({ args: process.argv.slice(3), options }).values
+  );
+}
+
+async function readPassword(): Promise<string> {
+  if (process.stdin.isTTY)
+    console.error("Type the password, then press Enter and Ctrl-D.");
+  const password = (await text(process.stdin)).replace(/\r?\n$/, "");
+  return parseInput(setPasswordInputSchema.pick({ password: true }), {
+    password
+  }).password;
+}
+
+async function runCreateAdmin(context: OperatorContext): Promise<void> {
+  const options = parseOptions({
+    org: createUnitInputSchema.shape.name,
+    "work-id": workId,
+    name,
+    email
+  });
+  await createOrganization(context, {
+    unitName: options.org,
+    workId: options["work-id"],
+    name: options.name,
+    email: options.email,
+    password: await readPassword()
+  });
+  console.log(`Created ${options.org} with admin ${options["work-id"]}.`);
+}
+
+async function runSetEmail(context: OperatorContext): Promise<void> {
+  const options = parseOptions({ "work-id": workId, email });
+  await overrideEmail(context, options["work-id"], options.email);
+  console.log(
+    `The e-mail address of ${options["work-id"]} is now ${options.email}.`
+  );
+}
+
+const commands = new Map([
+  ["create-admin", runCreateAdmin],
+  ["set-email", runSetEmail]
+]);
+
+async function runCommand(): Promise<void> {
+  const command = commands.get(process.argv[2] ?? "");
+  if (!command)
+    throw new Error(
+      `Expected one of these commands: ${[...commands.keys()].join(", ")}`
+    );
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!databaseUrl) throw new Error("DATABASE_URL is required.");
+
+  await runMigrations(databaseUrl);
+  const database = openDatabase(databaseUrl);
+  await command({ database, clock: systemClock });
+  await database.$pool.end();
+}
+
+runCommand().catch(exitWithError);

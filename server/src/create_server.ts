@@ -1,0 +1,107 @@
+import { once } from "node:events";
+import { readFileSync } from "node:fs";
+import http from "node:http";
+import https from "node:https";
+import type { AddressInfo } from "node:net";
+import type { ServerContext } from "./context";
+import { openDatabase } from "./db/database";
+import { runMigrations } from "./db/migrate";
+import { jobHandlers } from "./outbox";
+import { JobQueue } from "./outbox/job_queue";
+import { RateLimiter } from "./rate_limiter";
+import { createHttpApp } from "./routers/http/app";
+import type { Settings } from "./settings";
+import { SocketHub } from "./websocket/socket_hub";
+import { attachSocketServer } from "./websocket/socket_server";
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const SOCKET_IDLE_TIMEOUT_MS = 180_000;
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const LISTEN_BACKLOG = 4096;
+
+export type ServerOptions = Pick<
+  ServerContext,
+  "settings" | "clock" | "logger" | "mailer"
+>;
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  close(): Promise<void>;
+}
+
+function createListener(
+  { TLS_CERT_FILE, TLS_KEY_FILE }: Settings,
+  app: http.RequestListener
+): http.Server {
+  // A large upload on a slow link has no upper duration; the idle timeout ends stalled ones.
+  const options = {
+    requestTimeout: 0,
+    headersTimeout: 30_000,
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS
+  };
+  const listener =
+    TLS_CERT_FILE && TLS_KEY_FILE
+      ? https.createServer(
+          {
+            ...options,
+            cert: readFileSync(TLS_CERT_FILE),
+            key: readFileSync(TLS_KEY_FILE)
+          },
+          app
+        )
+      : http.createServer(options, app);
+  return listener.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
+}
+
+async function closeListener(listener: http.Server): Promise<void> {
+  // A connection that finishes its request during shutdown would otherwise stay open for keep-alive.
+  const idleSweep = setInterval(() => listener.closeIdleConnections(), 50);
+  const deadline = setTimeout(
+    () => listener.closeAllConnections(),
+    SHUTDOWN_TIMEOUT_MS
+  );
+  await new Promise(resolve => listener.close(resolve));
+  clearInterval(idleSweep);
+  clearTimeout(deadline);
+}
+
+function getListenerUrl(listener: http.Server): string {
+  const { address, family, port } = listener.address() as AddressInfo;
+  const protocol = listener instanceof https.Server ? "https" : "http";
+  return `${protocol}://${family === "IPv6" ? `[${address}]` : address}:${port}`;
+}
+
+/** Migrates the database, starts the job workers and listens. */
+export async function createServer(
+  options: ServerOptions
+): Promise<RunningServer> {
+  const { settings, logger } = options;
+  await runMigrations(settings.DATABASE_URL);
+
+  const context: ServerContext = {
+    ...options,
+    database: openDatabase(settings.DATABASE_URL),
+    jobs: new JobQueue(settings.DATABASE_URL, logger),
+    hub: new SocketHub(),
+    userRateLimiter: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE)
+  };
+  await context.jobs.start(context, jobHandlers);
+
+  const listener = createListener(settings, createHttpApp(context));
+  const socketServer = attachSocketServer(context, listener);
+  listener.listen(settings.PORT, settings.HOST, LISTEN_BACKLOG);
+  await once(listener, "listening");
+
+  return {
+    url: getListenerUrl(listener),
+    context,
+    async close() {
+      await Promise.all([closeListener(listener), socketServer.close()]);
+      await context.jobs.stop();
+      context.mailer.close();
+      context.userRateLimiter.close();
+      await context.database.$pool.end();
+    }
+  };
+}

@@ -1,0 +1,3 @@
+import type { JobHandler } from "./job_definitions";
+
+export const documentsJobs: JobHandler[] = [];

@@ -1,0 +1,112 @@
+import PgBoss from "pg-boss";
+import type { Logger } from "pino";
+import type { ServerContext } from "../context";
+import type { Transaction } from "../db/database";
+import type { JobHandler, JobType } from "./job_definitions";
+
+// With exponential backoff from 1 s, 18 retries span about three days.
+const RETRY_OPTIONS = { retryLimit: 18, retryDelay: 1, retryBackoff: true };
+const POLLING_INTERVAL_SECONDS = 2;
+const SCHEDULED_POLLING_INTERVAL_SECONDS = 60;
+
+/** Durable background jobs in PostgreSQL. Delivery is at least once, so handlers must be idempotent. */
+export class JobQueue {
+  private readonly boss: PgBoss;
+  private readonly workerIds = new Map<string, string>();
+
+  constructor(
+    connectionString: string,
+    private readonly logger: Logger
+  ) {
+    this.boss = new PgBoss({
+      connectionString,
+      max: 3,
+      maintenanceIntervalSeconds: 15,
+      deleteAfterDays: 1
+    });
+    this.boss.on("error", error => logger.error({ error }, "Job queue error"));
+  }
+
+  async start(context: ServerContext, handlers: JobHandler[]): Promise<void> {
+    await this.boss.start();
+    for (const handler of handlers) await this.startWorker(context, handler);
+  }
+
+  /** The job exists only if `transaction` commits. `payload` holds ids, never content or secrets. */
+  async enqueue<Payload extends object>(
+    transaction: Transaction,
+    type: JobType<Payload>,
+    payload: Payload
+  ): Promise<void> {
+    await this.enqueueMany(transaction, type, [payload]);
+  }
+
+  async enqueueMany<Payload extends object>(
+    transaction: Transaction,
+    { name }: JobType<Payload>,
+    payloads: Payload[]
+  ): Promise<void> {
+    if (payloads.length === 0) return;
+    const db: PgBoss.Db = {
+      executeSql: (text, values) => transaction.result({ text, values })
+    };
+    await this.boss.insert(
+      payloads.map(data => ({ name, data })),
+      { db }
+    );
+    transaction.afterCommit(() => this.notifyWorker(name));
+  }
+
+  async stop(): Promise<void> {
+    await this.boss.stop({ graceful: true, wait: true, timeout: 10_000 });
+  }
+
+  private async startWorker(
+    context: ServerContext,
+    handler: JobHandler
+  ): Promise<void> {
+    const { name, concurrency, timeoutSeconds, cron } = handler;
+    await this.boss.createQueue(name, {
+      name,
+      ...RETRY_OPTIONS,
+      expireInSeconds: timeoutSeconds
+    });
+    if (cron) await this.boss.schedule(name, cron);
+
+    const pollingIntervalSeconds = cron
+      ? SCHEDULED_POLLING_INTERVAL_SECONDS
+      : POLLING_INTERVAL_SECONDS;
+    const workerId = await this.boss.work<object>(
+      name,
+      { batchSize: concurrency, pollingIntervalSeconds },
+      async jobs => {
+        await Promise.all(jobs.map(job => this.runJob(context, handler, job)));
+        // More jobs may be waiting; skip the polling delay.
+        this.notifyWorker(name);
+      }
+    );
+    this.workerIds.set(name, workerId);
+  }
+
+  /** Fails the single job: an exception that reached pg-boss would fail its whole batch. */
+  private async runJob(
+    context: ServerContext,
+    handler: JobHandler,
+    job: PgBoss.Job
+  ): Promise<void> {
+    try {
+      await handler.run(context, job.data);
+    } catch (error) {
+      this.logger.warn(
+        { error, jobName: job.name, jobId: job.id },
+        "Job failed"
+      );
+      await this.boss.fail(job.name, job.id);
+    }
+  }
+
+  private notifyWorker(name: string): void {
+    const workerId = this.workerIds.get(name);
+    if (workerId) this.boss.notifyWorker(workerId);
+  }
+}

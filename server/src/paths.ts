@@ -1,0 +1,7 @@
+import { fileURLToPath } from "node:url";
+
+// This module is at the root of src/ and is bundled into the root of dist/,
+// so relative paths resolve in both.
+export const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL("./db/migrations", import.meta.url)
+);

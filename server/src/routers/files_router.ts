@@ -1,0 +1,4 @@
+import type { filesRoutes } from "@chancery/shared";
+import type { RouteHandlers } from "./http/route_handlers";
+
+export const filesRouter: RouteHandlers<typeof filesRoutes> = {};

@@ -1,0 +1,48 @@
+import type { Server } from "node:http";
+import {
+  HEARTBEAT_INTERVAL_MS,
+  MAX_FRAME_BYTES,
+  SOCKET_PATH,
+  SocketCloseCode
+} from "@chancery/shared";
+import { WebSocketServer } from "ws";
+import type { ServerContext } from "../context";
+import { handleSocket } from "./socket_lifecycle";
+
+const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
+
+export interface SocketServer {
+  close(): Promise<void>;
+}
+
+export function attachSocketServer(
+  context: ServerContext,
+  listener: Server
+): SocketServer {
+  const server = new WebSocketServer({
+    noServer: true,
+    path: SOCKET_PATH,
+    maxPayload: MAX_FRAME_BYTES
+  });
+  listener.on("upgrade", (request, stream, head) => {
+    // TCP keep-alive detects a peer that disappeared without closing.
+    request.socket.setKeepAlive(true, 2 * HEARTBEAT_INTERVAL_MS);
+    server.handleUpgrade(request, stream, head, socket =>
+      handleSocket(context, socket)
+    );
+  });
+
+  return {
+    async close() {
+      server.clients.forEach(socket =>
+        socket.close(SocketCloseCode.serverShutdown)
+      );
+      const deadline = setTimeout(
+        () => server.clients.forEach(socket => socket.terminate()),
+        CLOSE_HANDSHAKE_TIMEOUT_MS
+      );
+      await new Promise(resolve => server.close(resolve));
+      clearTimeout(deadline);
+    }
+  };
+}
