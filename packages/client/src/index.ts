@@ -1,0 +1,15 @@
+export { v4 as createId } from "uuid";
+export type * from "./adapters";
+export * from "./api/api-client";
+export * from "./api/errors";
+export * from "./api/upload-attachment";
+export * from "./backoff";
+export * from "./event-emitter";
+export * from "./realtime/realtime-connection";
+export * from "./send-queue/queue-item";
+export type { QueueState } from "./send-queue/queue-store";
+export * from "./send-queue/queued-requests";
+export * from "./send-queue/send-queue";
+export * from "./session/session-manager";
+export * from "./session/user-session";
+export * from "./storage/json-store";

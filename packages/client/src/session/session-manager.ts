@@ -1,0 +1,92 @@
+import type { User } from "@chancery/shared";
+import { createStore } from "zustand/vanilla";
+import type { ClientOptions, Tokens } from "../adapters";
+import { ApiClient } from "../api/api-client";
+import { openUserStores, type UserStores } from "../storage/user-stores";
+import { CACHED_USER_KEY, UserSession } from "./user-session";
+
+const UNSENT_OWNER_KEY = "ownerId";
+
+export type SessionState =
+  | { status: "restoring" }
+  | { status: "signedOut"; hasExpired: boolean }
+  | { status: "signedIn"; session: UserSession };
+
+/** Signs in and out, and decides what stays on the phone between sessions. */
+export class SessionManager {
+  readonly store = createStore<SessionState>(() => ({ status: "restoring" }));
+  readonly publicApi: ApiClient;
+  private readonly stores: UserStores;
+
+  constructor(private readonly options: ClientOptions) {
+    this.publicApi = new ApiClient(options, null);
+    this.stores = openUserStores(options.storage);
+  }
+
+  /** Needs no network. */
+  async restoreSession(): Promise<void> {
+    const tokens = await this.options.tokenStorage.loadTokens();
+    // The iOS keychain survives a reinstall, so tokens without a cached user are not a session.
+    const user = this.stores.cache.readValue<User>(CACHED_USER_KEY);
+    if (tokens && user) this.startSession(user, tokens);
+    else this.store.setState({ status: "signedOut", hasExpired: false }, true);
+  }
+
+  async signIn(credentials: {
+    login: string;
+    password: string;
+  }): Promise<void> {
+    const { user, ...tokens } = await this.publicApi.call("signIn", {
+      body: { ...credentials, deviceName: this.options.deviceName }
+    });
+    this.stopSession();
+    if (this.stores.unsent.readValue(UNSENT_OWNER_KEY) !== user.id)
+      await this.deleteUserData();
+    this.stores.unsent.writeValue(UNSENT_OWNER_KEY, user.id);
+    await this.options.tokenStorage.saveTokens(tokens);
+    this.stores.cache.writeValue(CACHED_USER_KEY, user);
+    this.startSession(user, tokens);
+  }
+
+  /** Deletes everything, unsent items included. It also works offline. */
+  async signOut(): Promise<void> {
+    // If the server is unreachable, its session ends by idle timeout or from another device.
+    this.stopSession()
+      ?.api.call("signOut")
+      .catch(() => undefined);
+    await Promise.all([
+      this.deleteUserData(),
+      this.options.tokenStorage.clearTokens()
+    ]);
+    this.store.setState({ status: "signedOut", hasExpired: false }, true);
+  }
+
+  /** Stops the socket and the send queue and keeps all stored data. */
+  stopSession(): UserSession | null {
+    const state = this.store.getState();
+    if (state.status !== "signedIn") return null;
+    state.session.stop();
+    return state.session;
+  }
+
+  private startSession(user: User, tokens: Tokens): void {
+    const session = new UserSession(this.options, user, tokens, () =>
+      this.expireSession()
+    );
+    session.start();
+    this.store.setState({ status: "signedIn", session }, true);
+  }
+
+  private expireSession(): void {
+    this.stopSession();
+    this.stores.cache.clear();
+    void this.options.tokenStorage.clearTokens();
+    this.store.setState({ status: "signedOut", hasExpired: true }, true);
+  }
+
+  private async deleteUserData(): Promise<void> {
+    this.stores.cache.clear();
+    this.stores.unsent.clear();
+    await this.options.files.deleteAllFiles();
+  }
+}

@@ -1,0 +1,81 @@
+import type { User } from "@chancery/shared";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { ClientOptions, Tokens } from "../adapters";
+import { ApiClient } from "../api/api-client";
+import { RealtimeConnection } from "../realtime/realtime-connection";
+import { SendQueue } from "../send-queue/send-queue";
+import { registerRequestSender } from "../send-queue/queued-requests";
+import { openUserStores, type UserStores } from "../storage/user-stores";
+import { TokenManager } from "./token-manager";
+
+export const CACHED_USER_KEY = "user";
+
+/**
+ * Everything that belongs to one signed-in user. A sign-in creates a new instance,
+ * so no state in memory can carry over from one user to the next.
+ */
+export class UserSession {
+  readonly userId: string;
+  readonly userStore: StoreApi<User>;
+  readonly stores: UserStores;
+  readonly api: ApiClient;
+  readonly realtime: RealtimeConnection;
+  readonly sendQueue: SendQueue;
+  private isStopped = false;
+
+  constructor(
+    options: ClientOptions,
+    user: User,
+    tokens: Tokens,
+    onExpired: () => void
+  ) {
+    const tokenManager = new TokenManager(tokens, {
+      publicApi: new ApiClient(options, null),
+      saveTokens: async newTokens => {
+        if (!this.isStopped) await options.tokenStorage.saveTokens(newTokens);
+      },
+      onExpired: () => {
+        if (!this.isStopped) onExpired();
+      }
+    });
+    this.userId = user.id;
+    this.userStore = createStore(() => user);
+    this.stores = openUserStores(options.storage);
+    this.api = new ApiClient(options, tokenManager);
+    this.realtime = new RealtimeConnection(options, tokenManager);
+    this.sendQueue = new SendQueue({
+      ...options,
+      api: this.api,
+      unsentStore: this.stores.unsent
+    });
+    registerRequestSender(this.sendQueue, this.api);
+  }
+
+  start(): void {
+    this.realtime.events.subscribe("session.ready", () => {
+      this.sendQueue.skipBackoff();
+      void this.reloadUser();
+    });
+    this.realtime.events.subscribe("topic.change", ({ topic }) => {
+      if (topic === "accounts") void this.reloadUser();
+    });
+    this.realtime.start();
+    this.sendQueue.start();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.sendQueue.stop();
+    this.realtime.stop();
+    this.stores.cache.close();
+    this.stores.unsent.close();
+  }
+
+  /** On failure the cached user stays current until the next reconnect. */
+  private async reloadUser(): Promise<void> {
+    const user = await this.api.call("getAccount").catch(() => null);
+    if (!user) return;
+    this.userStore.setState(user);
+    this.stores.cache.writeValue(CACHED_USER_KEY, user);
+  }
+}
