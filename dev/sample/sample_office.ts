@@ -1,0 +1,93 @@
+import type { RunningServer } from "@chancery/server/create_server";
+import { hashPassword } from "@chancery/server/service/accounts/secrets";
+import { createOrganization } from "@chancery/server/service/admin/operator_commands";
+import { UNIT_PATH_SEPARATOR } from "@chancery/shared";
+import type { AdjustableClock } from "../server/adjustable_clock";
+import { startUserSession, type SignedInUser } from "../server/route_caller";
+import {
+  FEATURED_WORK_IDS,
+  SAMPLE_ORGANIZATION,
+  SAMPLE_PASSWORD,
+  SAMPLE_STAFF
+} from "./staff";
+
+/** What each feature's sample loader receives. Loaders use the HTTP API, and move `clock` to backdate records. */
+export interface SampleOffice {
+  clock: AdjustableClock;
+  /** The real time at which loading began. Sample dates are relative to it. */
+  now: Date;
+  users: SignedInUser[];
+  getUser: (workId: string) => SignedInUser;
+  /** `unitPath` is a key of `SAMPLE_STAFF`. */
+  getUnitId: (unitPath: string) => string;
+}
+
+function getEntry<Value>(map: Map<string, Value>, key: string): Value {
+  const value = map.get(key);
+  if (value === undefined)
+    throw new Error(`The sample office has no entry for key "${key}"`);
+  return value;
+}
+
+function getSampleEmail(workId: string): string {
+  return `${workId}@lakeside.example`;
+}
+
+export async function createSampleOffice(
+  server: RunningServer,
+  clock: AdjustableClock
+): Promise<SampleOffice> {
+  const { database } = server.context;
+  const firstAdmin = await createOrganization(server.context, {
+    unitName: SAMPLE_ORGANIZATION,
+    workId: FEATURED_WORK_IDS.admin,
+    name: "Admin",
+    email: getSampleEmail(FEATURED_WORK_IDS.admin),
+    password: SAMPLE_PASSWORD
+  });
+  const admin = await startUserSession(server, firstAdmin.id);
+  const unitIdsByPath = new Map([["", admin.unitId]]);
+  const usersByWorkId = new Map<string, SignedInUser>();
+
+  for (const [unitPath, staff] of Object.entries(SAMPLE_STAFF)) {
+    const names = unitPath.split(UNIT_PATH_SEPARATOR);
+    const name = names.pop();
+    const parentId = getEntry(unitIdsByPath, names.join(UNIT_PATH_SEPARATOR));
+    const unitId = name
+      ? (await admin.call("createUnit", { body: { name, parentId } })).id
+      : admin.unitId;
+    unitIdsByPath.set(unitPath, unitId);
+
+    for (const [workId, userName, title, role] of staff) {
+      const body = {
+        workId,
+        name: userName,
+        title,
+        role,
+        unitId,
+        email: getSampleEmail(workId),
+        phone: `555-${workId}`
+      };
+      const { id } = await (workId === admin.workId
+        ? admin.call("updateUser", { params: { id: admin.id }, body })
+        : admin.call("createUser", { body }));
+      await database.none(
+        "UPDATE units SET head_id = $(id) WHERE id = $(unitId) AND head_id IS NULL",
+        { id, unitId }
+      );
+      usersByWorkId.set(workId, await startUserSession(server, id));
+    }
+  }
+  await database.none(
+    "DELETE FROM account_codes; UPDATE users SET password_hash = $(passwordHash)",
+    { passwordHash: await hashPassword(SAMPLE_PASSWORD) }
+  );
+
+  return {
+    clock,
+    now: new Date(),
+    users: [...usersByWorkId.values()],
+    getUser: workId => getEntry(usersByWorkId, workId),
+    getUnitId: unitPath => getEntry(unitIdsByPath, unitPath)
+  };
+}

@@ -1,0 +1,26 @@
+import { exitWithError } from "@chancery/server/exit_with_error";
+import {
+  FEATURED_WORK_IDS,
+  SAMPLE_PASSWORD,
+  SAMPLE_STAFF
+} from "./sample/staff";
+import { startDevServer } from "./server/start_dev_server";
+
+function printSampleLogins(): void {
+  const featuredWorkIds: string[] = Object.values(FEATURED_WORK_IDS);
+  console.log(`\nSample logins, all with the password ${SAMPLE_PASSWORD}`);
+  for (const [workId, name, title, role = "staff"] of Object.values(
+    SAMPLE_STAFF
+  ).flat()) {
+    if (featuredWorkIds.includes(workId))
+      console.log(`  ${workId}  ${role.padEnd(8)}  ${name}, ${title}`);
+  }
+}
+
+async function startDevelopment(): Promise<void> {
+  const server = await startDevServer();
+  console.log(`Server: ${server.url}`);
+  printSampleLogins();
+}
+
+startDevelopment().catch(exitWithError);

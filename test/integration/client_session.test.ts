@@ -1,0 +1,98 @@
+import assert from "node:assert/strict";
+import { test, type TestContext } from "node:test";
+import { enqueueRequest } from "@chancery/client";
+import { createMemoryDevice } from "../support/memory_device";
+import { startSuiteServer } from "../support/suite_server";
+import { createTestClient, getUserSession } from "../support/test_client";
+import { waitUntil } from "../support/wait_until";
+
+const server = await startSuiteServer();
+
+async function signInOnNewDevice(context: TestContext) {
+  const user = await server.createUser();
+  const device = createMemoryDevice();
+  const manager = createTestClient(server.url, device);
+  context.after(() => manager.stopSession());
+  await manager.signIn({ login: user.workId, password: user.password });
+  const session = getUserSession(manager);
+  await waitUntil(() => session.realtime.isReady);
+  return { user, device, manager, session };
+}
+
+async function expireSessionWithQueuedContact(context: TestContext) {
+  const { user, device, manager, session } = await signInOnNewDevice(context);
+  device.network.setOnline(false);
+  enqueueRequest(session.sendQueue, {
+    id: server.admin.id,
+    route: "addContact",
+    input: { params: { id: server.admin.id } }
+  });
+  await session.api.call("signOut");
+  device.network.setOnline(true);
+  await waitUntil(() => manager.store.getState().status === "signedOut");
+  return { user, manager };
+}
+
+test("five requests that meet an expired token cause one refresh and five successes", async context => {
+  const { user, device, session } = await signInOnNewDevice(context);
+  const saveTokens = context.mock.method(device.tokenStorage, "saveTokens");
+  server.clock.advanceTime(16 * 60_000);
+
+  const accounts = await Promise.all(
+    Array.from({ length: 5 }, () => session.api.call("getAccount"))
+  );
+  assert.deepEqual(
+    accounts.map(account => account.id),
+    Array(5).fill(user.id)
+  );
+  assert.equal(saveTokens.mock.callCount(), 1);
+});
+
+test("a session that ends on the server returns the client to sign-in", async context => {
+  const { manager, session } = await signInOnNewDevice(context);
+  await session.api.call("signOut");
+  await waitUntil(() => manager.store.getState().status === "signedOut");
+  assert.deepEqual(manager.store.getState(), {
+    status: "signedOut",
+    hasExpired: true
+  });
+});
+
+test("a restart restores the session offline", async context => {
+  const { user, device, manager } = await signInOnNewDevice(context);
+  manager.stopSession();
+  device.network.setOnline(false);
+  const restartedManager = createTestClient(server.url, device);
+  await restartedManager.restoreSession();
+  assert.equal(getUserSession(restartedManager).userId, user.id);
+});
+
+test("sign-out leaves nothing on the device, even after a late write", async context => {
+  const { device, manager, session } = await signInOnNewDevice(context);
+  await manager.signOut();
+  session.stores.cache.writeValue("lateResponse", "private");
+  assert.deepEqual(device.storage.getAllKeys(), []);
+  assert.equal(device.tokenStorage.tokens, null);
+});
+
+test("an expired session keeps the queue for the same user", async context => {
+  const { user, manager } = await expireSessionWithQueuedContact(context);
+  await manager.signIn({ login: user.workId, password: user.password });
+  await waitUntil(
+    () => getUserSession(manager).sendQueue.store.getState().items.length === 0
+  );
+  assert.equal((await user.call("listContacts")).items.length, 1);
+});
+
+test("another user does not inherit an expired session's queue", async context => {
+  const { manager } = await expireSessionWithQueuedContact(context);
+  const otherUser = await server.createUser();
+  await manager.signIn({
+    login: otherUser.workId,
+    password: otherUser.password
+  });
+  assert.deepEqual(
+    getUserSession(manager).sendQueue.store.getState().items,
+    []
+  );
+});

@@ -1,0 +1,36 @@
+import assert from "node:assert/strict";
+import { SessionManager, type SocketFactory } from "@chancery/client";
+import { WebSocket } from "ws";
+import { createMemoryDevice } from "./memory_device";
+
+/** Node 20 has no global WebSocket. */
+export const openNodeSocket: SocketFactory = (
+  url,
+  { onOpen, onMessage, onClose }
+) => {
+  const socket = new WebSocket(url);
+  socket.on("open", onOpen).on("close", onClose);
+  socket.on("message", payload => onMessage(String(payload)));
+  socket.on("error", () => socket.terminate());
+  return socket;
+};
+
+export function createTestClient(
+  serverUrl: string,
+  device = createMemoryDevice()
+) {
+  return new SessionManager({
+    serverUrl,
+    openSocket: openNodeSocket,
+    ...device
+  });
+}
+
+export function getUserSession(manager: SessionManager) {
+  const state = manager.store.getState();
+  assert.ok(
+    state.status === "signedIn",
+    `Expected status signedIn, got ${state.status}`
+  );
+  return state.session;
+}
