@@ -1,0 +1,53 @@
+import type {
+  FileTransport,
+  LocalFile,
+  TransferOptions
+} from "@chancery/client";
+
+/** Both values are lower-case hex. */
+export interface FileDigests {
+  sha256: string;
+  hmacSha256: string;
+}
+
+export interface HashOptions extends TransferOptions {
+  hmacKey: string;
+}
+
+export interface TextFileContent {
+  name: string;
+  mime: string;
+  /** Written as UTF-8. */
+  text: string;
+}
+
+/** Storage keeps no MIME type, so `mime` is application/octet-stream. */
+export interface StoredFile extends LocalFile {
+  /** Milliseconds since the epoch. */
+  modifiedAt: number;
+}
+
+/** The app's private files, keyed by `LocalFile.id`. Signing out deletes all of them. */
+export interface PrivateFiles extends FileTransport {
+  /** A URI for `<Image>`. It may change between launches, so do not store it. Rejects if the file is missing. */
+  getFileUri(file: LocalFile): Promise<string>;
+  /** Computes both digests in one streaming pass, in constant memory. */
+  hashFile(file: LocalFile, options: HashOptions): Promise<FileDigests>;
+  writeTextFile(content: TextFileContent): Promise<LocalFile>;
+  /** The copy has a new id. */
+  copyFile(file: LocalFile): Promise<LocalFile>;
+  listFiles(): Promise<StoredFile[]>;
+}
+
+export interface DocumentPickerOptions {
+  allowMultiple?: boolean;
+  /** "spreadsheet" offers CSV and xlsx. Defaults to "any". */
+  kind?: "any" | "spreadsheet";
+}
+
+export interface DocumentPicker {
+  /** Resolves with at least one file, already in private storage. The caller deletes those that it does not use. */
+  pickDocuments(options?: DocumentPickerOptions): Promise<LocalFile[]>;
+}
+
+export const UNKNOWN_MIME = "application/octet-stream";

@@ -1,0 +1,12 @@
+export * from "./audio";
+export type * from "./biometrics";
+export type * from "./components";
+export * from "./device-error";
+export * from "./files";
+export * from "./location";
+export * from "./media";
+export * from "./notifications";
+export type * from "./platform";
+export * from "./PlatformProvider";
+export type * from "./push-service";
+export type * from "./system";

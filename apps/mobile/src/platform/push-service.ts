@@ -1,0 +1,13 @@
+import type { Unsubscribe } from "@chancery/client";
+import type { NotificationTarget, ServerNotification } from "@chancery/shared";
+
+export type PushMessage =
+  | { type: "show"; notification: ServerNotification }
+  | { type: "dismiss"; target: NotificationTarget };
+
+/** Delivers one signed-in user's notifications. The release entry point hands in none. */
+export interface PushService {
+  register(): Promise<void>;
+  onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+  unregister(): Promise<void>;
+}
