@@ -1,0 +1,58 @@
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
+import { connect } from "node:net";
+import { join } from "node:path";
+import { findFreePort } from "./free_port";
+import { waitUntil } from "./wait_until";
+
+const DIST_DIRECTORY = join(import.meta.dirname, "../../server/dist");
+
+export function isPortOpen(port: number) {
+  const socket = connect(port, "127.0.0.1");
+  return once(socket, "connect")
+    .then(
+      () => true,
+      () => false
+    )
+    .finally(() => socket.destroy());
+}
+
+/** Runs an operator command of the built server. */
+export function runServerCommand(
+  variables: Record<string, string>,
+  args: string[],
+  input = ""
+) {
+  return spawnSync(
+    process.execPath,
+    [join(DIST_DIRECTORY, "cli.js"), ...args],
+    { env: { ...process.env, ...variables }, input, encoding: "utf8" }
+  );
+}
+
+/** Starts the built server as `npm start` does. A PORT of 0 selects a free port. */
+export async function startServerProcess(variables: Record<string, string>) {
+  const port = Number(variables.PORT) || (await findFreePort());
+  const child = spawn(process.execPath, [join(DIST_DIRECTORY, "index.js")], {
+    env: { ...process.env, ...variables, PORT: String(port) },
+    stdio: ["ignore", process.stderr, process.stderr]
+  });
+  const exitEvent = once(child, "exit");
+  await waitUntil(() => {
+    if (child.exitCode !== null)
+      throw new Error(`The server exited with code ${child.exitCode}`);
+    return isPortOpen(port);
+  });
+
+  return {
+    url: `${variables.TLS_CERT_FILE ? "https" : "http"}://127.0.0.1:${port}`,
+    port,
+    pid: child.pid!,
+    /** Resolves with the exit code. */
+    async stop(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
+      await exitEvent;
+      return child.exitCode;
+    }
+  };
+}
