@@ -1,0 +1,121 @@
+import type { Snippet } from "@chancery/shared";
+import {
+  tokenizeText,
+  type QueryTerm,
+  type Token,
+  type TokenizerMode
+} from "./tokenizer";
+
+const MAX_SNIPPET_LENGTH = 140;
+// Short enough that a match in Chinese text still starts on a phone's first line.
+const LEADING_CONTEXT_LENGTH = 16;
+const ELLIPSIS = "…";
+
+type Range = Snippet["ranges"][number];
+
+interface Match {
+  term: QueryTerm;
+  start: number;
+  end: number;
+}
+
+function matchesAtIndex(
+  { lexemes, isPrefix }: QueryTerm,
+  tokens: Token[],
+  index: number
+): boolean {
+  return lexemes.every((lexeme, offset) => {
+    const candidate = tokens[index + offset]?.lexeme ?? "";
+    return isPrefix ? candidate.startsWith(lexeme) : candidate === lexeme;
+  });
+}
+
+/** In text order. A prefix term marks only the prefix. */
+function findMatches(tokens: Token[], terms: QueryTerm[]): Match[] {
+  return tokens.flatMap(({ start, end }, index) =>
+    terms
+      .filter(term => matchesAtIndex(term, tokens, index))
+      .map(term => ({
+        term,
+        start,
+        end: term.isPrefix
+          ? Math.min(end, start + term.lexemes.join("").length)
+          : (tokens[index + term.lexemes.length - 1]?.end ?? end)
+      }))
+  );
+}
+
+/** The offset of the first match that is closely followed by the most distinct terms. */
+function findBestOffset(matches: Match[], termCount: number): number {
+  let best = { offset: 0, termCount: 0 };
+  for (const [index, { start }] of matches.entries()) {
+    const windowEnd = start + MAX_SNIPPET_LENGTH - LEADING_CONTEXT_LENGTH;
+    const visibleTerms = new Set(
+      matches
+        .slice(index, index + MAX_SNIPPET_LENGTH)
+        .filter(match => match.start < windowEnd)
+        .map(match => match.term)
+    );
+    if (visibleTerms.size > best.termCount)
+      best = { offset: start, termCount: visibleTerms.size };
+    if (best.termCount === termCount) break;
+  }
+  return best.offset;
+}
+
+/** An excerpt around `offset` that splits no word or surrogate pair. */
+function selectExcerpt(text: string, tokens: Token[], offset: number): Range {
+  const minStart = offset - LEADING_CONTEXT_LENGTH;
+  const start =
+    minStart <= 0
+      ? 0
+      : (tokens.find(token => token.start >= minStart)?.start ?? offset);
+  const maxEnd = start + MAX_SNIPPET_LENGTH;
+  if (maxEnd >= text.length) return [start, text.length];
+
+  const splitToken = tokens.find(
+    token => token.start > offset && token.start < maxEnd && token.end > maxEnd
+  );
+  const splitsSurrogatePair = (text.codePointAt(maxEnd - 1) ?? 0) > 0xffff;
+  return [
+    start,
+    splitToken?.start ?? (splitsSurrogatePair ? maxEnd - 1 : maxEnd)
+  ];
+}
+
+function mergeRanges(ranges: Range[]): Range[] {
+  const mergedRanges: Range[] = [];
+  for (const [start, end] of ranges) {
+    const previous = mergedRanges.at(-1);
+    if (previous && start <= previous[1])
+      previous[1] = Math.max(previous[1], end);
+    else mergedRanges.push([start, end]);
+  }
+  return mergedRanges;
+}
+
+/** A single-line excerpt of `sourceText` around the best match of `terms`, or its start if none matches. */
+export function buildSnippet(
+  sourceText: string,
+  terms: QueryTerm[],
+  mode: TokenizerMode = "prose"
+): Snippet {
+  const text = sourceText.replace(/\s+/g, " ").trim();
+  const tokens = tokenizeText(text, mode);
+  const matches = findMatches(tokens, terms);
+  const offset = findBestOffset(matches, terms.length);
+  const [start, end] = selectExcerpt(text, tokens, offset);
+
+  const excerpt = text.slice(start, end).trimEnd();
+  const prefix = start > 0 ? ELLIPSIS : "";
+  const convertOffset = (textOffset: number): number =>
+    prefix.length + Math.min(textOffset - start, excerpt.length);
+  return {
+    text: prefix + excerpt + (end < text.length ? ELLIPSIS : ""),
+    ranges: mergeRanges(
+      matches
+        .filter(match => match.start >= start && match.start < end)
+        .map(match => [convertOffset(match.start), convertOffset(match.end)])
+    )
+  };
+}
