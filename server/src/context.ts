@@ -6,6 +6,7 @@ import type { Mailer } from "./mailer";
 import type { JobQueue } from "./outbox/job_queue";
 import type { RateLimiter } from "./rate_limiter";
 import type { Settings } from "./settings";
+import type { BlobStore } from "./storage/blob_store";
 import type { SocketHub } from "./websocket/socket_hub";
 
 /** The dependencies of every service function, which takes this as its first parameter. */
@@ -15,6 +16,7 @@ export interface ServerContext {
   logger: Logger;
   mailer: Mailer;
   database: Database;
+  blobStore: BlobStore;
   jobs: JobQueue;
   hub: SocketHub;
   userRateLimiter: RateLimiter;

@@ -11,6 +11,8 @@ import { JobQueue } from "./outbox/job_queue";
 import { RateLimiter } from "./rate_limiter";
 import { createHttpApp } from "./routers/http/app";
 import type { Settings } from "./settings";
+import { DiskBlobStore } from "./storage/disk_blob_store";
+import { deleteStaleTemporaryFiles } from "./storage/temporary_files";
 import { SocketHub } from "./websocket/socket_hub";
 import { attachSocketServer } from "./websocket/socket_server";
 
@@ -78,10 +80,12 @@ export async function createServer(
 ): Promise<RunningServer> {
   const { settings, logger } = options;
   await runMigrations(settings.DATABASE_URL);
+  await deleteStaleTemporaryFiles(settings.DATA_DIR);
 
   const context: ServerContext = {
     ...options,
     database: openDatabase(settings.DATABASE_URL),
+    blobStore: new DiskBlobStore(settings.DATA_DIR),
     jobs: new JobQueue(settings.DATABASE_URL, logger),
     hub: new SocketHub(),
     userRateLimiter: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE)

@@ -1,3 +1,6 @@
+import { hasErrorCode } from "../error_code";
+
+const FOREIGN_KEY_VIOLATION = "23503";
 const DEADLOCK_DETECTED = "40P01";
 
 /** The name of the constraint or unique index that `error` violated, if any. */
@@ -10,9 +13,9 @@ export function getViolatedConstraint(error: unknown): string | undefined {
 }
 
 export function isDeadlock(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    "code" in error &&
-    error.code === DEADLOCK_DETECTED
-  );
+  return hasErrorCode(error, DEADLOCK_DETECTED);
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return hasErrorCode(error, FOREIGN_KEY_VIOLATION);
 }

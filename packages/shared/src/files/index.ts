@@ -1,2 +1,4 @@
+export * from "./file-types";
+export * from "./limits";
 export * from "./routes";
 export * from "./schemas";

@@ -1,9 +1,14 @@
 import { z } from "zod";
-import { idSchema } from "../core";
+import { createLineSchema, idSchema } from "../core";
+import { MAX_FILE_NAME_LENGTH } from "./limits";
 
 /** Relative to the server's address. The uploader chooses `id`, so the URL is known before the upload. */
 export function getAttachmentUrl(id: string): string {
   return `/attachments/${id}`;
+}
+
+export function getAttachmentId(url: string): string {
+  return url.slice(url.lastIndexOf("/") + 1);
 }
 
 export const attachmentUrlSchema = z
@@ -18,3 +23,15 @@ export const attachmentSchema = z.object({
   mime: z.string()
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** Normalised to NFC. A name is never a path, so it has no separators. */
+export const fileNameSchema = createLineSchema(MAX_FILE_NAME_LENGTH)
+  .min(1)
+  .normalize("NFC")
+  .refine(name => !/[/\\]|^\.{1,2}$/.test(name), "invalid_file_name");
+
+export const uploadAttachmentQuerySchema = z.object({
+  name: fileNameSchema,
+  id: idSchema.optional()
+});
+export type UploadAttachmentQuery = z.infer<typeof uploadAttachmentQuerySchema>;

@@ -1,1 +1,14 @@
-export const files = { text: {}, errors: {} };
+export const files = {
+  text: {},
+  errors: {
+    invalid_file_name: "A name cannot contain / or \\, or be only dots.",
+    file_too_large: "A file can be at most {{megabytes}} MB.",
+    attachment_too_large: "One of the files is too large to attach here.",
+    attachment_wrong_kind: "This type of file cannot be attached here.",
+    attachment_unavailable:
+      "One of the files is no longer available. Remove it and attach it again.",
+    too_many_attachments: "There are too many files. Remove some.",
+    upload_incomplete: "The upload was interrupted. Try again.",
+    storage_full: "The server has no space for this file. Tell your admin."
+  }
+};

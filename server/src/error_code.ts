@@ -1,0 +1,8 @@
+/** Whether `error` is a system or PostgreSQL error with one of `codes`. */
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return (
+    error instanceof Error &&
+    "code" in error &&
+    codes.includes(String(error.code))
+  );
+}

@@ -1,0 +1,44 @@
+import { createNotFoundError } from "@chancery/shared";
+import type { Actor } from "../../context";
+import type { Queryable } from "../../db/database";
+import {
+  selectAttachment,
+  type AttachmentOwnerType,
+  type AttachmentRecord
+} from "../../repository/files/attachments";
+
+type OwnerReadCheck = (
+  database: Queryable,
+  actor: Actor,
+  ownerId: string
+) => Promise<boolean>;
+
+const allowAllStaff: OwnerReadCheck = () => Promise.resolve(true);
+
+/** Whoever may read the owner may read its attachments. An owner type without a check is unreadable. */
+const OWNER_READ_CHECKS: Partial<Record<AttachmentOwnerType, OwnerReadCheck>> =
+  {
+    avatar: allowAllStaff
+  };
+
+export async function canReadAttachment(
+  database: Queryable,
+  actor: Actor,
+  { ownerType, ownerId, creatorId }: AttachmentRecord
+): Promise<boolean> {
+  if (ownerType === null || ownerId === null) return creatorId === actor.id;
+  const canReadOwner = OWNER_READ_CHECKS[ownerType];
+  return canReadOwner ? canReadOwner(database, actor, ownerId) : false;
+}
+
+/** Answers 404 for an attachment that is missing or hidden from `actor`. */
+export async function requireReadableAttachment(
+  database: Queryable,
+  actor: Actor,
+  id: string
+): Promise<AttachmentRecord> {
+  const record = await selectAttachment(database, id);
+  if (!record || !(await canReadAttachment(database, actor, record)))
+    throw createNotFoundError("Attachment", id);
+  return record;
+}
