@@ -1,9 +1,11 @@
 import { exitWithError } from "@chancery/server/exit_with_error";
+import { PREFERRED_APP_PORT } from "./addresses";
 import {
   FEATURED_WORK_IDS,
   SAMPLE_PASSWORD,
   SAMPLE_STAFF
 } from "./sample/staff";
+import { startBrowserDevApp } from "./server/browser_app";
 import { startDevServer } from "./server/start_dev_server";
 
 function printSampleLogins(): void {
@@ -19,7 +21,16 @@ function printSampleLogins(): void {
 
 async function startDevelopment(): Promise<void> {
   const server = await startDevServer();
+  const app = await startBrowserDevApp({
+    serverUrl: server.url,
+    preferredPort: PREFERRED_APP_PORT,
+    onStop: () => server.close()
+  });
+  process.on("SIGINT", () => {
+    app.stop().then(() => process.exit(), exitWithError);
+  });
   console.log(`Server: ${server.url}`);
+  console.log(`App: ${app.url}`);
   printSampleLogins();
 }
 
