@@ -13,6 +13,7 @@ import {
 
 /** What each feature's sample loader receives. Loaders use the HTTP API, and move `clock` to backdate records. */
 export interface SampleOffice {
+  serverUrl: string;
   clock: AdjustableClock;
   /** The real time at which loading began. Sample dates are relative to it. */
   now: Date;
@@ -84,6 +85,7 @@ export async function createSampleOffice(
   );
 
   return {
+    serverUrl: server.url,
     clock,
     now: new Date(),
     users: [...usersByWorkId.values()],

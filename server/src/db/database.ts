@@ -66,7 +66,11 @@ export function openDatabase(connectionString: string): Database {
     options: "-c TimeZone=UTC -c jit=off",
     types: typeOverrides
   } satisfies PoolConfig;
-  return pgp(poolConfig);
+  const database = pgp(poolConfig);
+  // pg-promise removes its own listener when the pool ends, while connections may still be closing.
+  // The pool discards a failed idle connection itself, and an unhandled event would end the process.
+  database.$pool.on("error", () => undefined);
+  return database;
 }
 
 export async function runInTransaction<Result>(

@@ -1,7 +1,10 @@
+import { DatabaseError } from "pg";
 import { hasErrorCode } from "../error_code";
 
 const FOREIGN_KEY_VIOLATION = "23503";
 const DEADLOCK_DETECTED = "40P01";
+// SQLSTATE classes: data exception, constraint violation, transaction rollback, program limit exceeded.
+const STATEMENT_REFUSAL_PATTERN = /^(22|23|40|54)/;
 
 /** The name of the constraint or unique index that `error` violated, if any. */
 export function getViolatedConstraint(error: unknown): string | undefined {
@@ -10,6 +13,14 @@ export function getViolatedConstraint(error: unknown): string | undefined {
     typeof error.constraint === "string"
     ? error.constraint
     : undefined;
+}
+
+/** Whether PostgreSQL refused a statement because of its data, as opposed to being unavailable. */
+export function isStatementRefusal(error: unknown): boolean {
+  return (
+    error instanceof DatabaseError &&
+    STATEMENT_REFUSAL_PATTERN.test(error.code ?? "")
+  );
 }
 
 export function isDeadlock(error: unknown): boolean {

@@ -1,25 +1,46 @@
+import type { Duplex } from "node:stream";
 import type { ServerFrame } from "@chancery/shared";
 import { WebSocket } from "ws";
 
 // A disconnected slow reader loses nothing: it catches up from PostgreSQL.
 const MAX_BUFFERED_BYTES = 1024 * 1024;
+const TEXT_FRAME = { binary: false };
+
+export function serializeFrame(frame: ServerFrame): Buffer {
+  return Buffer.from(JSON.stringify(frame));
+}
+
+function uncorkStream(stream: Duplex): void {
+  stream.uncork();
+}
 
 /** The sending side of one WebSocket. */
 export class SocketConnection {
-  constructor(private readonly socket: WebSocket) {}
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly stream: Duplex
+  ) {}
 
   get isOpen(): boolean {
     return this.socket.readyState === WebSocket.OPEN;
   }
 
   sendFrame(frame: ServerFrame): void {
-    this.sendSerialized(JSON.stringify(frame));
+    this.sendSerialized(serializeFrame(frame));
   }
 
-  sendSerialized(serializedFrame: string): void {
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES)
-      this.socket.terminate();
-    else if (this.isOpen) this.socket.send(serializedFrame);
+  /** Corks the stream until the next tick, so that all the frames of a batch leave in one system call. */
+  sendSerialized(serializedFrame: Buffer): void {
+    if (!this.isOpen) return;
+    if (this.stream.writableCorked === 0) {
+      if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+        this.socket.terminate();
+        return;
+      }
+      this.stream.cork();
+      process.nextTick(uncorkStream, this.stream);
+    }
+    this.socket.send(serializedFrame, TEXT_FRAME);
   }
 
   close(code: number): void {
@@ -32,4 +53,10 @@ export interface SocketSession {
   userId: string;
   sessionId: string;
   connection: SocketConnection;
+}
+
+/** A validated frame and the session that sent it. */
+export interface SocketRequest<Input> {
+  session: SocketSession;
+  input: Input;
 }

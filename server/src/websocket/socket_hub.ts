@@ -5,15 +5,35 @@ import {
   type ServerNotification,
   type Topic
 } from "@chancery/shared";
-import type { SocketSession } from "./socket_connection";
+import { serializeFrame, type SocketSession } from "./socket_connection";
 
 /** Fan-out to connected users. Delivery is best effort; call it from `transaction.afterCommit`. */
 export class SocketHub {
   private readonly sessionsByUserId = new Map<string, Set<SocketSession>>();
+  /** One list of revoked session ids for each authentication in progress. */
+  private readonly revocationsDuringAuthentication = new Set<string[]>();
 
-  addSession(session: SocketSession): void {
-    const sessions = this.sessionsByUserId.get(session.userId) ?? new Set();
-    this.sessionsByUserId.set(session.userId, sessions.add(session));
+  /**
+   * Subscribes the session that `authenticate` returns, unless its socket has closed meanwhile.
+   * A revocation that commits after `authenticate` has read the database still closes the socket.
+   */
+  async addSession(
+    authenticate: () => Promise<SocketSession>
+  ): Promise<SocketSession> {
+    const revokedSessionIds: string[] = [];
+    this.revocationsDuringAuthentication.add(revokedSessionIds);
+    try {
+      const session = await authenticate();
+      if (revokedSessionIds.includes(session.sessionId))
+        session.connection.close(SocketCloseCode.unauthorized);
+      if (session.connection.isOpen) {
+        const sessions = this.sessionsByUserId.get(session.userId) ?? new Set();
+        this.sessionsByUserId.set(session.userId, sessions.add(session));
+      }
+      return session;
+    } finally {
+      this.revocationsDuringAuthentication.delete(revokedSessionIds);
+    }
   }
 
   removeSession(session: SocketSession): void {
@@ -22,14 +42,19 @@ export class SocketHub {
     if (sessions?.size === 0) this.sessionsByUserId.delete(session.userId);
   }
 
-  sendToUsers(userIds: readonly string[], frame: ServerFrame): void {
-    const serializedFrame = JSON.stringify(frame);
+  /** Serializes `frame` at most once, however many sockets receive it. */
+  sendToUsers(
+    userIds: readonly string[],
+    frame: ServerFrame,
+    excludedSession?: SocketSession
+  ): void {
+    let serializedFrame: Buffer | undefined;
     for (const userId of new Set(userIds)) {
-      this.sessionsByUserId
-        .get(userId)
-        ?.forEach(({ connection }) =>
-          connection.sendSerialized(serializedFrame)
-        );
+      for (const session of this.sessionsByUserId.get(userId) ?? []) {
+        if (session === excludedSession) continue;
+        serializedFrame ??= serializeFrame(frame);
+        session.connection.sendSerialized(serializedFrame);
+      }
     }
   }
 
@@ -56,6 +81,8 @@ export class SocketHub {
   }
 
   closeSessions(userId: string, sessionIds: readonly string[]): void {
+    for (const revokedSessionIds of this.revocationsDuringAuthentication)
+      revokedSessionIds.push(...sessionIds);
     for (const session of this.sessionsByUserId.get(userId) ?? []) {
       if (sessionIds.includes(session.sessionId))
         session.connection.close(SocketCloseCode.unauthorized);

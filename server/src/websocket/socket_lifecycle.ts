@@ -1,3 +1,4 @@
+import type { Duplex } from "node:stream";
 import {
   ApiError,
   clientEventSchemas,
@@ -8,7 +9,7 @@ import type { WebSocket } from "ws";
 import type { ServerContext } from "../context";
 import { convertToApiError } from "../convert_error";
 import { authenticateToken } from "../service/accounts/sessions";
-import { dispatchFrame } from "./frame_handlers";
+import type { FrameDispatcher } from "./frame_dispatcher";
 import {
   getRequestId,
   parseFrameEnvelope,
@@ -19,8 +20,13 @@ import { SocketConnection, type SocketSession } from "./socket_connection";
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 
 /** Authenticates a new socket by its first frame, then dispatches the frames that follow. */
-export function handleSocket(context: ServerContext, socket: WebSocket): void {
-  const connection = new SocketConnection(socket);
+export function handleSocket(
+  context: ServerContext,
+  dispatcher: FrameDispatcher,
+  socket: WebSocket,
+  stream: Duplex
+): void {
+  const connection = new SocketConnection(socket, stream);
   const authenticationTimer = setTimeout(
     () => connection.close(SocketCloseCode.authenticationTimeout),
     AUTHENTICATION_TIMEOUT_MS
@@ -38,13 +44,11 @@ export function handleSocket(context: ServerContext, socket: WebSocket): void {
     }
     isAuthenticating = true;
     clearTimeout(authenticationTimer);
-    const actor = await authenticateToken(
-      context,
-      parseInput(clientEventSchemas[type], data).token
-    );
-    if (!connection.isOpen) return;
-    session = { userId: actor.id, sessionId: actor.sessionId, connection };
-    context.hub.addSession(session);
+    const { token } = parseInput(clientEventSchemas[type], data);
+    session = await context.hub.addSession(async () => {
+      const actor = await authenticateToken(context, token);
+      return { userId: actor.id, sessionId: actor.sessionId, connection };
+    });
     connection.sendFrame({
       type: "session.ready",
       data: { serverTime: context.clock.now().toISOString() }
@@ -57,7 +61,7 @@ export function handleSocket(context: ServerContext, socket: WebSocket): void {
     try {
       envelope = parseFrameEnvelope(payload);
       await (session
-        ? dispatchFrame(context, session, envelope)
+        ? dispatcher.dispatchFrame(session, envelope)
         : openSession(envelope));
     } catch (error) {
       const { status, code, message, details } = convertToApiError(

@@ -7,6 +7,7 @@ import {
 } from "@chancery/shared";
 import { WebSocketServer } from "ws";
 import type { ServerContext } from "../context";
+import { FrameDispatcher } from "./frame_dispatcher";
 import { handleSocket } from "./socket_lifecycle";
 
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
@@ -19,6 +20,7 @@ export function attachSocketServer(
   context: ServerContext,
   listener: Server
 ): SocketServer {
+  const dispatcher = new FrameDispatcher(context);
   const server = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -28,7 +30,7 @@ export function attachSocketServer(
     // TCP keep-alive detects a peer that disappeared without closing.
     request.socket.setKeepAlive(true, 2 * HEARTBEAT_INTERVAL_MS);
     server.handleUpgrade(request, stream, head, socket =>
-      handleSocket(context, socket)
+      handleSocket(context, dispatcher, socket, stream)
     );
   });
 
@@ -43,6 +45,7 @@ export function attachSocketServer(
       );
       await new Promise(resolve => server.close(resolve));
       clearTimeout(deadline);
+      await dispatcher.drainLanes();
     }
   };
 }

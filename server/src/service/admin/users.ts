@@ -22,6 +22,7 @@ import { enqueueAccountCodes } from "../accounts/codes";
 import { requestEmailChange } from "../accounts/email_change";
 import { rethrowLoginConflict } from "../accounts/login_conflicts";
 import { endSessions } from "../accounts/sessions";
+import { transferOwnedGroups } from "../chat/group_ownership";
 import { buildUserIndexFields } from "../directory/user_index";
 import { requireAdministeredUnit, requireAdministeredUser } from "./scope";
 
@@ -63,6 +64,7 @@ async function revokeAccess(
 ): Promise<void> {
   await endSessions(context, transaction, { userId });
   await deleteCodes(transaction, userId);
+  await transferOwnedGroups(context, transaction, userId);
 }
 
 export function updateUser(

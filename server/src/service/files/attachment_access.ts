@@ -6,6 +6,7 @@ import {
   type AttachmentOwnerType,
   type AttachmentRecord
 } from "../../repository/files/attachments";
+import { canReadMessage } from "../chat/access";
 
 type OwnerReadCheck = (
   database: Queryable,
@@ -18,7 +19,8 @@ const allowAllStaff: OwnerReadCheck = () => Promise.resolve(true);
 /** Whoever may read the owner may read its attachments. An owner type without a check is unreadable. */
 const OWNER_READ_CHECKS: Partial<Record<AttachmentOwnerType, OwnerReadCheck>> =
   {
-    avatar: allowAllStaff
+    avatar: allowAllStaff,
+    message: canReadMessage
   };
 
 export async function canReadAttachment(

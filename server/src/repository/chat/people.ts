@@ -1,0 +1,34 @@
+import type { ChatPerson, Message, MessageRecipient } from "@chancery/shared";
+import type { Queryable } from "../../db/database";
+import { USERS_WITH_UNITS } from "../directory/users";
+
+const PERSON_COLUMNS =
+  "users.id, users.name, users.avatar_url, users.title, units.name AS unit_name, users.status";
+
+export function selectChatPeople(
+  database: Queryable,
+  ids: string[]
+): Promise<ChatPerson[]> {
+  return database.any(
+    `SELECT ${PERSON_COLUMNS} FROM ${USERS_WITH_UNITS}
+     WHERE users.id = ANY($(ids)::uuid[]) ORDER BY users.sort_name, users.id`,
+    { ids: [...new Set(ids)] }
+  );
+}
+
+/** The other members at the time that `message` was sent. */
+export function selectMessageRecipients(
+  database: Queryable,
+  message: Message
+): Promise<MessageRecipient[]> {
+  return database.any(
+    `SELECT ${PERSON_COLUMNS}, seen_seqs @> $(seq)::bigint AS has_read, users.id <> ALL(member_ids) AS has_left
+     FROM ${USERS_WITH_UNITS}
+     JOIN conversation_members ON user_id = users.id
+     JOIN conversations ON conversations.id = conversation_id
+     WHERE conversation_id = $(conversationId) AND user_id <> $(senderId)
+       AND joined_seq <= $(seq) AND (left_seq IS NULL OR left_seq >= $(seq))
+     ORDER BY users.sort_name, users.id`,
+    message
+  );
+}
