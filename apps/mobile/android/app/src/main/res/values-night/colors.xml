@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#111B21</color>
+</resources>
