@@ -3,7 +3,7 @@ import {
   createDeviceInfo,
   createSystemLinks
 } from "@chancery/mobile/platform/common";
-import { TextInput, Vibration } from "react-native";
+import { Vibration } from "react-native";
 import { API_PATH } from "../../addresses";
 import { ComposerTextInput } from "../components/ComposerTextInput";
 import { DateTimePicker } from "../components/DateTimePicker";
@@ -68,7 +68,6 @@ export async function createBrowserPlatform(): Promise<Platform> {
       VideoPlayer,
       DateTimePicker,
       dateTimePickerPresentation: "inline",
-      SheetTextInput: TextInput,
       ComposerTextInput
     }
   };

@@ -1,4 +1,5 @@
 import type { DocumentPicker } from "@chancery/mobile/platform";
+import { importAll } from "@chancery/mobile/platform/common";
 import type { BrowserFiles } from "./browser-files";
 import { openFileChooser } from "./file-chooser";
 
@@ -9,8 +10,8 @@ export function createDocumentPicker(files: BrowserFiles): DocumentPicker {
         multiple: allowMultiple,
         accept: kind === "spreadsheet" ? ".csv,.tsv,.txt,.xlsx" : ""
       });
-      return Promise.all(
-        documents.map(blob => files.importBlob(blob, blob.name))
+      return importAll(files, documents, blob =>
+        files.importBlob(blob, blob.name)
       );
     }
   };

@@ -2,10 +2,11 @@ import {
   MAX_PHOTO_EDGE_PIXELS,
   runDeviceCall,
   type LocalImage,
+  type LocalMedia,
   type LocalVideo,
   type MediaPicker
 } from "@chancery/mobile/platform";
-import { replaceExtension } from "@chancery/mobile/platform/common";
+import { importAll, replaceExtension } from "@chancery/mobile/platform/common";
 import type { BrowserFiles } from "./browser-files";
 import { openFileChooser } from "./file-chooser";
 import { importBitmap } from "./import-bitmap";
@@ -97,14 +98,13 @@ export function createMediaPicker(files: BrowserFiles): MediaPicker {
           accept: includeVideos ? "image/*,video/*" : "image/*",
           multiple: maxCount > 1
         });
-        return Promise.all(
-          blobs
-            .slice(0, maxCount)
-            .map(blob =>
-              includeVideos && blob.type.startsWith("video/")
-                ? importVideo(files, blob)
-                : importPhoto(files, blob)
-            )
+        return importAll(
+          files,
+          blobs.slice(0, maxCount),
+          (blob): Promise<LocalMedia> =>
+            includeVideos && blob.type.startsWith("video/")
+              ? importVideo(files, blob)
+              : importPhoto(files, blob)
         );
       })
   };

@@ -60,9 +60,8 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
-export type PlatformTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
-
-export type ComposerTextInputProps = PlatformTextInputProps & {
+export type ComposerTextInputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
   /** Called for a keyboard's send shortcut, never during IME composition. Phones have none: Return inserts a newline. */
   onSend: () => void;
 };
@@ -74,8 +73,6 @@ export interface PlatformComponents {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** "inline" renders in place, so put it in a sheet with a Done button. "dialog" opens its own window when mounted. */
   dateTimePickerPresentation: "inline" | "dialog";
-  /** A TextInput that keeps its bottom sheet above the keyboard. Render it only inside a sheet. */
-  SheetTextInput: ComponentType<PlatformTextInputProps>;
   /** A multiline TextInput that grows with its text between its style's `minHeight` and `maxHeight`. */
   ComposerTextInput: ComponentType<ComposerTextInputProps>;
 }

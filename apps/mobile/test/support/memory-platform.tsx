@@ -20,7 +20,6 @@ const components: PlatformComponents = {
     />
   ),
   dateTimePickerPresentation: "inline",
-  SheetTextInput: TextInput,
   ComposerTextInput: ({ onSend, ...props }) => (
     <TextInput {...props} multiline />
   )

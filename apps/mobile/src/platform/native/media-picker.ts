@@ -1,0 +1,73 @@
+import { Platform } from "react-native";
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse
+} from "react-native-image-picker";
+import { importAll } from "../common/import-all";
+import { DeviceError, runDeviceCall } from "../device-error";
+import {
+  MAX_PHOTO_EDGE_PIXELS,
+  type LocalMedia,
+  type MediaLibraryOptions,
+  type MediaPicker
+} from "../media";
+import { importPhoto, importVideo } from "./import-media";
+import { requirePermission } from "./permissions";
+import { privateFiles } from "./private-files";
+
+// On iOS a photo passes through JavaScript, so the picker shrinks it first. "compatible" converts HEIC and HEVC.
+const PLATFORM_OPTIONS = Platform.select({
+  ios: {
+    maxWidth: MAX_PHOTO_EDGE_PIXELS,
+    maxHeight: MAX_PHOTO_EDGE_PIXELS,
+    assetRepresentationMode: "compatible"
+  } as const
+});
+
+function getAssets(
+  ability: "camera" | "photos",
+  { errorCode, assets = [] }: ImagePickerResponse
+): [Asset, ...Asset[]] {
+  if (errorCode === "permission") throw new DeviceError(ability, "denied");
+  if (errorCode) throw new DeviceError(ability, "unavailable", errorCode);
+  const [firstAsset, ...otherAssets] = assets;
+  if (!firstAsset) throw new DeviceError(ability, "cancelled");
+  return [firstAsset, ...otherAssets];
+}
+
+async function openCamera(mediaType: "photo" | "video"): Promise<Asset> {
+  await requirePermission("camera");
+  const response = await launchCamera({ ...PLATFORM_OPTIONS, mediaType });
+  return getAssets("camera", response)[0];
+}
+
+function importAsset(asset: Asset): Promise<LocalMedia> {
+  return asset.type?.startsWith("video/")
+    ? importVideo(asset)
+    : importPhoto(asset);
+}
+
+async function pickFromLibrary({
+  maxCount,
+  includeVideos
+}: MediaLibraryOptions): Promise<LocalMedia[]> {
+  const response = await launchImageLibrary({
+    ...PLATFORM_OPTIONS,
+    mediaType: includeVideos ? "mixed" : "photo",
+    selectionLimit: maxCount
+  });
+  // Android's picker ignores `selectionLimit` before Android 13.
+  const assets = getAssets("photos", response).slice(0, maxCount);
+  return importAll(privateFiles, assets, importAsset);
+}
+
+export const mediaPicker: MediaPicker = {
+  takePhoto: () =>
+    runDeviceCall("camera", () => openCamera("photo").then(importPhoto)),
+  recordVideo: () =>
+    runDeviceCall("camera", () => openCamera("video").then(importVideo)),
+  pickFromLibrary: options =>
+    runDeviceCall("photos", () => pickFromLibrary(options))
+};
