@@ -45,22 +45,35 @@ function findMatches(tokens: Token[], terms: QueryTerm[]): Match[] {
   );
 }
 
-/** The offset of the first match that is closely followed by the most distinct terms. */
-function findBestOffset(matches: Match[], termCount: number): number {
-  let best = { offset: 0, termCount: 0 };
-  for (const [index, { start }] of matches.entries()) {
-    const windowEnd = start + MAX_SNIPPET_LENGTH - LEADING_CONTEXT_LENGTH;
-    const visibleTerms = new Set(
-      matches
-        .slice(index, index + MAX_SNIPPET_LENGTH)
-        .filter(match => match.start < windowEnd)
-        .map(match => match.term)
-    );
-    if (visibleTerms.size > best.termCount)
-      best = { offset: start, termCount: visibleTerms.size };
-    if (best.termCount === termCount) break;
+interface Passage {
+  offset: number;
+  termCount: number;
+  length: number;
+}
+
+/** The shortest passage from `offset` that has each term which a snippet there would show. */
+function measurePassage(matches: Match[], offset: number): Passage {
+  const windowEnd = offset + MAX_SNIPPET_LENGTH - LEADING_CONTEXT_LENGTH;
+  const terms = new Set<QueryTerm>();
+  let length = 0;
+  for (const { term, start, end } of matches) {
+    if (start >= windowEnd) break;
+    if (!terms.has(term)) length = end - offset;
+    terms.add(term);
   }
-  return best.offset;
+  return { offset, termCount: terms.size, length };
+}
+
+/** Where the most distinct terms stand closest together. */
+function findBestOffset(matches: Match[]): number {
+  const passages = matches.map(({ start }, index) =>
+    measurePassage(matches.slice(index, index + MAX_SNIPPET_LENGTH), start)
+  );
+  passages.sort(
+    (first, second) =>
+      second.termCount - first.termCount || first.length - second.length
+  );
+  return passages[0]?.offset ?? 0;
 }
 
 /** An excerpt around `offset` that splits no word or surrogate pair. */
@@ -103,7 +116,7 @@ export function buildSnippet(
   const text = sourceText.replace(/\s+/g, " ").trim();
   const tokens = tokenizeText(text, mode);
   const matches = findMatches(tokens, terms);
-  const offset = findBestOffset(matches, terms.length);
+  const offset = findBestOffset(matches);
   const [start, end] = selectExcerpt(text, tokens, offset);
 
   const excerpt = text.slice(start, end).trimEnd();
