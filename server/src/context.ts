@@ -1,6 +1,7 @@
 import type { Role } from "@chancery/shared";
 import type { Logger } from "pino";
 import type { Clock } from "./clock";
+import type { DocumentConverter } from "./converter/document_converter";
 import type { Database } from "./db/database";
 import type { Mailer } from "./mailer";
 import type { JobQueue } from "./outbox/job_queue";
@@ -17,6 +18,7 @@ export interface ServerContext {
   mailer: Mailer;
   database: Database;
   blobStore: BlobStore;
+  converter: DocumentConverter;
   jobs: JobQueue;
   hub: SocketHub;
   userRateLimiter: RateLimiter;

@@ -4,6 +4,7 @@ import http from "node:http";
 import https from "node:https";
 import type { AddressInfo } from "node:net";
 import type { ServerContext } from "./context";
+import { DocumentConverter } from "./converter/document_converter";
 import { openDatabase } from "./db/database";
 import { runMigrations } from "./db/migrate";
 import { jobHandlers } from "./outbox";
@@ -86,6 +87,7 @@ export async function createServer(
     ...options,
     database: openDatabase(settings.DATABASE_URL),
     blobStore: new DiskBlobStore(settings.DATA_DIR),
+    converter: new DocumentConverter(settings.LIBREOFFICE_PATH),
     jobs: new JobQueue(settings.DATABASE_URL, logger),
     hub: new SocketHub(),
     userRateLimiter: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE)
@@ -102,6 +104,7 @@ export async function createServer(
     context,
     async close() {
       await Promise.all([closeListener(listener), socketServer.close()]);
+      context.converter.close();
       await context.jobs.stop();
       context.mailer.close();
       context.userRateLimiter.close();

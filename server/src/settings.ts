@@ -57,6 +57,7 @@ const environmentSchema = z.object({
       error: "must be https://ACCESS_KEY:SECRET_KEY@host/bucket"
     })
     .optional(),
+  LIBREOFFICE_PATH: z.string().optional(),
   METRICS_TOKEN: z
     .string()
     .min(32, "must have at least 32 characters")

@@ -1,3 +1,37 @@
-import type { JobHandler } from "./job_definitions";
+import type { ServerContext } from "../context";
+import {
+  convertDocumentJob,
+  convertOfficeDocumentJob,
+  ensureConverted,
+  queueOutdatedDocuments
+} from "../service/documents/conversion";
+import {
+  defineJobHandler,
+  defineScheduledJob,
+  type JobHandler
+} from "./job_definitions";
 
-export const documentsJobs: JobHandler[] = [];
+// The timeout is how long a job stays claimed after a crash. The retry of a
+// conversion that is merely slow joins the one in progress.
+const CONVERSION_OPTIONS = { concurrency: 1, timeoutSeconds: 45 };
+
+async function runConversionJob(
+  context: ServerContext,
+  { sha256 }: { sha256: string }
+): Promise<void> {
+  await ensureConverted(context, sha256);
+}
+
+export const documentsJobs: JobHandler[] = [
+  defineJobHandler(convertDocumentJob, runConversionJob, CONVERSION_OPTIONS),
+  defineJobHandler(
+    convertOfficeDocumentJob,
+    runConversionJob,
+    CONVERSION_OPTIONS
+  ),
+  defineScheduledJob(
+    "queue-outdated-documents",
+    "23 18 * * *",
+    queueOutdatedDocuments
+  )
+];

@@ -1,5 +1,10 @@
 import type { filesRoutes } from "@chancery/shared";
 import {
+  getAttachmentPage,
+  getAttachmentPreview,
+  getAttachmentThumbnail
+} from "../service/files/attachment_previews";
+import {
   getAttachment,
   getAttachmentContent,
   uploadAttachment
@@ -12,5 +17,14 @@ export const filesRouter: RouteHandlers<typeof filesRoutes> = {
   getAttachmentContent: ({ context, actor, params }) =>
     getAttachmentContent(context, actor, params.id),
   getAttachment: ({ context, actor, params }) =>
-    getAttachment(context, actor, params.id)
+    getAttachment(context, actor, params.id),
+  getAttachmentThumbnail: ({ context, actor, params, query }) =>
+    getAttachmentThumbnail(context, actor, params.id, query.size),
+  getAttachmentPreview: ({ context, actor, params }) =>
+    getAttachmentPreview(context, actor, params.id),
+  getAttachmentPage: ({ context, actor, params, query }) =>
+    getAttachmentPage(context, actor, params.id, {
+      pageNumber: params.pageNumber,
+      width: query.width
+    })
 };

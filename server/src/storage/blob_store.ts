@@ -4,7 +4,7 @@ import type { ByteRange } from "../binary_body";
 /** The uploaded bytes with hash `sha256`, or a file derived from them. */
 export interface BlobKey {
   sha256: string;
-  variant: "original" | "preview" | `thumbnail-${string}`;
+  variant: "original" | "pdf" | "plain-pages" | `thumbnail-${string}`;
 }
 
 /** Content-addressed storage. It checks no access and counts no references. */

@@ -1,4 +1,5 @@
 export * from "./file-types";
 export * from "./limits";
+export * from "./previews";
 export * from "./routes";
 export * from "./schemas";

@@ -1,4 +1,10 @@
 import { BINARY, defineRoutes, idParamsSchema } from "../core";
+import {
+  documentPageParamsSchema,
+  documentPageQuerySchema,
+  documentPreviewSchema,
+  thumbnailQuerySchema
+} from "./previews";
 import { attachmentSchema, uploadAttachmentQuerySchema } from "./schemas";
 
 export const filesRoutes = defineRoutes("files", {
@@ -26,5 +32,31 @@ export const filesRoutes = defineRoutes("files", {
     access: "staff",
     params: idParamsSchema,
     response: attachmentSchema
+  },
+  getAttachmentThumbnail: {
+    summary: "Get a picture's thumbnail as WebP",
+    method: "GET",
+    path: "/attachments/{id}/thumbnail",
+    access: "staff",
+    params: idParamsSchema,
+    query: thumbnailQuerySchema,
+    response: BINARY
+  },
+  getAttachmentPreview: {
+    summary: "List an attachment's pages, converting it if necessary",
+    method: "GET",
+    path: "/attachments/{id}/preview",
+    access: "staff",
+    params: idParamsSchema,
+    response: documentPreviewSchema
+  },
+  getAttachmentPage: {
+    summary: "Get one page of an attachment as JPEG",
+    method: "GET",
+    path: "/attachments/{id}/pages/{pageNumber}",
+    access: "staff",
+    params: documentPageParamsSchema,
+    query: documentPageQuerySchema,
+    response: BINARY
   }
 });

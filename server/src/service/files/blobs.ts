@@ -13,6 +13,7 @@ import {
   type BlobDigests,
   type StoredBlob
 } from "../../repository/files/blobs";
+import type { BlobKey } from "../../storage/blob_store";
 import { runInTemporaryDirectory } from "../../storage/temporary_files";
 import { discardUncommittedUpload } from "./blob_removal";
 import { convertUploadError, receiveUpload } from "./receive_upload";
@@ -89,6 +90,18 @@ export async function findProvenBlob(
   return expected.length === actual.length && timingSafeEqual(expected, actual)
     ? { sha256, size }
     : null;
+}
+
+/** Stores nothing if the blob was removed meanwhile, because nothing would ever delete the derived file. */
+export function storeDerivedFile(
+  { database, blobStore }: ServerContext,
+  key: BlobKey,
+  path: string
+): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    if (await selectBlobForReference(transaction, key.sha256))
+      await blobStore.putFile(key, path);
+  });
 }
 
 /** The download of `file`. The caller has checked access. */

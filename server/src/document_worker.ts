@@ -1,0 +1,29 @@
+// The entry point of the child processes that parse and draw uploaded files.
+import { convertDocument } from "./converter/convert_document";
+import { DocumentError } from "./converter/document_error";
+import { renderThumbnail } from "./converter/images";
+import { openDocument, renderPage } from "./converter/render_page";
+import type { TaskRequest, TaskResponse, WorkerTasks } from "./converter/tasks";
+
+const tasks: WorkerTasks = {
+  convertDocument,
+  openDocument,
+  renderPage,
+  renderThumbnail
+};
+
+async function runTask({ name, input }: TaskRequest): Promise<TaskResponse> {
+  try {
+    return { type: "result", result: await tasks[name](input as never) };
+  } catch (error) {
+    return error instanceof DocumentError
+      ? { type: "document_error", reason: error.reason }
+      : { type: "unexpected_error", error };
+  }
+}
+
+process.on("message", (request: TaskRequest) => {
+  void runTask(request).then(response => process.send?.(response));
+});
+// If the server dies, end this worker's own process group, which includes LibreOffice.
+process.on("disconnect", () => process.kill(-process.pid, "SIGKILL"));
