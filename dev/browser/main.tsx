@@ -1,3 +1,4 @@
+import "./frame-viewport";
 import { App } from "@chancery/mobile/app";
 import { createRoot } from "react-dom/client";
 import { createBrowserPlatform } from "./platform/create-browser-platform";

@@ -13,18 +13,23 @@ import { View } from "react-native";
 const BRIDGE_SCRIPT =
   "window.ReactNativeWebView = { postMessage: message => parent.postMessage(message, '*') };";
 
+function isSameOrigin(url: string): boolean {
+  return new URL(url).origin === location.origin;
+}
+
 function getSourceAttributes(
   source: WebViewSource
 ): IframeHTMLAttributes<HTMLIFrameElement> {
-  return "html" in source
-    ? {
-        srcDoc: `<script>${BRIDGE_SCRIPT}</script>${source.html}`,
-        sandbox: "allow-scripts"
-      }
-    : {
-        src: source.url,
-        sandbox: "allow-scripts allow-same-origin allow-forms allow-modals"
-      };
+  if ("html" in source)
+    return {
+      srcDoc: `<script>${BRIDGE_SCRIPT}</script>${source.html}`,
+      sandbox: "allow-scripts"
+    };
+  // The sandbox keeps a third party's page from navigating the app's own window.
+  const sandbox = isSameOrigin(source.url)
+    ? undefined
+    : "allow-scripts allow-same-origin allow-forms allow-modals";
+  return { src: source.url, sandbox };
 }
 
 /** A cross-origin page is out of reach: its `contentDocument` is null. */
@@ -39,7 +44,7 @@ function installBridge(frame: HTMLIFrameElement | null): void {
 /** A frame fires "load" for an error page too, and hides the status of a cross-origin response. */
 function hasLoadFailed(frame: HTMLIFrameElement): boolean {
   if (!frame.src) return false;
-  if (new URL(frame.src).origin !== location.origin) return !navigator.onLine;
+  if (!isSameOrigin(frame.src)) return !navigator.onLine;
   const [timing] =
     frame.contentDocument?.defaultView?.performance.getEntriesByType(
       "navigation"
