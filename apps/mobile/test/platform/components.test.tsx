@@ -1,0 +1,96 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { DateTimePicker } from "../../src/platform/native/components/DateTimePicker";
+import { WebView } from "../../src/platform/native/components/WebView";
+
+jest.mock("react-native-webview", () => "SystemWebView");
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "SystemPicker",
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() }
+}));
+
+describe("WebView", () => {
+  function renderWebView(props = {}) {
+    const systemView = { stopLoading: jest.fn(), goBack: jest.fn() };
+    render(
+      <WebView
+        source={{ url: "https://apps.example/start" }}
+        allowedOrigins={["https://login.example:8443"]}
+        accessibilityLabel="App"
+        {...props}
+      />,
+      { createNodeMock: () => systemView }
+    );
+    return { ...systemView, ...screen.getByLabelText("App").props };
+  }
+
+  test.each([
+    ["https://apps.example/next?page=2", true],
+    ["HTTPS://APPS.EXAMPLE:443", true],
+    ["https://login.example:8443/", true],
+    ["https://login.example/", false],
+    ["http://apps.example/", false],
+    ["https://apps.example.other.example/", false],
+    ["https://apps.example@other.example/", false],
+    ["file:///data/files", false]
+  ])("navigation to %s is allowed: %s", (url, isAllowed) => {
+    expect(renderWebView().onShouldStartLoadWithRequest({ url })).toBe(
+      isAllowed
+    );
+  });
+
+  test("a navigation that skipped the check is undone", () => {
+    const view = renderWebView();
+    view.onNavigationStateChange({
+      url: "https://other.example/",
+      canGoBack: true
+    });
+    expect(view.goBack).toHaveBeenCalled();
+  });
+
+  test("only an allowed origin's messages are delivered", () => {
+    const onMessage = jest.fn();
+    const view = renderWebView({ onMessage });
+    for (const url of ["https://apps.example", "https://other.example", "null"])
+      view.onMessage({ nativeEvent: { url, data: url } });
+    expect(onMessage.mock.calls).toEqual([["https://apps.example"]]);
+  });
+});
+
+describe("DateTimePicker", () => {
+  function renderPicker(props) {
+    render(
+      <DateTimePicker
+        accessibilityLabel="Start"
+        onDismiss={jest.fn()}
+        {...props}
+      />
+    );
+    return Platform.OS === "android"
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.getByLabelText("Start").props;
+  }
+
+  test.each([
+    ["date", "2028-02-29"],
+    ["time", "02:30"]
+  ])("the %s %s comes back unchanged", (mode, value) => {
+    const onChange = jest.fn();
+    const systemPicker = renderPicker({ mode, value, onChange });
+    systemPicker.onValueChange({}, systemPicker.value);
+    expect(onChange).toHaveBeenCalledWith(value);
+  });
+
+  test("the bounds include their own days", () => {
+    const day = "2028-02-29";
+    const { minimumDate, value, maximumDate } = renderPicker({
+      mode: "date",
+      value: day,
+      minimumDate: day,
+      maximumDate: day
+    });
+    expect(minimumDate <= value && value <= maximumDate).toBe(true);
+  });
+});
