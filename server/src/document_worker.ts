@@ -4,12 +4,14 @@ import { DocumentError } from "./converter/document_error";
 import { renderThumbnail } from "./converter/images";
 import { openDocument, renderPage } from "./converter/render_page";
 import type { TaskRequest, TaskResponse, WorkerTasks } from "./converter/tasks";
+import { writeXlsx } from "./spreadsheets/write_xlsx";
 
 const tasks: WorkerTasks = {
   convertDocument,
   openDocument,
   renderPage,
-  renderThumbnail
+  renderThumbnail,
+  writeXlsx
 };
 
 async function runTask({ name, input }: TaskRequest): Promise<TaskResponse> {

@@ -36,6 +36,12 @@ export class DocumentConverter {
     taskTimeoutMs: RENDER_TIMEOUT_MS,
     idleTimeoutMs: 60 * 60_000
   });
+  readonly spreadsheetPool = new WorkerPool({
+    maxWorkerCount: 2,
+    niceness: 5,
+    taskTimeoutMs: 60_000,
+    idleTimeoutMs: 5 * 60_000
+  });
   /** Conversions in progress, by content hash. */
   readonly activeConversions = new Map<string, Promise<void>>();
 
@@ -46,5 +52,6 @@ export class DocumentConverter {
   close(): void {
     this.conversionPool.close();
     this.renderPool.close();
+    this.spreadsheetPool.close();
   }
 }

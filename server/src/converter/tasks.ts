@@ -1,4 +1,5 @@
 import type { PageSize, PreviewFailure, TextStatus } from "@chancery/shared";
+import type { SpreadsheetSheet } from "../spreadsheets/write_xlsx";
 
 /** `office` is LibreOffice's PDF. `office_text` is an office document's text on plain pages. */
 export type DocumentLayout =
@@ -53,6 +54,7 @@ export interface WorkerTasks {
   renderPage(input: RenderPageInput): Promise<Buffer | null>;
   /** A WebP. */
   renderThumbnail(input: ThumbnailInput): Promise<Buffer>;
+  writeXlsx(sheets: SpreadsheetSheet[]): Promise<Buffer>;
 }
 
 export interface TaskRequest {

@@ -63,6 +63,11 @@ export class SocketHub {
     this.sendToUsers(userIds, { type: "topic.change", data: { topic } });
   }
 
+  /** Makes every connected app refetch its queries of `topic`. */
+  broadcastChange(topic: Topic): void {
+    this.publishChange([...this.sessionsByUserId.keys()], topic);
+  }
+
   showNotification(
     userIds: readonly string[],
     notification: ServerNotification

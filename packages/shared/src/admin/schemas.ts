@@ -41,3 +41,8 @@ export const updateUserInputSchema = userFieldsSchema
   .extend({ status: userStatusSchema })
   .partial();
 export type UpdateUserInput = z.infer<typeof updateUserInputSchema>;
+
+/** The query of a route that answers with a spreadsheet. */
+export const exportQuerySchema = z.object({
+  language: z.enum(["en", "zh-CN"]).default("en")
+});
