@@ -2,6 +2,7 @@ export { v4 as createId } from "uuid";
 export type * from "./adapters";
 export * from "./api/api-client";
 export * from "./api/errors";
+export * from "./api/server-health";
 export * from "./api/upload-attachment";
 export * from "./backoff";
 export * from "./event-emitter";

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { BrandMark } from "../components/ui/BrandMark";
-import { PlatformProvider, type Platform } from "../platform";
+import type { Platform } from "../platform";
+import { AppContent } from "./AppContent";
+import { AppProviders } from "./AppProviders";
 
 export function App({ platform }: { platform: Platform }): ReactNode {
   return (
-    <PlatformProvider platform={platform}>
-      <BrandMark size={76} />
-    </PlatformProvider>
+    <AppProviders platform={platform}>
+      <AppContent />
+    </AppProviders>
   );
 }

@@ -1,4 +1,5 @@
 import type { User } from "@chancery/shared";
+import { v4 as createId } from "uuid";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
 import { ApiClient } from "../api/api-client";
@@ -15,6 +16,8 @@ export const CACHED_USER_KEY = "user";
  * so no state in memory can carry over from one user to the next.
  */
 export class UserSession {
+  /** Differs between two sessions of the same user. */
+  readonly instanceId = createId();
   readonly userId: string;
   readonly userStore: StoreApi<User>;
   readonly stores: UserStores;

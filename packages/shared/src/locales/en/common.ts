@@ -1,1 +1,100 @@
-export const common = { text: {} };
+export const common = {
+  text: {
+    appName: "Chancery",
+    tabs: {
+      Messages: "Messages",
+      Directory: "Directory",
+      Workbench: "Workbench",
+      Me: "Me"
+    },
+    actions: "Actions",
+    add: "Add",
+    back: "Back",
+    cancel: "Cancel",
+    choose: "Choose",
+    clear: "Clear",
+    close: "Close",
+    confirm: "Confirm",
+    copy: "Copy",
+    copied: "Copied",
+    delete: "Delete",
+    discard: "Discard",
+    dismiss: "Dismiss",
+    done: "Done",
+    edit: "Edit",
+    more: "More",
+    remove: "Remove",
+    retry: "Retry",
+    save: "Save",
+    search: "Search",
+    send: "Send",
+    share: "Share",
+    submit: "Submit",
+    undo: "Undo",
+    loading: "Loading",
+    loadMore: "Load more",
+    today: "Today",
+    yesterday: "Yesterday",
+    tomorrow: "Tomorrow",
+    previousMonth: "Previous month",
+    nextMonth: "Next month",
+    dateOf: "{{label}} date",
+    timeOf: "{{label}} time",
+    breadcrumbs: "Path",
+    removeNamed: "Remove {{name}}",
+    labelWithBadge: "{{label}}, {{count}} new",
+    labelWithCount: "{{label}} ({{count}})",
+    moreCount: "{{count}} more",
+    showCharacters: "Show characters",
+    hideCharacters: "Hide characters",
+    noMatches: "Nothing matches “{{text}}”.",
+    clearSearch: "Clear search",
+    offline: "You are offline. Showing saved data.",
+    staleData: "Could not refresh. This may be out of date.",
+    unexpectedError: "Something went wrong. Try again.",
+    discardChanges: {
+      title: "Discard your changes?",
+      message: "What you entered has not been saved.",
+      keepEditing: "Keep editing"
+    },
+    queue: {
+      waiting: "Waiting to send",
+      failed: "Not sent",
+      discardTitle: "Discard this unsent item?",
+      discardMessage: "It exists only on this phone and cannot be recovered."
+    },
+    openSettings: "Open settings",
+    permissionDenied:
+      "Allow Chancery to use {{ability}} in your phone's settings.",
+    abilities: {
+      biometrics: "biometric unlock",
+      camera: "the camera",
+      files: "your files",
+      links: "other apps",
+      location: "your location",
+      microphone: "the microphone",
+      notifications: "notifications",
+      photos: "your photos",
+      playback: "audio playback",
+      screenshot: "screen capture",
+      sharing: "sharing",
+      speech: "speech"
+    },
+    abilityUnavailable: {
+      biometrics: "Biometric unlock did not work.",
+      camera: "The camera is not available.",
+      files:
+        "The file could not be read or saved. Check the phone's free space.",
+      links: "No app on this phone can open this.",
+      location:
+        "Your location could not be found. Turn on location and try again.",
+      microphone: "The microphone is not available.",
+      notifications: "Notifications are not available.",
+      photos: "The picture or video could not be opened or saved.",
+      playback: "This recording could not be played.",
+      screenshot: "The screen could not be captured.",
+      sharing: "This could not be shared.",
+      speech: "This phone has no voice for this language."
+    }
+  }
+};

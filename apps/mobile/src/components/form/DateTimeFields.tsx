@@ -1,0 +1,175 @@
+import { parseISO } from "date-fns/parseISO";
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { toLocalDate, toLocalTime, useFormatters } from "../../i18n";
+import { spacing } from "../../styles";
+import { FieldFrame } from "./FieldFrame";
+import { PickerButton, type PickerButtonProps } from "./PickerButton";
+import {
+  useDateTimePicker,
+  type DateTimePickerOptions
+} from "./use-date-time-picker";
+import { useField, type FieldProps } from "./use-field";
+
+const DEFAULT_TIME = "09:00";
+
+type DateLimits = Pick<DateTimePickerOptions, "minimumDate" | "maximumDate">;
+
+interface DateTimeButtonProps
+  extends
+    Omit<DateTimePickerOptions, "title">,
+    Omit<PickerButtonProps, "valueText" | "onPress"> {
+  onChange: (value: string) => void;
+}
+
+/** A date or time input that is not bound to a form. */
+export function DateTimeButton({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  ...buttonProps
+}: DateTimeButtonProps): ReactNode {
+  const { formatDateWithWeekday } = useFormatters();
+  const pickDateTime = useDateTimePicker();
+
+  async function openPicker(): Promise<void> {
+    const newValue = await pickDateTime({
+      title: buttonProps.label,
+      mode,
+      value,
+      minimumDate,
+      maximumDate
+    });
+    if (newValue) onChange(newValue);
+  }
+
+  return (
+    <PickerButton
+      icon={mode === "date" ? Calendar : Clock}
+      valueText={
+        value && mode === "date"
+          ? formatDateWithWeekday(value)
+          : (value ?? undefined)
+      }
+      onPress={openPicker}
+      {...buttonProps}
+    />
+  );
+}
+
+interface SingleFieldProps<Values extends FieldValues, Output>
+  extends
+    FieldProps<Values, Output>,
+    DateLimits,
+    Pick<PickerButtonProps, "placeholder" | "isDisabled"> {
+  /** Lets the user set the value to null. */
+  isClearable?: boolean;
+}
+
+function SingleField<Values extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+  isClearable,
+  ...buttonProps
+}: SingleFieldProps<Values, Output> &
+  Pick<DateTimePickerOptions, "mode">): ReactNode {
+  const { value, error, onChange } = useField<string, Values, Output>({
+    control,
+    name
+  });
+  return (
+    <FieldFrame label={buttonProps.label} hint={hint} error={error}>
+      <DateTimeButton
+        value={value}
+        isInvalid={error !== undefined}
+        onChange={onChange}
+        onClear={isClearable ? () => onChange(null) : undefined}
+        {...buttonProps}
+      />
+    </FieldFrame>
+  );
+}
+
+/** The value is `yyyy-MM-dd`. */
+export function DateField<Values extends FieldValues, Output>(
+  props: SingleFieldProps<Values, Output>
+): ReactNode {
+  return <SingleField mode="date" {...props} />;
+}
+
+/** The value is `HH:mm`. */
+export function TimeField<Values extends FieldValues, Output>(
+  props: Omit<SingleFieldProps<Values, Output>, keyof DateLimits>
+): ReactNode {
+  return <SingleField mode="time" {...props} />;
+}
+
+interface DateTimeFieldProps<Values extends FieldValues, Output>
+  extends FieldProps<Values, Output>, DateLimits {
+  /** "local" is `yyyy-MM-ddTHH:mm` without a zone. "instant" is ISO 8601 in UTC, edited in the phone's zone. */
+  valueFormat: "local" | "instant";
+}
+
+export function DateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  valueFormat,
+  ...limits
+}: DateTimeFieldProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { value, error, onChange } = useField<string, Values, Output>({
+    control,
+    name
+  });
+  const isInstant = valueFormat === "instant";
+  const [date, time] =
+    value && isInstant
+      ? [toLocalDate(parseISO(value)), toLocalTime(parseISO(value))]
+      : (value ?? "").split("T");
+
+  function setDateTime(newDate?: string, newTime?: string): void {
+    const localValue = `${newDate || toLocalDate(new Date())}T${newTime || DEFAULT_TIME}`;
+    onChange(isInstant ? parseISO(localValue).toISOString() : localValue);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View style={styles.row}>
+        <View style={styles.date}>
+          <DateTimeButton
+            mode="date"
+            label={t("common.dateOf", { label })}
+            value={date}
+            isInvalid={error !== undefined}
+            onChange={newDate => setDateTime(newDate, time)}
+            {...limits}
+          />
+        </View>
+        <View style={styles.time}>
+          <DateTimeButton
+            mode="time"
+            label={t("common.timeOf", { label })}
+            value={time}
+            isInvalid={error !== undefined}
+            onChange={newTime => setDateTime(date, newTime)}
+          />
+        </View>
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.sm },
+  date: { flex: 3 },
+  time: { flex: 2, minWidth: 108 }
+});

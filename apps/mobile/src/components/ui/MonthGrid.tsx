@@ -1,0 +1,144 @@
+import { addDays } from "date-fns/addDays";
+import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { parseISO } from "date-fns/parseISO";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { toLocalDate, useFormatters, WEEK_STARTS_ON } from "../../i18n";
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  radius,
+  sizes,
+  spacing,
+  type ColorName
+} from "../../styles";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** Every date is `yyyy-MM-dd`. */
+interface MonthGridProps {
+  /** `yyyy-MM` */
+  month: string;
+  selectedDate: string | null;
+  /** Defaults to the phone's date. */
+  today?: string;
+  onSelectDate: (date: string) => void;
+  /** The content under a day's number. */
+  renderDay: (date: string) => ReactNode;
+  /** What `renderDay` shows, in words, for screen readers. */
+  describeDay: (date: string) => string | undefined;
+}
+
+function listWeeks(month: string): string[][] {
+  const start = parseISO(month);
+  return eachWeekOfInterval(
+    { start, end: endOfMonth(start) },
+    { weekStartsOn: WEEK_STARTS_ON }
+  ).map(weekStart =>
+    Array.from({ length: 7 }, (_, index) =>
+      toLocalDate(addDays(weekStart, index))
+    )
+  );
+}
+
+export function MonthGrid({ month, ...dayProps }: MonthGridProps): ReactNode {
+  const styles = useStyles();
+  const { formatWeekday } = useFormatters();
+  const weeks = listWeeks(month);
+  return (
+    <View>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map(date => (
+          <Text
+            key={date}
+            variant="label"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {formatWeekday(date)}
+          </Text>
+        ))}
+      </View>
+      {weeks.map(dates => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map(date =>
+            date.startsWith(month) ? (
+              <DayCell key={date} date={date} {...dayProps} />
+            ) : (
+              <View key={date} style={styles.day} />
+            )
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function DayCell({
+  date,
+  selectedDate,
+  today = toLocalDate(new Date()),
+  onSelectDate,
+  renderDay,
+  describeDay
+}: Omit<MonthGridProps, "month"> & { date: string }): ReactNode {
+  const styles = useStyles();
+  const { formatDateWithWeekday } = useFormatters();
+  const isSelected = date === selectedDate;
+  const isToday = date === today;
+  const unselectedColor: ColorName = isToday ? "accent" : "text";
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[formatDateWithWeekday(date), describeDay(date)]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={() => onSelectDate(date)}
+      style={styles.day}
+    >
+      <View
+        style={[
+          styles.dayNumber,
+          isToday && styles.today,
+          isSelected && styles.selected
+        ]}
+      >
+        <Text
+          variant="bodyStrong"
+          color={isSelected ? "onAccent" : unselectedColor}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {parseISO(date).getDate()}
+        </Text>
+      </View>
+      {renderDay(date)}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  week: { flexDirection: "row" },
+  weekday: { flex: 1, paddingVertical: spacing.sm },
+  day: {
+    flex: 1,
+    minHeight: sizes.control,
+    alignItems: "center",
+    gap: spacing.xxs,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.sm
+  },
+  dayNumber: {
+    width: 32,
+    height: 32,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.full,
+    overflow: "hidden"
+  },
+  today: { backgroundColor: colors.accentTint },
+  selected: { backgroundColor: colors.accentFill }
+}));

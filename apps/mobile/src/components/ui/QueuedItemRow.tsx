@@ -1,0 +1,93 @@
+import type { QueueItem } from "@chancery/client";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import Pencil from "lucide-react-native/icons/pencil";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useSession } from "../../hooks";
+import { translateFailure } from "../../i18n";
+import { useActionSheet } from "./overlay/ActionSheet";
+import { useConfirm } from "./overlay/use-confirm";
+import { Row, type RowProps } from "./Row";
+import { StatusPill } from "./StatusPill";
+import type { PressHandler } from "./toast-context";
+
+export function QueueStatusPill({ item }: { item: QueueItem }): ReactNode {
+  const { t } = useTranslation();
+  return item.failure ? (
+    <StatusPill
+      tone="danger"
+      icon={CircleAlert}
+      label={t("common.queue.failed")}
+    />
+  ) : (
+    <StatusPill icon={Clock} label={t("common.queue.waiting")} />
+  );
+}
+
+interface QueuedItemRowProps extends Pick<
+  RowProps,
+  "subtitle" | "icon" | "iconColor" | "leading"
+> {
+  item: QueueItem;
+  title: string;
+  /** Offers Edit. Submitting again under the same id replaces the item. */
+  onEdit?: PressHandler;
+}
+
+/** An unsent item with its status. A press offers Retry, Edit and Discard. */
+export function QueuedItemRow({
+  item,
+  subtitle,
+  onEdit,
+  ...rowProps
+}: QueuedItemRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { sendQueue } = useSession();
+  const showActionSheet = useActionSheet();
+  const confirm = useConfirm();
+
+  async function discardItem(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t("common.queue.discardTitle"),
+      message: t("common.queue.discardMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true
+    });
+    if (isConfirmed) sendQueue.discardItem(item.id);
+  }
+
+  function showActions(): void {
+    showActionSheet({
+      title: rowProps.title,
+      actions: [
+        {
+          label: t("common.retry"),
+          icon: RotateCw,
+          onPress: () =>
+            item.failure
+              ? sendQueue.resendItem(item.id)
+              : sendQueue.skipBackoff()
+        },
+        onEdit && { label: t("common.edit"), icon: Pencil, onPress: onEdit },
+        {
+          label: t("common.discard"),
+          icon: Trash,
+          isDestructive: true,
+          onPress: discardItem
+        }
+      ]
+    });
+  }
+
+  return (
+    <Row
+      {...rowProps}
+      subtitle={item.failure ? translateFailure(t, item.failure) : subtitle}
+      trailing={<QueueStatusPill item={item} />}
+      onPress={showActions}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle
+} from "react-native";
+import { usePlatform } from "../../platform";
+import { createStyles } from "../../styles";
+import { Motion } from "./Motion";
+import { useHandlerRunner, type PressHandler } from "./toast-context";
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  "children" | "style" | "onPress" | "onLongPress"
+> {
+  /** The pressed state: "highlight" for rows, "scale" for buttons. */
+  feedback?: "highlight" | "scale";
+  onPress?: PressHandler;
+  onLongPress?: PressHandler;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a pressed state, a haptic tap on long press, and error reporting. */
+export function Touchable({
+  feedback = "highlight",
+  onPress,
+  onLongPress,
+  style,
+  children,
+  ...props
+}: TouchableProps): ReactNode {
+  const styles = useStyles();
+  const { haptics } = usePlatform();
+  const runHandler = useHandlerRunner();
+  const isHighlighted = feedback === "highlight";
+
+  function handleLongPress(handler: PressHandler): void {
+    haptics.playEffect("impact");
+    void runHandler(handler);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress && (() => void runHandler(onPress))}
+      onLongPress={onLongPress && (() => handleLongPress(onLongPress))}
+      style={({ pressed }) => [
+        isHighlighted && styles.clipped,
+        style,
+        pressed && !isHighlighted && styles.scaled
+      ]}
+      {...props}
+    >
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && isHighlighted && (
+            <Motion animation="press" style={styles.highlight} />
+          )}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  clipped: { overflow: "hidden" },
+  scaled: { opacity: 0.8, transform: [{ scale: 0.97 }] },
+  highlight: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.pressed,
+    pointerEvents: "none"
+  }
+}));

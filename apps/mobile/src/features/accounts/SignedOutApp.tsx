@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { OverlayProvider } from "../../components/ui";
+import { ThemedNavigationContainer } from "../../navigation/ThemedNavigationContainer";
+import type { SignedOutParamList } from "./navigation";
+import { ConfirmEmailScreen } from "./screens/ConfirmEmailScreen";
+import { ForgotPasswordScreen } from "./screens/ForgotPasswordScreen";
+import { SetPasswordScreen } from "./screens/SetPasswordScreen";
+import { SignInScreen } from "./screens/SignInScreen";
+
+const Stack = createNativeStackNavigator<SignedOutParamList>();
+
+export function SignedOutApp({
+  hasExpired
+}: SignedOutParamList["SignIn"]): ReactNode {
+  return (
+    <ThemedNavigationContainer>
+      <OverlayProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            initialParams={{ hasExpired }}
+          />
+          <Stack.Screen
+            name="ForgotPassword"
+            component={ForgotPasswordScreen}
+          />
+          <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+          <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+        </Stack.Navigator>
+      </OverlayProvider>
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type AdminParamList = Record<never, never>;
+
+export const adminScreens: ScreenMap<AdminParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type AnnouncementsParamList = Record<never, never>;
+
+export const announcementsScreens: ScreenMap<AnnouncementsParamList> = {};

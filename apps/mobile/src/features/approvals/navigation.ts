@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type ApprovalsParamList = Record<never, never>;
+
+export const approvalsScreens: ScreenMap<ApprovalsParamList> = {};

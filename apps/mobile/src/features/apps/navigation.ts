@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type AppsParamList = Record<never, never>;
+
+export const appsScreens: ScreenMap<AppsParamList> = {};

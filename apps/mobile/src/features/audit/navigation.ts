@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type AuditParamList = Record<never, never>;
+
+export const auditScreens: ScreenMap<AuditParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type CalendarParamList = Record<never, never>;
+
+export const calendarScreens: ScreenMap<CalendarParamList> = {};

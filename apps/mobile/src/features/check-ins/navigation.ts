@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type CheckInsParamList = Record<never, never>;
+
+export const checkInsScreens: ScreenMap<CheckInsParamList> = {};

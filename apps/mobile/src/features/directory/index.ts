@@ -1,0 +1,11 @@
+export { describePosition, PersonRow, UnitRow } from "./DirectoryRows";
+export * from "./fields/PeopleField";
+export * from "./fields/UnitField";
+export type {
+  DirectoryPickerOptions,
+  DirectorySelection
+} from "./picker/picker-options";
+export * from "./picker/use-directory-picker";
+export { useUnitTree, type UnitTree } from "./unit-tree";
+export * from "./use-users";
+export type { PersonAction } from "./person-actions";

@@ -1,0 +1,13 @@
+import type { User } from "@chancery/shared";
+import type { IconComponent } from "../../components/ui";
+import type { TranslationKey } from "../../i18n";
+
+export interface PersonAction {
+  labelKey: TranslationKey;
+  icon: IconComponent;
+  /** A hook that returns the press handler, which may be async. */
+  useHandler: () => (user: User) => unknown;
+}
+
+/** From left to right, on the page of any other active person. */
+export const personActions: PersonAction[] = [];

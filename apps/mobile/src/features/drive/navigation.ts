@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type DriveParamList = Record<never, never>;
+
+export const driveScreens: ScreenMap<DriveParamList> = {};

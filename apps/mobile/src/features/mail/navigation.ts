@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type MailParamList = Record<never, never>;
+
+export const mailScreens: ScreenMap<MailParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type ScreenshotParamList = Record<never, never>;
+
+export const screenshotScreens: ScreenMap<ScreenshotParamList> = {};

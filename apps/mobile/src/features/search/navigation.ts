@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type SearchParamList = Record<never, never>;
+
+export const searchScreens: ScreenMap<SearchParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type StaffImportParamList = Record<never, never>;
+
+export const staffImportScreens: ScreenMap<StaffImportParamList> = {};

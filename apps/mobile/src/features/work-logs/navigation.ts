@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation";
+
+export type WorkLogsParamList = Record<never, never>;
+
+export const workLogsScreens: ScreenMap<WorkLogsParamList> = {};

@@ -1,0 +1,2 @@
+export * from "./TileGrid";
+export type { WorkbenchTile } from "./tiles";

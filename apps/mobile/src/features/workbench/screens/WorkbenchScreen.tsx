@@ -1,0 +1,55 @@
+import { hasMinimumRole } from "@chancery/shared";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IconTile, Screen } from "../../../components/ui";
+import { useCurrentUser } from "../../../hooks";
+import { useAppNavigation } from "../../../navigation";
+import { Tile, TILE_ICON_SIZE, TileGrid } from "../TileGrid";
+import {
+  dynamicSections,
+  WORKBENCH_SECTIONS,
+  workbenchTiles,
+  type WorkbenchTile
+} from "../tiles";
+
+export function WorkbenchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const sections = WORKBENCH_SECTIONS.map(name => ({
+    name,
+    tiles: workbenchTiles.filter(
+      ({ section, minimumRole = "staff" }) =>
+        section === name && hasMinimumRole(role, minimumRole)
+    )
+  })).filter(({ tiles }) => tiles.length > 0);
+
+  return (
+    <Screen isScrollable variant="tab" title={t("common.tabs.Workbench")}>
+      {sections.map(({ name, tiles }) => (
+        <TileGrid key={name} title={t(`workbench.sections.${name}`)}>
+          {tiles.map(tile => (
+            <BuiltInTile key={tile.labelKey} tile={tile} />
+          ))}
+        </TileGrid>
+      ))}
+      {dynamicSections.map((Section, index) => (
+        <Section key={index} />
+      ))}
+    </Screen>
+  );
+}
+
+function BuiltInTile({ tile }: { tile: WorkbenchTile }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const badgeCount = tile.useBadgeCount?.();
+  return (
+    <Tile
+      label={t(tile.labelKey)}
+      badgeCount={badgeCount}
+      onPress={() => tile.onPress(navigation)}
+    >
+      <IconTile icon={tile.icon} color={tile.color} size={TILE_ICON_SIZE} />
+    </Tile>
+  );
+}

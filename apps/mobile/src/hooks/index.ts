@@ -1,0 +1,13 @@
+export { usePreference } from "../preferences";
+export { getApiQueryKey } from "../session/query-client";
+export * from "./use-android-back";
+export * from "./use-api-call";
+export * from "./use-api-mutation";
+export * from "./use-api-pages";
+export * from "./use-api-query";
+export * from "./use-connection";
+export * from "./use-debounced-value";
+export * from "./use-draft";
+export * from "./use-queued-requests";
+export * from "./use-required-context";
+export * from "./use-session";

@@ -1,0 +1,19 @@
+import { lightFormat } from "date-fns/lightFormat";
+
+/** The `weekStartsOn` of date-fns: Monday, in both languages. */
+export const WEEK_STARTS_ON = 1;
+
+/** `yyyy-MM-dd` in the phone's time zone. */
+export function toLocalDate(date: Date): string {
+  return lightFormat(date, "yyyy-MM-dd");
+}
+
+/** `HH:mm` in the phone's time zone. */
+export function toLocalTime(date: Date): string {
+  return lightFormat(date, "HH:mm");
+}
+
+/** `yyyy-MM` in the phone's time zone. */
+export function toLocalMonth(date: Date): string {
+  return lightFormat(date, "yyyy-MM");
+}

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType, ReactNode } from "react";
+import { featureScreens } from "./screens";
+import { TabBar } from "./TabBar";
+import { tabs } from "./tabs";
+import type { TabParamList } from "./types";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+// `ScreenMap` has already checked each component against its params.
+const Stack = createNativeStackNavigator();
+
+function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {Object.entries(featureScreens).map(([name, component]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import BookUser from "lucide-react-native/icons/book-user";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import type { ComponentType } from "react";
+import type { IconComponent } from "../components/ui";
+import { DirectoryScreen } from "../features/directory/screens/DirectoryScreen";
+import { WorkbenchScreen } from "../features/workbench/screens/WorkbenchScreen";
+import type { TabParamList } from "./types";
+
+export interface TabDefinition {
+  name: keyof TabParamList;
+  icon: IconComponent;
+  component: ComponentType;
+  useBadgeCount?: () => number;
+}
+
+/** From left to right. The app opens on the first. */
+export const tabs: TabDefinition[] = [
+  { name: "Directory", icon: BookUser, component: DirectoryScreen },
+  { name: "Workbench", icon: LayoutGrid, component: WorkbenchScreen }
+];

@@ -1,0 +1,2 @@
+export type { Preferences } from "./preferences-store";
+export * from "./PreferencesProvider";

@@ -1,0 +1,18 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StatusBar, useColorScheme } from "react-native";
+import { usePreference } from "../preferences";
+import { ThemeContext, themes } from "./theme";
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const [preference] = usePreference("theme");
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = preference === "system" ? systemScheme : preference;
+  return (
+    <ThemeContext value={themes[scheme]}>
+      <StatusBar
+        barStyle={scheme === "dark" ? "light-content" : "dark-content"}
+      />
+      {children}
+    </ThemeContext>
+  );
+}
