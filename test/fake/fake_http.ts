@@ -57,6 +57,7 @@ export function createFakeHttpAdapter(
       data: JSON.stringify(body) ?? ""
     });
     const [path = "", queryString = ""] = String(config.url).split("?");
+    if (path === "/healthz") return createResponse(200, { status: "ready" });
     try {
       const { name, params } = matchRoute(
         String(config.method).toUpperCase(),
