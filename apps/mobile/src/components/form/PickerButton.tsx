@@ -40,11 +40,12 @@ export function PickerButton({
 }: PickerButtonProps): ReactNode {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
+  const text = valueText || (placeholder ?? t("common.choose"));
   const canClear = onClear !== undefined && Boolean(valueText) && !isDisabled;
   return (
     <View style={[inputStyles.box, isInvalid && inputStyles.invalid]}>
       <Touchable
-        aria-label={valueText ? `${label}: ${valueText}` : label}
+        aria-label={`${label}: ${text}`}
         disabled={isDisabled}
         onPress={onPress}
         style={styles.button}
@@ -54,7 +55,7 @@ export function PickerButton({
           color={valueText && !isDisabled ? "text" : "textSecondary"}
           style={styles.value}
         >
-          {valueText || (placeholder ?? t("common.choose"))}
+          {text}
         </Text>
         {!canClear && !isDisabled && (
           <Icon icon={icon} size={18} color="textSecondary" />

@@ -59,8 +59,7 @@ function DateTimePickerPanel({
   );
   if (isDialog) return picker;
   return (
-    // Dragging the sheet would compete with the picker's wheels.
-    <SheetPanel isPadded title={options.title} canDragToClose={false}>
+    <SheetPanel isPadded title={options.title} hasOwnGestures>
       {picker}
       <Button label={t("common.done")} onPress={() => onClose(value)} />
     </SheetPanel>

@@ -101,6 +101,7 @@ function DayCell({
       style={styles.day}
     >
       <View
+        aria-hidden
         style={[
           styles.dayNumber,
           isToday && styles.today,
@@ -115,7 +116,9 @@ function DayCell({
           {parseISO(date).getDate()}
         </Text>
       </View>
-      {renderDay(date)}
+      <View aria-hidden style={styles.dayContent}>
+        {renderDay(date)}
+      </View>
     </Touchable>
   );
 }
@@ -139,6 +142,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.full,
     overflow: "hidden"
   },
+  dayContent: { alignSelf: "stretch", alignItems: "center" },
   today: { backgroundColor: colors.accentTint },
   selected: { backgroundColor: colors.accentFill }
 }));

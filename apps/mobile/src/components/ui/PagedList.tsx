@@ -76,6 +76,7 @@ export function PagedList<Item extends object>(
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        tabIndex={0}
         onEndReached={
           canLoadMore && !query.error
             ? () => void query.fetchNextPage?.()

@@ -1,5 +1,6 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -8,7 +9,6 @@ import Animated, {
   withTiming
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useTranslation } from "react-i18next";
 import {
   COMPACT_FONT_SCALE,
   createStyles,
@@ -21,7 +21,7 @@ import {
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
 import type { LabeledAction } from "./toast-context";
-import { Touchable } from "./Touchable";
+import { Touchable, TouchDisabledContext } from "./Touchable";
 
 const ACTION_WIDTH = 80;
 const ACTIVATION_DISTANCE = 12;
@@ -98,7 +98,9 @@ export function SwipeableRow({
       )}
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
-          {children}
+          <TouchDisabledContext value={isRevealed}>
+            {children}
+          </TouchDisabledContext>
           {isRevealed && (
             <Pressable
               role="button"

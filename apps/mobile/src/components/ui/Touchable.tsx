@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -10,6 +10,9 @@ import { usePlatform } from "../../platform";
 import { createStyles } from "../../styles";
 import { Motion } from "./Motion";
 import { useHandlerRunner, type PressHandler } from "./toast-context";
+
+/** Disables every Touchable below its provider. */
+export const TouchDisabledContext = createContext(false);
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -28,6 +31,7 @@ export function Touchable({
   feedback = "highlight",
   onPress,
   onLongPress,
+  disabled,
   style,
   children,
   ...props
@@ -35,6 +39,7 @@ export function Touchable({
   const styles = useStyles();
   const { haptics } = usePlatform();
   const runHandler = useHandlerRunner();
+  const isTouchDisabled = useContext(TouchDisabledContext);
   const isHighlighted = feedback === "highlight";
 
   function handleLongPress(handler: PressHandler): void {
@@ -45,6 +50,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      disabled={disabled || isTouchDisabled}
       onPress={onPress && (() => void runHandler(onPress))}
       onLongPress={onLongPress && (() => handleLongPress(onLongPress))}
       style={({ pressed }) => [

@@ -84,7 +84,7 @@ function BrandHeader(): ReactNode {
             opacity={0.25}
           />
           <Path d="M0 0H100V78Q50 100 0 78Z" fill={brandColors.bright} />
-          <Path d="M0 0H100V54Q50 84 0 54Z" fill={brandColors.deep} />
+          <Path d="M0 0H100V60Q50 94 0 60Z" fill={brandColors.deep} />
         </Svg>
       </View>
       <View style={styles.mark}>

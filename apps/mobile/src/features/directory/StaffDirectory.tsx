@@ -33,9 +33,10 @@ export function StaffDirectory({
       renderUnit={({ onOpen, ...entry }) => (
         <UnitRow {...entry} onPress={onOpen} />
       )}
-      renderPerson={user => (
+      renderPerson={(user, subtitle) => (
         <PersonRow
           person={user}
+          subtitle={subtitle}
           trailing={renderStatus(user)}
           onPress={() => navigation.push("Person", { userId: user.id })}
         />

@@ -74,7 +74,7 @@ function OverlayLayer({ entry, isTop }: OverlayLayerProps): ReactNode {
     <View
       aria-hidden={!isTop}
       onAccessibilityEscape={onDismiss}
-      style={[styles.layer, isClosing && styles.closing]}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
     >
       <NavigationContext value={owner.navigation}>
         <NavigationRouteContext value={owner.route}>
@@ -87,6 +87,6 @@ function OverlayLayer({ entry, isTop }: OverlayLayerProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  layer: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+
   closing: { pointerEvents: "none" }
 });

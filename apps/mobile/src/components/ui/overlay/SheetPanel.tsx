@@ -25,6 +25,8 @@ export interface SheetPanelProps {
   /** Pads and spaces the children. Leave it off for rows. */
   isPadded?: boolean;
   canDragToClose?: boolean;
+  /** Only the handle drags the sheet. Changing this remounts the children. */
+  hasOwnGestures?: boolean;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function SheetPanel({
   isTitleHidden,
   isPadded,
   canDragToClose = true,
+  hasOwnGestures,
   children
 }: SheetPanelProps): ReactNode {
   const styles = useStyles();
@@ -56,7 +59,9 @@ export function SheetPanel({
         animationConfigs={ANIMATION_CONFIG}
         topInset={insets.top + sizes.touchTarget}
         enablePanDownToClose={canDragToClose}
-        enableContentPanningGesture={canDragToClose}
+        enableContentPanningGesture={!hasOwnGestures}
+        detached
+        enableOverDrag={false}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onClose={isClosing ? undefined : onDismiss}

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
+import { describePosition } from "../DirectoryRows";
 import type { BrowserListProps } from "./browser-options";
 
 export function ContactList({
@@ -23,7 +24,9 @@ export function ContactList({
     <PagedList
       query={query}
       items={contacts}
-      renderItem={user => options.renderPerson?.(user) ?? null}
+      renderItem={user =>
+        options.renderPerson?.(user, describePosition(user)) ?? null
+      }
       empty={{
         icon: Star,
         message: t("directory.noContacts"),

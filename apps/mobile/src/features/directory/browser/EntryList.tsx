@@ -16,6 +16,7 @@ type Entry =
 interface EntryListProps extends BrowserListProps {
   units: DirectoryUnit[];
   describeUnit: (unit: DirectoryUnit) => string;
+  describePerson: (user: User) => string;
   peopleQuery: ListQueryState<List<User>>;
   header?: ReactNode;
   empty: EmptyStateProps | null;
@@ -28,6 +29,7 @@ export function EntryList({
   onNavigate,
   units,
   describeUnit,
+  describePerson,
   peopleQuery,
   header,
   empty
@@ -46,7 +48,9 @@ export function EntryList({
     if (entry.type === "peopleStatus")
       return <QueryFallback query={peopleQuery} />;
     if (entry.type === "person")
-      return options.renderPerson?.(entry.user) ?? null;
+      return (
+        options.renderPerson?.(entry.user, describePerson(entry.user)) ?? null
+      );
     const canOpen =
       options.renderPerson !== undefined ||
       tree.listChildren(entry.id).length > 0;

@@ -3,6 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiPages, useDebouncedValue } from "../../../hooks";
+import { describePosition } from "../DirectoryRows";
 import type { BrowserListProps } from "./browser-options";
 import { EntryList } from "./EntryList";
 
@@ -46,6 +47,7 @@ export function SearchResults({
       {...listProps}
       units={renderPerson ? units.slice(0, MAX_UNITS_ABOVE_PEOPLE) : units}
       describeUnit={describeParents}
+      describePerson={describePosition}
       peopleQuery={peopleQuery}
       empty={{
         icon: SearchX,

@@ -32,6 +32,7 @@ export function UnitContents({
       describeUnit={({ memberCount }) =>
         t("directory.peopleCount", { count: memberCount })
       }
+      describePerson={user => user.title}
       peopleQuery={peopleQuery}
       header={
         <>

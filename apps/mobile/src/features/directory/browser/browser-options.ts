@@ -16,7 +16,7 @@ export interface BrowserOptions {
   withinUnitId?: string;
   minimumRole?: Role;
   /** Without it, only units are listed. */
-  renderPerson?: (user: User) => ReactElement;
+  renderPerson?: (user: User, subtitle: string) => ReactElement;
   renderUnit: (entry: UnitEntry) => ReactElement;
   /** Rendered above a unit's contents. */
   renderUnitHeader?: (unit: DirectoryUnit) => ReactNode;

@@ -66,7 +66,7 @@ export function SelectionInput({
           <IconButton
             icon={Plus}
             color="accent"
-            label={frameProps.label}
+            label={`${frameProps.label}: ${t("common.add")}`}
             onPress={onOpenPicker}
           />
         </ChipGroup>

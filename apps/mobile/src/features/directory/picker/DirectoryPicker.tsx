@@ -140,7 +140,13 @@ export function DirectoryPicker({
         renderPerson={
           kind === "units"
             ? undefined
-            : user => <PersonRow person={user} {...getChoiceProps(user)} />
+            : (user, subtitle) => (
+                <PersonRow
+                  person={user}
+                  subtitle={subtitle}
+                  {...getChoiceProps(user)}
+                />
+              )
         }
       />
     </FullScreenPanel>
