@@ -1,0 +1,27 @@
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: "@react-native/jest-preset",
+    haste: {
+      defaultPlatform: platform,
+      platforms: ["android", "ios", "native"]
+    },
+    testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+    resolver: "<rootDir>/test/support/resolver.js",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "@shopify/flash-list/jestSetup"
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [
+      "node_modules/(?!(@?react-native|@react-navigation|@gorhom|@noble|@shopify|lucide-react-native|uuid))"
+    ]
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // The first test of a cold run also waits for Babel to compile lazily loaded modules.
+  testTimeout: 180_000
+};
