@@ -1,4 +1,5 @@
 export * from "./errors";
+export * from "./local-dates";
 export * from "./notifications";
 export * from "./route";
 export * from "./schemas";

@@ -1,5 +1,6 @@
 import type { CreateUserInput, Role, User, UserStatus } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
+import { recordMembershipChanges } from "../attendance/memberships";
 
 export const USER_COLUMNS = `users.id, users.work_id, users.name, users.unit_id, units.name AS unit_name,
   users.title, users.phone, users.email, users.role, users.status, users.avatar_url`;
@@ -32,6 +33,9 @@ export async function insertUsers(
      SELECT input.*, $(createdAt)::timestamptz FROM ${USER_RECORDSET}`,
     { users, createdAt }
   );
+  await recordMembershipChanges(database, createdAt, {
+    userIds: users.map(user => user.id)
+  });
 }
 
 export async function updateUsers(

@@ -1,0 +1,92 @@
+import { z } from "zod";
+import {
+  idSchema,
+  instantSchema,
+  localDateSchema,
+  localMonthSchema,
+  localTimeSchema
+} from "../core";
+import { orgUnitSchema, userSchema } from "../directory";
+import { attendanceRecordSchema, attendanceRuleSchema } from "./schemas";
+
+/** Every figure counts days. Once a month is over, `workingDays = present + leave + trip + missing`. */
+export const attendanceFigureSchema = z.enum([
+  "workingDays",
+  "present",
+  "leave",
+  "trip",
+  "missing",
+  "late",
+  "early",
+  "noClockOut",
+  "outOfRange",
+  "mocked",
+  "restDaysWorked"
+]);
+export type AttendanceFigure = z.infer<typeof attendanceFigureSchema>;
+export const ATTENDANCE_FIGURES = attendanceFigureSchema.options;
+
+const totalsSchema = z.record(attendanceFigureSchema, z.number());
+export type AttendanceTotals = z.infer<typeof totalsSchema>;
+
+const absenceKindSchema = z.enum(["leave", "trip"]);
+export type AbsenceKind = z.infer<typeof absenceKindSchema>;
+
+const attendanceDaySchema = z.object({
+  date: localDateSchema,
+  isWorkingDay: z.boolean(),
+  isHoliday: z.boolean(),
+  /** The hours to be worked after leave and trips, or null if there are none. */
+  shift: z
+    .object({ shiftStart: localTimeSchema, shiftEnd: localTimeSchema })
+    .nullable(),
+  absence: z.object({
+    morning: absenceKindSchema.nullable(),
+    afternoon: absenceKindSchema.nullable()
+  }),
+  /** What this day adds to each of the month's totals. */
+  figures: totalsSchema,
+  punches: z.array(attendanceRecordSchema)
+});
+export type AttendanceDay = z.infer<typeof attendanceDaySchema>;
+export type DayAbsence = AttendanceDay["absence"];
+
+export const attendanceTodaySchema = z.object({
+  now: instantSchema,
+  timeZone: z.string(),
+  /** Lets the phone show the office's time without resolving `timeZone`. */
+  utcOffsetMinutes: z.number(),
+  rule: attendanceRuleSchema.nullable(),
+  day: attendanceDaySchema,
+  /** The units that the caller heads or administers. */
+  supervisedUnits: z.array(orgUnitSchema.pick({ id: true, name: true }))
+});
+export type AttendanceToday = z.infer<typeof attendanceTodaySchema>;
+
+export const attendanceMonthSchema = z.object({
+  month: localMonthSchema,
+  days: z.array(attendanceDaySchema),
+  totals: totalsSchema
+});
+export type AttendanceMonth = z.infer<typeof attendanceMonthSchema>;
+
+const reportRowSchema = z.object({
+  user: userSchema.pick({
+    id: true,
+    workId: true,
+    name: true,
+    unitName: true,
+    avatarUrl: true
+  }),
+  totals: totalsSchema
+});
+export type AttendanceReportRow = z.infer<typeof reportRowSchema>;
+
+export const attendanceReportSchema = z.object({
+  unitId: idSchema,
+  unitName: z.string(),
+  month: localMonthSchema,
+  totals: totalsSchema,
+  rows: z.array(reportRowSchema)
+});
+export type AttendanceReport = z.infer<typeof attendanceReportSchema>;

@@ -1,0 +1,82 @@
+import type { AttendanceRecord, PunchFacts } from "@chancery/shared";
+import type { Queryable } from "../../db/database";
+import { buildEpochMsSql } from "./epoch";
+
+/** Both dates are inclusive. */
+export interface DateRangeFilter {
+  userIds: string[];
+  from: string;
+  to: string;
+}
+
+export type PunchFactsRow = PunchFacts &
+  Pick<AttendanceRecord, "userId" | "date">;
+
+export type PunchRow = PunchFactsRow &
+  Pick<
+    AttendanceRecord,
+    "id" | "lat" | "lng" | "distanceM" | "reason" | "requestId"
+  > & { timeZone: string };
+
+const FACT_COLUMNS = `user_id, date, type, in_range, is_mocked, ${buildEpochMsSql("at")} AS at_ms,
+  ${buildEpochMsSql("shift_start_at")} AS shift_start_ms, ${buildEpochMsSql("shift_midday_at")} AS shift_midday_ms,
+  ${buildEpochMsSql("shift_end_at")} AS shift_end_ms`;
+const PUNCH_COLUMNS = `${FACT_COLUMNS}, id, time_zone, lat, lng, distance_m, reason, request_id`;
+const DATE_RANGE_CONDITION =
+  "user_id = ANY($(userIds)::uuid[]) AND date BETWEEN $(from) AND $(to)";
+
+/** Returns false if the punch's `id` or `requestId` already exists. */
+export async function insertPunch(
+  database: Queryable,
+  punch: PunchRow
+): Promise<boolean> {
+  const { rowCount } = await database.result(
+    `INSERT INTO attendance_punches (id, user_id, date, type, at, shift_start_at, shift_midday_at, shift_end_at,
+       time_zone, lat, lng, distance_m, in_range, is_mocked, reason, request_id)
+     VALUES ($(id), $(userId), $(date), $(type), $(instants:list),
+       $(timeZone), $(lat), $(lng), $(distanceM), $(inRange), $(isMocked), $(reason), $(requestId))
+     ON CONFLICT DO NOTHING`,
+    {
+      ...punch,
+      instants: [
+        punch.atMs,
+        punch.shiftStartMs,
+        punch.shiftMiddayMs,
+        punch.shiftEndMs
+      ].map(timeMs => new Date(timeMs))
+    }
+  );
+  return rowCount > 0;
+}
+
+export function selectPunch(
+  database: Queryable,
+  id: string
+): Promise<PunchRow | null> {
+  return database.oneOrNone(
+    `SELECT ${PUNCH_COLUMNS} FROM attendance_punches WHERE id = $(id)`,
+    { id }
+  );
+}
+
+/** Oldest first. */
+export function selectPunches(
+  database: Queryable,
+  filter: DateRangeFilter
+): Promise<PunchRow[]> {
+  return database.any(
+    `SELECT ${PUNCH_COLUMNS} FROM attendance_punches WHERE ${DATE_RANGE_CONDITION} ORDER BY at, type, id`,
+    filter
+  );
+}
+
+/** Only what totals need: a report reads no locations. */
+export function selectPunchFacts(
+  database: Queryable,
+  filter: DateRangeFilter
+): Promise<PunchFactsRow[]> {
+  return database.any(
+    `SELECT ${FACT_COLUMNS} FROM attendance_punches WHERE ${DATE_RANGE_CONDITION}`,
+    filter
+  );
+}

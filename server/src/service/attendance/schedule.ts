@@ -1,0 +1,155 @@
+import {
+  addLocalDays,
+  getShiftMinutes,
+  isWorkingDay,
+  type DayPlan,
+  type ShiftBounds,
+  type WorkCalendar
+} from "@chancery/shared";
+import type { Queryable } from "../../db/database";
+import { groupBy } from "../../group_by";
+import { selectMembershipVersions } from "../../repository/attendance/memberships";
+import { selectSettingVersions } from "../../repository/attendance/unit_settings";
+import { convertMinutesToInstant, convertToLocal } from "../../time_zones";
+import {
+  buildTimeline,
+  findPeriod,
+  type Period,
+  type Timeline
+} from "./timeline";
+
+const MAX_ZONE_OFFSET_MS = 24 * 60 * 60_000;
+
+export interface ScheduledDay extends DayPlan {
+  period: Period;
+  /** In milliseconds since the epoch. */
+  shift: ShiftBounds;
+}
+
+/** In milliseconds since the epoch. Without a rule, the calendar's hours stand in for the shift. */
+export function getShiftInstants(
+  { calendar, rule }: Period,
+  date: string
+): ShiftBounds {
+  const minutes = getShiftMinutes(
+    rule ?? { shiftStart: calendar.dayStart, shiftEnd: calendar.dayEnd },
+    calendar.midday
+  );
+  const convertBound = (bound: keyof ShiftBounds): number =>
+    convertMinutesToInstant(date, minutes[bound], calendar.timeZone).getTime();
+  return {
+    open: convertBound("open"),
+    start: convertBound("start"),
+    midday: convertBound("midday"),
+    end: convertBound("end"),
+    close: convertBound("close")
+  };
+}
+
+/** The latest date whose shift has opened at `timeMs`. */
+export function getShiftDate(period: Period, timeMs: number): string {
+  const { date } = convertToLocal(timeMs, period.calendar.timeZone);
+  return (
+    [addLocalDays(date, 1), date].find(
+      candidate => getShiftInstants(period, candidate).open <= timeMs
+    ) ?? addLocalDays(date, -1)
+  );
+}
+
+/** A date is governed by the period in which its shift ended, so no later change can affect it. */
+function planDay(timeline: Timeline, date: string): ScheduledDay {
+  const earliestMs = Date.parse(date) - MAX_ZONE_OFFSET_MS;
+  const periods = timeline.filter(({ toMs }) => toMs > earliestMs);
+  const period = findPeriod(
+    periods,
+    candidate => getShiftInstants(candidate, date).end
+  );
+  const shift = getShiftInstants(period, date);
+  const periodsDuringShift = periods.filter(
+    ({ fromMs, toMs }) => fromMs < shift.end && toMs > shift.start
+  );
+  return {
+    date,
+    period,
+    shift,
+    closeMs: shift.close,
+    isWorkingDay: isWorkingDay(period.calendar, date),
+    isRequired: [period, ...periodsDuringShift].every(
+      ({ isActive, rule, calendar }) =>
+        isActive && rule !== null && isWorkingDay(calendar, date)
+    )
+  };
+}
+
+/** What was, is and will be expected of a person on each date. */
+export class Schedule {
+  private readonly timeline: Timeline;
+  private readonly daysByDate = new Map<string, ScheduledDay>();
+
+  constructor(timeline: Timeline) {
+    this.timeline = timeline;
+  }
+
+  getPeriod(timeMs: number): Period {
+    return findPeriod(this.timeline, () => timeMs);
+  }
+
+  getDay(date: string): ScheduledDay {
+    const day = this.daysByDate.get(date) ?? planDay(this.timeline, date);
+    this.daysByDate.set(date, day);
+    return day;
+  }
+}
+
+/** Returns a lookup by user id. People with the same history share one `Schedule`, and so its zone conversions. */
+export async function loadSchedules(
+  database: Queryable,
+  userIds: string[]
+): Promise<(userId: string) => Schedule> {
+  const memberships = await selectMembershipVersions(database, userIds);
+  const unitIds = new Set(
+    memberships.flatMap(membership => membership.unitPathIds)
+  );
+  const versions = await selectSettingVersions(database, [...unitIds]);
+  const membershipsByUserId = groupBy(
+    memberships,
+    membership => membership.userId
+  );
+  const schedulesByHistory = new Map<string, Schedule>();
+
+  return userId => {
+    const history = membershipsByUserId.get(userId) ?? [];
+    const key = JSON.stringify(history, [
+      "effectiveMs",
+      "unitPathIds",
+      "isActive"
+    ]);
+    const schedule =
+      schedulesByHistory.get(key) ??
+      new Schedule(buildTimeline(history, versions));
+    schedulesByHistory.set(key, schedule);
+    return schedule;
+  };
+}
+
+export async function loadSchedule(
+  database: Queryable,
+  userId: string
+): Promise<Schedule> {
+  const getSchedule = await loadSchedules(database, [userId]);
+  return getSchedule(userId);
+}
+
+/**
+ * Returns a lookup of the user's work calendar by local date: the one that governed a past date,
+ * and the current one for later dates or without a date.
+ */
+export async function loadWorkCalendars(
+  database: Queryable,
+  userId: string
+): Promise<(date?: string) => WorkCalendar> {
+  const schedule = await loadSchedule(database, userId);
+  return date =>
+    (date ? schedule.getDay(date).period : schedule.getPeriod(Number.MAX_VALUE))
+      .calendar;
+}
