@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { afterEach, beforeEach, mock, test } from "node:test";
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { createForbiddenError } from "@chancery/shared";
+import { advanceSeconds } from "@chancery/test/support/advance_seconds";
 import { createMemoryDevice } from "@chancery/test/support/memory_device";
 import {
   createNetworkError,
@@ -37,20 +38,12 @@ function startQueue({ device = createMemoryDevice(), errors = [] } = {}) {
   return { queue, device, attempts, enqueueText, getSentPayloads };
 }
 
-async function advanceSeconds(seconds) {
-  for (let elapsed = 0; elapsed < seconds; elapsed++) {
-    await flushPromises();
-    mock.timers.tick(1000);
-  }
-  await flushPromises();
-}
-
 test("retries wait 2, 4, 8, 16, 32, 60 and 60 seconds", async () => {
   const { attempts, enqueueText } = startQueue({
     errors: Array(7).fill(createNetworkError())
   });
   enqueueText("one");
-  await advanceSeconds(200);
+  await advanceSeconds(mock, 200);
   assert.deepEqual(
     attempts
       .slice(1)
@@ -79,7 +72,7 @@ test("a new item waits behind one in backoff", async () => {
   enqueueText("one");
   await flushPromises();
   enqueueText("two");
-  await advanceSeconds(2);
+  await advanceSeconds(mock, 2);
   assert.deepEqual(getSentPayloads(), ["one", "one", "two"]);
 });
 

@@ -1,6 +1,7 @@
 import {
   ApiError,
   clientEventSchemas,
+  isPlainMessage,
   parseInput,
   type ClientEventType,
   type ReadMessagesInput,
@@ -9,10 +10,7 @@ import {
 import type { z } from "zod";
 import type { ServerContext } from "../context";
 import { recallMessage } from "../service/chat/message_changes";
-import {
-  isPlainMessage,
-  sendPlainMessages
-} from "../service/chat/plain_messages";
+import { sendPlainMessages } from "../service/chat/plain_messages";
 import { markMessagesRead } from "../service/chat/read_receipts";
 import { sendRichMessage } from "../service/chat/rich_messages";
 import { BatchLanes } from "./batch_lanes";

@@ -27,6 +27,7 @@ export class RealtimeConnection {
   /** The next deadline: a reconnect, a ping, or a response timeout. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private refusedTokenCount = 0;
   private clockOffsetMs = 0;
   private unsubscribeFromNetwork: Unsubscribe | null = null;
 
@@ -117,6 +118,7 @@ export class RealtimeConnection {
     }
     if (frame.type === "session.ready") {
       this.failureCount = 0;
+      this.refusedTokenCount = 0;
       this.store.setState({ status: "ready" });
     }
     this.events.emit(frame.type, frame.data);
@@ -127,12 +129,13 @@ export class RealtimeConnection {
     this.sendFrame({ type: "session.ping", data: {} });
   }
 
-  /** Only the first failure skips the backoff, so a server that refuses every token causes no tight loop. */
+  /** Only the first refusal skips the backoff, so a server that refuses every token causes no tight loop. */
   private async refreshToken(rejectedToken: string): Promise<void> {
+    this.refusedTokenCount += 1;
     const newToken = await this.tokens
       .refreshAccessToken(rejectedToken)
       .catch(() => null);
-    if (newToken && this.failureCount === 1) this.connect();
+    if (newToken && this.refusedTokenCount === 1) this.connect();
   }
 
   private scheduleReconnect(): void {

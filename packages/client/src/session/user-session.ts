@@ -3,6 +3,7 @@ import { v4 as createId } from "uuid";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
 import { ApiClient } from "../api/api-client";
+import { ChatClient } from "../chat/chat-client";
 import { RealtimeConnection } from "../realtime/realtime-connection";
 import { SendQueue } from "../send-queue/send-queue";
 import { registerRequestSender } from "../send-queue/queued-requests";
@@ -24,6 +25,7 @@ export class UserSession {
   readonly api: ApiClient;
   readonly realtime: RealtimeConnection;
   readonly sendQueue: SendQueue;
+  readonly chat: ChatClient;
   private isStopped = false;
 
   constructor(
@@ -52,6 +54,14 @@ export class UserSession {
       unsentStore: this.stores.unsent
     });
     registerRequestSender(this.sendQueue, this.api);
+    this.chat = new ChatClient({
+      userId: user.id,
+      api: this.api,
+      realtime: this.realtime,
+      sendQueue: this.sendQueue,
+      stores: this.stores,
+      files: options.files
+    });
   }
 
   start(): void {
@@ -62,6 +72,7 @@ export class UserSession {
     this.realtime.events.subscribe("topic.change", ({ topic }) => {
       if (topic === "accounts") void this.reloadUser();
     });
+    this.chat.start();
     this.realtime.start();
     this.sendQueue.start();
   }

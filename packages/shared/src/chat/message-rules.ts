@@ -6,7 +6,8 @@ import type {
   MessageHistoryQuery,
   MessageQuote,
   MessageReaction,
-  ReactionInput
+  ReactionInput,
+  SendMessageInput
 } from "./message-schemas";
 
 const MAX_QUOTE_LENGTH = 120;
@@ -26,6 +27,16 @@ export type QuoteSource = Pick<
 export interface SeqWindow {
   firstSeq: number;
   lastSeq: number;
+}
+
+/** Whether the message refers to no other record, so that the server can batch it and stores it as sent. */
+export function isPlainMessage(input: SendMessageInput): boolean {
+  return (
+    input.kind === "text" &&
+    !input.replyToId &&
+    !input.forwardedFromId &&
+    !input.mentionIds?.length
+  );
 }
 
 /** `now` must follow the server's clock. */
@@ -126,7 +137,7 @@ export function getMessageText({ kind, body, media }: MessageContent): string {
 
 export function createMessageQuote(
   source: QuoteSource,
-  viewerJoinedSeq: number
+  viewerJoinedSeq = 1
 ): MessageQuote {
   if (source.seq < viewerJoinedSeq) return { status: "hidden" };
   if (source.state === "recalled") return { status: "recalled" };

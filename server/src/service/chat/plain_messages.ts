@@ -12,16 +12,6 @@ import { answerRepeatedMessage, deliverMessage } from "./delivery";
 
 type SendRequest = SocketRequest<SendMessageInput>;
 
-/** Whether the message refers to no other record, so that the batch statement makes every check that it needs. */
-export function isPlainMessage(input: SendMessageInput): boolean {
-  return (
-    input.kind === "text" &&
-    !input.replyToId &&
-    !input.forwardedFromId &&
-    !input.mentionIds?.length
-  );
-}
-
 function convertToNewMessage({ session, input }: SendRequest): NewMessage {
   const { id, conversationId, kind, body } = input;
   return {

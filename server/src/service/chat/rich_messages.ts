@@ -99,7 +99,7 @@ async function sendNewMessage(
   const laterMemberIds = conversation.memberIds.filter(
     id => !viewerIds.includes(id)
   );
-  const quote = createMessageQuote(source, source.seq);
+  const quote = createMessageQuote(source);
   transaction.afterCommit(() => {
     deliverMessage(hub, request.session, { ...message, quote }, viewerIds);
     hub.sendToUsers(laterMemberIds, {
