@@ -1,2 +1,4 @@
 export * from "./actions";
+export * from "./details";
 export * from "./routes";
+export * from "./schemas";

@@ -86,7 +86,11 @@ CREATE TABLE audit_events (
   subject_user_id uuid REFERENCES users,
   -- The path of the affected unit at that time; it decides which admins see the event.
   unit_path_ids uuid[] NOT NULL,
+  unit_path text NOT NULL,
   details jsonb NOT NULL
 );
-CREATE INDEX audit_events_subject ON audit_events (subject_user_id, id);
-CREATE INDEX audit_events_actor ON audit_events (actor_id, id);
+CREATE INDEX audit_events_at ON audit_events (at, id);
+CREATE INDEX audit_events_action ON audit_events (action, at);
+CREATE INDEX audit_events_subject ON audit_events (subject_user_id, at);
+CREATE INDEX audit_events_actor ON audit_events (actor_id, at);
+CREATE INDEX audit_events_unit ON audit_events USING gin (unit_path_ids);
