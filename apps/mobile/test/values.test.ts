@@ -73,3 +73,14 @@ test("the response cache evicts its oldest entry, also across a restart", () => 
     1
   ]);
 });
+
+test("the response cache drops an entry that it cannot update", () => {
+  const storage = new MemoryStorage();
+  const cache = new ResponseCache(new JsonStore(storage, ""));
+  cache.writeResponse("key", "old");
+  jest.spyOn(storage, "set").mockImplementation(() => {
+    throw new Error("Storage is full");
+  });
+  cache.writeResponse("key", "new");
+  expect(cache.readResponse("key")).toBeUndefined();
+});

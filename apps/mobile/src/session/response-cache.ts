@@ -24,9 +24,14 @@ export class ResponseCache {
     const [oldestHash] = this.queryHashes;
     if (oldestHash && this.queryHashes.size > MAX_CACHED_RESPONSES)
       this.deleteResponse(oldestHash);
-    // A refetch only reorders the index, which is not worth a write of its own.
-    if (isNew) this.store.writeValue(INDEX_KEY, [...this.queryHashes]);
-    this.store.writeValue(KEY_PREFIX + queryHash, data);
+    try {
+      // A refetch only reorders the index, which is not worth a write of its own.
+      if (isNew) this.store.writeValue(INDEX_KEY, [...this.queryHashes]);
+      this.store.writeValue(KEY_PREFIX + queryHash, data);
+    } catch {
+      // Full storage must not fail the query, and must not keep an older response either.
+      this.deleteResponse(queryHash);
+    }
   }
 
   deleteResponse(queryHash: string): void {

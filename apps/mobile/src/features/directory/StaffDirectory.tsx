@@ -38,7 +38,7 @@ export function StaffDirectory({
           person={user}
           subtitle={subtitle}
           trailing={renderStatus(user)}
-          onPress={() => navigation.push("Person", { userId: user.id })}
+          onPress={() => navigation.navigate("Person", { userId: user.id })}
         />
       )}
     />

@@ -94,7 +94,7 @@ function PersonDetails({ user }: { user: User }): ReactNode {
           unitsBelowRoot?.map(({ name }) => name).join(" / ") || user.unitName
         }
         actionIcon={ChevronRight}
-        onPress={() => navigation.push("Unit", { unitId: user.unitId })}
+        onPress={() => navigation.navigate("Unit", { unitId: user.unitId })}
       />
       <DetailRow
         label={t("directory.fields.phone")}
