@@ -1,6 +1,8 @@
 import { MAX_LOGIN_FAILURES } from "@chancery/shared";
+import { findAccountCode } from "../support/memory_mailer";
 import { generateRandomHex } from "../support/test_environment";
 import { generateIdentity } from "../support/test_server";
+import { waitUntil } from "../support/wait_until";
 import {
   expect,
   expectAccessible,
@@ -28,6 +30,30 @@ test("a new member activates the account with the mailed code", async ({
   await pressButton(page, "Activate and sign in");
 
   await expect(page.getByRole("tab", { name: "Directory" })).toBeVisible();
+});
+
+test("a new e-mail address is confirmed with the code sent to the old one", async ({
+  server,
+  openApp
+}) => {
+  const user = await server.createUser();
+  const { email } = generateIdentity();
+  await server.admin.call("updateUser", {
+    params: { id: user.id },
+    body: { email }
+  });
+  const mail = await waitUntil(() =>
+    server.mailer.messages.find(({ text }) => String(text).includes(email))
+  );
+  const page = await openApp(null);
+
+  await pressButton(page, "Confirm new e-mail");
+  await fillField(page, "Work ID or e-mail", user.workId);
+  await fillField(page, "Code", findAccountCode(mail.text)!);
+  await pressButton(page, "Confirm");
+
+  await expect(page.getByRole("status")).toContainText("is confirmed");
+  expect((await user.call("getAccount")).email).toBe(email);
 });
 
 test("a locked account shows its unlock time in the phone's time zone", async ({

@@ -7,7 +7,9 @@ import {
 } from "@chancery/shared";
 import { FakeServer } from "@chancery/test/fake/fake_server";
 import { useNavigation } from "@react-navigation/native";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useState } from "react";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { z } from "zod";
 import {
   DateField,
@@ -16,9 +18,10 @@ import {
   SelectField,
   TextField,
   useDraftForm,
+  usePrompt,
   useSchemaForm
 } from "../src/components/form";
-import { Button, QueuedItemRow } from "../src/components/ui";
+import { Button, Input, QueuedItemRow, Sheet } from "../src/components/ui";
 import { PeopleField, UnitField } from "../src/features/directory";
 import { useApiMutation, useQueuedRequests } from "../src/hooks";
 import { DeviceError } from "../src/platform";
@@ -216,6 +219,75 @@ describe("directory picker", () => {
     await pressButton("Unit: Choose");
     await pressButton("Budget");
     expect((await submitForm()).unitId).toBe(budget.id);
+  });
+});
+
+describe("overlays", () => {
+  function CommentSheet() {
+    const [isOpen, setIsOpen] = useState(true);
+    const [text, setText] = useState("");
+    return (
+      <Sheet
+        isOpen={isOpen}
+        title="Decision"
+        hasUnsavedChanges={text !== ""}
+        onClose={() => setIsOpen(false)}
+      >
+        <Input label="Comment" value={text} onChangeText={setText} />
+      </Sheet>
+    );
+  }
+
+  function performSystemBack() {
+    if (Platform.OS === "android")
+      act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    else
+      fireEvent(
+        screen.getByRole("button", { name: "Dismiss" }),
+        "accessibilityEscape"
+      );
+  }
+
+  test("the system's back action closes a sheet and keeps its screen", async () => {
+    await renderForm();
+    await pressButton("Kind: Taxi");
+    await screen.findByRole("radio", { name: "Hotel" });
+    performSystemBack();
+    expect(screen.queryByRole("radio", { name: "Hotel" })).toBeNull();
+    expect(screen.getByLabelText("Title")).toBeOnTheScreen();
+  });
+
+  test("a sheet keeps its input mounted while the user types", async () => {
+    await renderScreen(CommentSheet);
+    const input = await screen.findByLabelText("Comment");
+    fireEvent.changeText(input, "A");
+    expect(input).toBeOnTheScreen();
+  });
+
+  test("a sheet asks before typed text is lost", async () => {
+    await renderScreen(CommentSheet);
+    await fillField("Comment", "Agreed");
+    await pressButton("Dismiss");
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  test("a prompt keeps its text after a refusal", async () => {
+    await renderScreen(function RenameButton() {
+      const prompt = usePrompt();
+      const options = {
+        title: "Rename",
+        label: "Name",
+        confirmLabel: "Save",
+        schema: schema.shape.title,
+        onSubmit: () => Promise.reject(createFieldError("name", "forbidden"))
+      };
+      return <Button label="Rename" onPress={() => prompt(options)} />;
+    });
+    await pressButton("Rename");
+    await fillField("Name", "Minutes");
+    await pressButton("Save");
+    await screen.findByText(/do not have permission/);
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Minutes");
   });
 });
 
