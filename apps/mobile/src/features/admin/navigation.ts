@@ -1,5 +1,11 @@
 import type { ScreenMap } from "../../navigation";
+import { restrictToAdmins } from "./restrict-to-admins";
+import { AdminConsoleScreen } from "./screens/AdminConsoleScreen";
 
-export type AdminParamList = Record<never, never>;
+export type AdminParamList = {
+  AdminConsole: undefined;
+};
 
-export const adminScreens: ScreenMap<AdminParamList> = {};
+export const adminScreens: ScreenMap<AdminParamList> = {
+  AdminConsole: restrictToAdmins(AdminConsoleScreen)
+};

@@ -1,4 +1,5 @@
 import type { Role } from "@chancery/shared";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ComponentType } from "react";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
@@ -23,7 +24,16 @@ export interface WorkbenchTile {
 }
 
 /** In display order within each section. */
-export const workbenchTiles: WorkbenchTile[] = [];
+export const workbenchTiles: WorkbenchTile[] = [
+  {
+    section: "management",
+    labelKey: "admin.title",
+    icon: ShieldCheck,
+    color: "violet",
+    minimumRole: "admin",
+    onPress: navigation => navigation.navigate("AdminConsole")
+  }
+];
 
 /** Rendered below the built-in sections, for tiles that come from the server. */
 export const dynamicSections: ComponentType[] = [];

@@ -1,5 +1,12 @@
 export const admin = {
-  text: {},
+  text: {
+    title: "Admin Console",
+    adminsOnly: "Only admins can use the Admin Console.",
+    leaveConsole: "Leave the console",
+    unitPages: "Rules and reports",
+    chooseUnit: "Choose a unit",
+    changeUnit: "Change"
+  },
   errors: {
     unit_name_has_separator: "A unit's name cannot contain a slash.",
     unit_name_taken: "A unit with this name already exists here.",

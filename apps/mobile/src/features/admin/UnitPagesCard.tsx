@@ -1,0 +1,46 @@
+import Network from "lucide-react-native/icons/network";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Row, RowGroup, Text } from "../../components/ui";
+import { useCurrentUser } from "../../hooks";
+import { useDirectoryPicker, useUnitTree } from "../directory";
+import { unitPages } from "./console-pages";
+import { ConsolePageRows } from "./ConsolePageRows";
+
+/** The per-unit pages, for the admin's own unit or one that they pick. */
+export function UnitPagesCard(): ReactNode {
+  const { t } = useTranslation();
+  const { unitId, unitName } = useCurrentUser();
+  const openPicker = useDirectoryPicker();
+  const [pickedId, setPickedId] = useState<string>();
+  const unit = useUnitTree().data?.findUnit(pickedId ?? unitId) ?? {
+    id: unitId,
+    name: unitName
+  };
+
+  async function pickUnit(): Promise<void> {
+    const selection = await openPicker({
+      title: t("admin.chooseUnit"),
+      kind: "units",
+      withinUnitId: unitId
+    });
+    if (selection) setPickedId(selection.units[0]?.id);
+  }
+
+  return (
+    <RowGroup title={t("admin.unitPages")}>
+      <Row
+        title={unit.name}
+        icon={Network}
+        iconColor="blue"
+        trailing={
+          <Text variant="captionStrong" color="accent">
+            {t("admin.changeUnit")}
+          </Text>
+        }
+        onPress={pickUnit}
+      />
+      <ConsolePageRows pages={unitPages} recordId={unit.id} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,2 @@
+export * from "./restrict-to-admins";
+export * from "./use-share-export";
