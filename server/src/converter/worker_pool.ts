@@ -30,9 +30,11 @@ export class WorkerPool {
     }
   }
 
-  /** Starts a worker, if there is none, ahead of a task that is expected soon. */
+  /** Starts every worker ahead of tasks that are expected soon. */
   warmUp(): void {
-    if (this.usedSlotCount === 0) this.releaseWorker(this.acquireWorker());
+    const length = this.options.maxWorkerCount - this.usedSlotCount;
+    const workers = Array.from({ length }, () => this.acquireWorker());
+    for (const worker of workers.reverse()) this.releaseWorker(worker);
   }
 
   close(): void {
