@@ -14,11 +14,15 @@ import type {
   LocalFile,
   TransferOptions
 } from "../adapters";
+import { convertToBinaryString } from "./binary-string";
 import {
   createNetworkError,
   isUnauthorizedError,
   parseResponse
 } from "./errors";
+
+// Hermes has this global, but React Native's types omit it.
+declare function btoa(binaryString: string): string;
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -106,6 +110,20 @@ export class ApiClient {
     await this.sendAuthorized(headers =>
       files.downloadFile({ url: serverUrl + path, headers, file, ...transfer })
     );
+  }
+
+  /** Returns the response to `GET path` as base64. It is held in memory, so use this for small files only. */
+  async downloadBase64(path: string): Promise<string> {
+    let body = "";
+    await this.sendAuthorized(async headers => {
+      const { status, data } = await this.http.get<ArrayBuffer>(path, {
+        headers,
+        responseType: "arraybuffer"
+      });
+      body = convertToBinaryString(data);
+      return { status, text: status === 200 ? "" : body };
+    });
+    return btoa(body);
   }
 
   private async sendAuthorized(

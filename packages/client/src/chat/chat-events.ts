@@ -1,11 +1,11 @@
 import {
   containsSeq,
-  getAttachmentId,
   getUnreadRanges,
   listMessageUserIds,
   type Message
 } from "@chancery/shared";
 import { EventEmitter } from "../event-emitter";
+import { resolveFileSource } from "../files/file-references";
 import type { ChatConversation } from "./chat-conversation";
 import type { ChatServices } from "./chat-services";
 
@@ -30,7 +30,7 @@ export function createChatEvents({
   replica,
   people,
   sync,
-  files
+  fileCache
 }: ChatServices): EventEmitter<ChatEvents> {
   const events = new EventEmitter<ChatEvents>();
 
@@ -60,14 +60,13 @@ export function createChatEvents({
   );
   replica.events.subscribe("messageErased", message => {
     const attachmentUrls = listAttachmentUrls(message);
-    for (const url of attachmentUrls)
-      void files.deleteFile({
-        name: "",
-        size: 0,
-        mime: "",
-        ...message.media,
-        id: getAttachmentId(url)
-      });
+    for (const url of attachmentUrls) {
+      const name =
+        url === message.attachmentUrl ? message.media?.name : undefined;
+      void fileCache.evictAttachment(
+        resolveFileSource(url, name ?? "poster.jpg")
+      );
+    }
     events.emit("messageRecalled", {
       conversationId: message.conversationId,
       messageId: message.id,

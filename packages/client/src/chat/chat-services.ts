@@ -1,5 +1,5 @@
-import type { FileTransport } from "../adapters";
 import type { ApiClient } from "../api/api-client";
+import type { FileCache } from "../files/file-cache";
 import type { RealtimeConnection } from "../realtime/realtime-connection";
 import type { SendQueue } from "../send-queue/send-queue";
 import type { UserStores } from "../storage/user-stores";
@@ -15,7 +15,7 @@ export interface ChatOptions {
   realtime: RealtimeConnection;
   sendQueue: SendQueue;
   stores: UserStores;
-  files: FileTransport;
+  fileCache: FileCache;
 }
 
 export interface ChatServices extends ChatOptions {

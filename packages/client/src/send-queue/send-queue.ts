@@ -6,6 +6,7 @@ import { isTransientError } from "../api/errors";
 import { uploadAttachment } from "../api/upload-attachment";
 import { getBackoffDelayMs } from "../backoff";
 import { EventEmitter } from "../event-emitter";
+import type { DraftUploads } from "../files/draft-uploads";
 import type { JsonStore } from "../storage/json-store";
 import {
   SEND_TIMEOUT_MS,
@@ -18,6 +19,8 @@ import { QueueStore, type QueueState } from "./queue-store";
 interface SendQueueOptions extends Pick<ClientOptions, "network" | "files"> {
   api: ApiClient;
   unsentStore: JsonStore;
+  /** Files that a form has uploaded already are not sent again. */
+  draftUploads?: DraftUploads;
 }
 
 /** Resolves once the server has committed `payload`, and rejects with an `ApiError`. Must be idempotent. */
@@ -184,6 +187,7 @@ export class SendQueue {
     file: LocalFile,
     signal: AbortSignal
   ): Promise<void> {
+    if (await this.options.draftUploads?.waitForUpload(file.id)) return;
     try {
       await uploadAttachment(this.options.api, file, {
         signal,

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
 import { ApiClient } from "../api/api-client";
 import { ChatClient } from "../chat/chat-client";
+import { DraftUploads } from "../files/draft-uploads";
+import { FileCache } from "../files/file-cache";
 import { RealtimeConnection } from "../realtime/realtime-connection";
 import { SendQueue } from "../send-queue/send-queue";
 import { registerRequestSender } from "../send-queue/queued-requests";
@@ -24,6 +26,8 @@ export class UserSession {
   readonly stores: UserStores;
   readonly api: ApiClient;
   readonly realtime: RealtimeConnection;
+  readonly fileCache: FileCache;
+  readonly uploads: DraftUploads;
   readonly sendQueue: SendQueue;
   readonly chat: ChatClient;
   private isStopped = false;
@@ -48,10 +52,13 @@ export class UserSession {
     this.stores = openUserStores(options.storage);
     this.api = new ApiClient(options, tokenManager);
     this.realtime = new RealtimeConnection(options, tokenManager);
+    this.fileCache = new FileCache(this.api, options.files);
+    this.uploads = new DraftUploads(this.api, this.stores.cache);
     this.sendQueue = new SendQueue({
       ...options,
       api: this.api,
-      unsentStore: this.stores.unsent
+      unsentStore: this.stores.unsent,
+      draftUploads: this.uploads
     });
     registerRequestSender(this.sendQueue, this.api);
     this.chat = new ChatClient({
@@ -60,7 +67,7 @@ export class UserSession {
       realtime: this.realtime,
       sendQueue: this.sendQueue,
       stores: this.stores,
-      files: options.files
+      fileCache: this.fileCache
     });
   }
 
@@ -80,6 +87,8 @@ export class UserSession {
   stop(): void {
     this.isStopped = true;
     this.sendQueue.stop();
+    this.uploads.cancelUploads();
+    this.fileCache.cancelDownloads();
     this.realtime.stop();
     this.stores.cache.close();
     this.stores.unsent.close();

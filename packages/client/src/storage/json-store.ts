@@ -2,7 +2,7 @@ import type { KeyValueStorage } from "../adapters";
 
 /** JSON values under one key prefix. */
 export class JsonStore {
-  private isClosed = false;
+  isClosed = false;
 
   constructor(
     private readonly storage: KeyValueStorage,

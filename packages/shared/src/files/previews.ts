@@ -6,9 +6,10 @@ export const DEFAULT_PAGE_WIDTH_PIXELS = 1240;
 export const MAX_PAGE_WIDTH_PIXELS = 2480;
 const MIN_PAGE_WIDTH_PIXELS = 320;
 
+export const THUMBNAIL_SIZES = ["small", "large"] as const;
+export type ThumbnailSize = (typeof THUMBNAIL_SIZES)[number];
 /** The longer edge of each thumbnail size. */
 export const THUMBNAIL_EDGE_PIXELS = { small: 360, large: 960 };
-export type ThumbnailSize = keyof typeof THUMBNAIL_EDGE_PIXELS;
 
 const OFFICE_KINDS: FileKind[] = ["document", "spreadsheet", "presentation"];
 const PREVIEWABLE_KINDS: FileKind[] = ["pdf", "text", "image", ...OFFICE_KINDS];
@@ -73,5 +74,5 @@ export const documentPageQuerySchema = z.object({
 });
 
 export const thumbnailQuerySchema = z.object({
-  size: z.enum(["small", "large"]).default("small")
+  size: z.enum(THUMBNAIL_SIZES).default("small")
 });
