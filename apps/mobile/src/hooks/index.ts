@@ -5,6 +5,7 @@ export * from "./use-api-call";
 export * from "./use-api-mutation";
 export * from "./use-api-pages";
 export * from "./use-api-query";
+export * from "./use-cached-file";
 export * from "./use-connection";
 export * from "./use-debounced-value";
 export * from "./use-draft";

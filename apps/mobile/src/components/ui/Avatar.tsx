@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { avatarColors, radius } from "../../styles";
 import { Icon } from "./Icon";
+import { RemoteImage } from "./RemoteImage";
 import { Text } from "./Text";
 
 const DIAMETERS = { tiny: 24, small: 36, medium: 40, large: 48, profile: 116 };
@@ -31,6 +32,7 @@ function getInitial(name: string): string {
 /** Decorative: the name is expected beside it. */
 export function Avatar({
   name,
+  url,
   size = "medium",
   isGroup
 }: AvatarProps): ReactNode {
@@ -59,6 +61,13 @@ export function Avatar({
           {getInitial(name)}
         </Text>
       )}
+      {url ? (
+        <RemoteImage
+          isTransparent
+          source={url}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

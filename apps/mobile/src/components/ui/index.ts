@@ -33,6 +33,7 @@ export * from "./PeriodSwitcher";
 export * from "./ProgressBar";
 export * from "./QueryView";
 export * from "./QueuedItemRow";
+export * from "./RemoteImage";
 export * from "./Row";
 export * from "./Screen";
 export * from "./ScreenHeader";

@@ -1,0 +1,21 @@
+export {
+  formFileSchema,
+  getFileUrl,
+  listLocalFiles,
+  type FormFile
+} from "@chancery/client";
+export { RemoteImage } from "../../components/ui";
+export * from "./AttachmentRow";
+export * from "./fields/AttachmentsField";
+export * from "./fields/PhotoGridField";
+export * from "./FileIcon";
+export { PhotoGrid } from "./pictures/PhotoGrid";
+export * from "./use-file-chooser";
+export * from "./use-file-picker";
+export * from "./use-open-attachment";
+export * from "./use-share-file";
+export * from "./voice/HoldToTalkButton";
+export * from "./voice/RecordingPill";
+export * from "./voice/use-voice-recorder";
+export type { VoiceRecorderController } from "./voice/voice-recorder-controller";
+export * from "./voice/VoiceClipPlayer";

@@ -1,0 +1,65 @@
+import type { LocalFile } from "@chancery/client";
+import { MAX_ATTACHMENT_BYTES } from "@chancery/shared";
+import { useTranslation } from "react-i18next";
+import { useToast } from "../../components/ui";
+import { useFormatters } from "../../i18n";
+import {
+  usePlatform,
+  type DocumentPickerOptions,
+  type LocalImage,
+  type LocalMedia,
+  type LocalVideo,
+  type MediaLibraryOptions
+} from "../../platform";
+
+/** Each method resolves with nothing if the user cancels or the pick fails, which it has then explained. */
+export interface FilePicker {
+  takePhoto: () => Promise<LocalImage[]>;
+  recordVideo: () => Promise<LocalVideo[]>;
+  pickFromLibrary: (options: MediaLibraryOptions) => Promise<LocalMedia[]>;
+  pickDocuments: (options?: DocumentPickerOptions) => Promise<LocalFile[]>;
+}
+
+function getPickedFile(item: LocalFile | LocalMedia): LocalFile {
+  return "file" in item ? item.file : item;
+}
+
+/** Files larger than `maxBytes` are refused, and the others of the same pick are kept. */
+export function useFilePicker(maxBytes = MAX_ATTACHMENT_BYTES): FilePicker {
+  const { t } = useTranslation();
+  const { formatFileSize } = useFormatters();
+  const { showError, showToast } = useToast();
+  const { documentPicker, mediaPicker, files } = usePlatform();
+
+  async function runPicker<Item extends LocalFile | LocalMedia>(
+    pickItems: () => Promise<Item[]>
+  ): Promise<Item[]> {
+    try {
+      const items = await pickItems();
+      const refusedFiles = items
+        .map(getPickedFile)
+        .filter(file => file.size > maxBytes);
+      if (refusedFiles.length > 0) {
+        const names = refusedFiles.map(file => file.name).join(", ");
+        showToast(
+          t("files.tooLarge", { names, limit: formatFileSize(maxBytes) }),
+          { tone: "danger" }
+        );
+        await Promise.all(refusedFiles.map(file => files.deleteFile(file)));
+      }
+      return items.filter(item => !refusedFiles.includes(getPickedFile(item)));
+    } catch (error) {
+      showError(error);
+      return [];
+    }
+  }
+
+  return {
+    takePhoto: () => runPicker(async () => [await mediaPicker.takePhoto()]),
+    recordVideo: () => runPicker(async () => [await mediaPicker.recordVideo()]),
+    pickFromLibrary: options =>
+      runPicker(() => mediaPicker.pickFromLibrary(options)),
+    pickDocuments: options =>
+      runPicker(() => documentPicker.pickDocuments(options))
+  };
+}
