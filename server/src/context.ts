@@ -34,4 +34,6 @@ export interface Actor {
   unitId: string;
   /** Unit ids from the root down to and including `unitId`. */
   unitPathIds: string[];
+  /** The time at which rights that expire, such as a deputy's, are judged for this request. */
+  authenticatedAt: Date;
 }

@@ -29,17 +29,19 @@ export async function insertSession(
 }
 
 /** Runs for every request, so it is a prepared statement. */
-export function selectActor(
+export async function selectActor(
   database: Queryable,
-  sessionId: string
+  sessionId: string,
+  authenticatedAt: Date
 ): Promise<Actor | null> {
-  return database.oneOrNone({
+  const row = await database.oneOrNone<Omit<Actor, "authenticatedAt">>({
     name: "select_actor",
     text: `SELECT users.id, sessions.id AS session_id, work_id, users.name, role, unit_id, path_ids AS unit_path_ids
            FROM sessions JOIN users ON users.id = user_id JOIN units ON units.id = unit_id
            WHERE sessions.id = $1 AND status = 'active'`,
     values: [sessionId]
   });
+  return row && { ...row, authenticatedAt };
 }
 
 /** Matches the current or the previous refresh token. */

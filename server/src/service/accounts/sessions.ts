@@ -68,7 +68,9 @@ export async function authenticateToken(
   accessToken: string
 ): Promise<Actor> {
   const sessionId = verifyAccessToken(context, accessToken);
-  const actor = sessionId && (await selectActor(context.database, sessionId));
+  const actor =
+    sessionId &&
+    (await selectActor(context.database, sessionId, context.clock.now()));
   if (!actor)
     throw new ApiError(
       401,

@@ -12,17 +12,17 @@ import { requireActiveUsers } from "../directory/users";
 import { attachFiles } from "../files/attachment_owners";
 import { requireVisibleMessage } from "./access";
 
-type SendRequest = SocketRequest<SendMessageInput>;
+type SendRequest = SocketRequest<SendMessageInput> & { now: Date };
 
 /** Gives the message its own attachment records, and completes `media` from the file. */
 async function attachMedia(
   transaction: Transaction,
-  { session, input }: SendRequest,
+  { session, input, now }: SendRequest,
   { attachmentUrl, media }: Pick<SendMessageInput, "attachmentUrl" | "media">
 ): Promise<Pick<MessageContent, "attachmentUrl" | "media"> | undefined> {
   if (!attachmentUrl) return undefined;
   // A socket outlives changes of role and unit, which decide the files that its user may attach.
-  const actor = await selectActor(transaction, session.sessionId);
+  const actor = await selectActor(transaction, session.sessionId, now);
   if (!actor)
     throw new ApiError(401, "unauthorized", "The session was revoked");
 

@@ -46,7 +46,10 @@ async function storeMessage(
   { memberIds }: Conversation
 ): Promise<Message> {
   const { session, input } = request;
-  const content = await resolveMessageContent(transaction, request);
+  const content = await resolveMessageContent(transaction, {
+    ...request,
+    now: clock.now()
+  });
   const { kind, body, ...contentDetails } = content;
   // Someone may have left while the message was queued, which must not fail it.
   const mentionIds = memberIds.filter(id => input.mentionIds?.includes(id));

@@ -6,6 +6,7 @@ import {
   type AttachmentOwnerType,
   type AttachmentRecord
 } from "../../repository/files/attachments";
+import { canReadApprovalRequest } from "../approvals/access";
 import { canReadMessage } from "../chat/access";
 
 type OwnerReadCheck = (
@@ -19,6 +20,7 @@ const allowAllStaff: OwnerReadCheck = () => Promise.resolve(true);
 /** Whoever may read the owner may read its attachments. An owner type without a check is unreadable. */
 const OWNER_READ_CHECKS: Partial<Record<AttachmentOwnerType, OwnerReadCheck>> =
   {
+    approval_request: canReadApprovalRequest,
     avatar: allowAllStaff,
     message: canReadMessage
   };

@@ -1,0 +1,74 @@
+import {
+  createNotFoundError,
+  isVisibleToAdmins,
+  type ApprovalRequest
+} from "@chancery/shared";
+import type { Actor, ServerContext } from "../../context";
+import type { Queryable, Transaction } from "../../db/database";
+import {
+  lockRequest,
+  selectRequest,
+  selectRequestAccessFacts
+} from "../../repository/approvals/requests";
+import { isInAdminScope } from "../admin/scope";
+
+/** Also decides who can read the request's files. */
+export async function canReadApprovalRequest(
+  database: Queryable,
+  actor: Actor,
+  id: string
+): Promise<boolean> {
+  const facts = await selectRequestAccessFacts(
+    database,
+    id,
+    actor.id,
+    actor.authenticatedAt
+  );
+  if (!facts) return false;
+  if (facts.applicantId === actor.id || facts.hasReachedUser) return true;
+  return (
+    facts.status !== "draft" &&
+    isVisibleToAdmins(facts.type) &&
+    isInAdminScope(actor, facts.applicantUnitPathIds)
+  );
+}
+
+/** The caller checks access. */
+export async function requireRequest(
+  { clock }: ServerContext,
+  database: Queryable,
+  id: string
+): Promise<ApprovalRequest> {
+  const request = await selectRequest(database, id, clock.now());
+  if (!request) throw createNotFoundError("Request", id);
+  return request;
+}
+
+async function requireReadableRequest(
+  context: ServerContext,
+  database: Queryable,
+  actor: Actor,
+  id: string
+): Promise<ApprovalRequest> {
+  if (!(await canReadApprovalRequest(database, actor, id)))
+    throw createNotFoundError("Request", id);
+  return requireRequest(context, database, id);
+}
+
+export function getRequest(
+  context: ServerContext,
+  actor: Actor,
+  id: string
+): Promise<ApprovalRequest> {
+  return requireReadableRequest(context, context.database, actor, id);
+}
+
+export async function lockReadableRequest(
+  context: ServerContext,
+  transaction: Transaction,
+  actor: Actor,
+  id: string
+): Promise<ApprovalRequest> {
+  await lockRequest(transaction, id);
+  return requireReadableRequest(context, transaction, actor, id);
+}

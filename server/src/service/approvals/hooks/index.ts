@@ -1,0 +1,40 @@
+import type {
+  PunchCorrection,
+  RequestType,
+  SubmittedForms
+} from "@chancery/shared";
+import {
+  assertCorrectionAcceptable,
+  recordApprovedCorrection,
+  recordApprovedTrip
+} from "../../attendance/approved_requests";
+import { leaveHooks } from "./leave";
+import type { RequestHooks } from "./types";
+
+const tripHooks: RequestHooks<SubmittedForms["trip"]> = {
+  applyApproval: recordApprovedTrip
+};
+
+const correctionHooks: RequestHooks<PunchCorrection> = {
+  async prepareSubmission({ context, transaction, actor }, request) {
+    await assertCorrectionAcceptable(
+      context,
+      transaction,
+      actor.id,
+      request.formData
+    );
+    return request;
+  },
+  applyApproval: recordApprovedCorrection
+};
+
+const HOOKS: Partial<Record<RequestType, RequestHooks>> = {
+  leave: leaveHooks,
+  trip: tripHooks,
+  correction: correctionHooks
+};
+
+/** A type whose schema says everything needs no hooks. */
+export function getRequestHooks(type: RequestType): RequestHooks {
+  return HOOKS[type] ?? {};
+}

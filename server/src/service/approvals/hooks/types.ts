@@ -1,0 +1,30 @@
+import type { RequestFormData } from "@chancery/shared";
+import type { Actor, ServerContext } from "../../../context";
+import type { Transaction } from "../../../db/database";
+import type { RequestContent } from "../../../repository/approvals/requests";
+
+export interface SaveScope {
+  context: ServerContext;
+  transaction: Transaction;
+  /** The applicant. */
+  actor: Actor;
+}
+
+/** What a request type does on the server beyond its schema. Each hook runs in the transaction of the change. */
+export interface RequestHooks<Parsed = RequestFormData, Complete = Parsed> {
+  /** Adds fields that need the database. It also runs for drafts, so it must not write. */
+  completeForm?(scope: SaveScope, form: Parsed): Promise<Complete>;
+  /** May refuse the submission. Returns the content to store. */
+  prepareSubmission?(
+    scope: SaveScope,
+    request: { id: string; formData: Complete; attachments: string[] }
+  ): Promise<RequestContent>;
+  /** Runs when the last step is approved. */
+  applyApproval?(
+    context: ServerContext,
+    transaction: Transaction,
+    request: Complete & { requestId: string; userId: string }
+  ): Promise<void>;
+  /** Undoes `prepareSubmission` after a rejection or withdrawal. */
+  releaseRequest?(transaction: Transaction, requestId: string): Promise<void>;
+}
