@@ -57,8 +57,6 @@ export async function serveBrowserApp(options: {
   return describeApp(
     await preview({
       ...createViteConfig("production"),
-      // The proxy logs a stack trace for every page that closes with an open socket.
-      logLevel: "silent",
       build: { outDir: options.outputDirectory },
       preview: createListenOptions(options.serverUrl, 0)
     })

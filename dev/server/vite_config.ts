@@ -1,6 +1,6 @@
 import { join } from "node:path";
 import react from "@vitejs/plugin-react";
-import type { InlineConfig } from "vite";
+import { createLogger, type InlineConfig, type Logger } from "vite";
 
 // Libraries ship their react-native-web code in `.web` files. The app has none of its own.
 const EXTENSIONS = [
@@ -17,6 +17,20 @@ const EXTENSIONS = [
 // Some React Native libraries ship JSX in `.js` files.
 const MODULE_TYPES = { ".js": "jsx" } as const;
 
+const DISCONNECT_PATTERN =
+  /proxy.*error[^]*(ECONNRESET|EPIPE|ended by the other party)/;
+
+/** The proxy would otherwise print a stack trace whenever a page reloads with an open socket. */
+function createQuietLogger(): Logger {
+  const logger = createLogger("warn", { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!DISCONNECT_PATTERN.test(message)) logger.error(message, options);
+    }
+  };
+}
+
 export function createViteConfig(
   mode: "development" | "production"
 ): InlineConfig {
@@ -26,7 +40,7 @@ export function createViteConfig(
     cacheDir: join(import.meta.dirname, "../.data/vite"),
     mode,
     logLevel: "warn",
-    clearScreen: false,
+    customLogger: createQuietLogger(),
     plugins: [react()],
     define: { __DEV__: String(mode === "development"), global: "globalThis" },
     resolve: {

@@ -86,6 +86,7 @@ function buildReleaseBundle(platform) {
     // Gradle and Xcode do not minify for Hermes either.
     "--minify=false",
     "--entry-file=index.js",
+    `--assets-dest=${path.join(outputDirectory, platform)}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`
   );
