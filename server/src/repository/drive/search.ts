@@ -1,0 +1,138 @@
+import type { DriveFilterOptions, DriveSearchQuery } from "@chancery/shared";
+import type { Actor } from "../../context";
+import { pgp, type Queryable } from "../../db/database";
+import {
+  buildCandidateDocumentsSql,
+  buildPhraseCheckSql,
+  type DocumentQuery
+} from "../documents/search";
+import { buildCanViewSql, REACHABLE_SPACE_IDS } from "./access_sql";
+
+// For a term in more documents than this, one scan of the items is faster than an index lookup for each.
+const MAX_INDEX_LOOKUP_COUNT = 5000;
+const MAX_FILTER_OPTION_COUNT = 200;
+
+export interface SearchTerm {
+  /** A tsquery literal for the item's name, tags and attribute values. */
+  labelQuery: string;
+  contentQuery: DocumentQuery;
+}
+
+export interface SearchMatch {
+  id: string;
+  /** The number of terms found in the item's name, tags and attribute values. */
+  rank: number;
+  updatedAt: string;
+}
+
+export type SearchFilters = Omit<DriveSearchQuery, "q" | "cursor" | "limit">;
+
+interface SearchPage {
+  afterKey: [rank: number, updatedAt: string, id: string] | null;
+  limit: number;
+}
+
+// IS TRUE keeps the subquery a hashed filter, which the planner cannot turn into a join.
+const IS_SEARCHABLE = `item.trash_root_id IS NULL AND item.parent_id IS NOT NULL
+  AND (item.space_id IN (${REACHABLE_SPACE_IDS})) IS TRUE`;
+
+/** The rows of the CTE `matches` that the actor can view. Access is evaluated once for each scope. */
+const VIEWABLE_MATCHES = `SELECT * FROM matches WHERE (scope_id IN (
+  SELECT scope_id FROM (SELECT DISTINCT scope_id FROM matches OFFSET 0) scope
+  WHERE ${buildCanViewSql("scope.scope_id")}
+)) IS TRUE`;
+
+function joinConditions(conditions: (string | undefined)[]): string {
+  return conditions.filter(Boolean).join(" AND ") || "true";
+}
+
+function buildFilterSql(filters: SearchFilters): string {
+  return joinConditions([
+    filters.folderId &&
+      "item.path_ids @> ARRAY[$(folderId)::uuid] AND item.id <> $(folderId)",
+    filters.tags && "item.tags @> $(tags)::text[]",
+    filters.kind && "item.kind = $(kind)",
+    filters.attributeName &&
+      (filters.attributeValue
+        ? "item.attributes ->> $(attributeName) = $(attributeValue)"
+        : "item.attributes ? $(attributeName)"),
+    filters.updatedFrom && "item.updated_at >= $(updatedFrom)",
+    filters.updatedTo && "item.updated_at < $(updatedTo)"
+  ]);
+}
+
+function buildLabelMatchSql({ labelQuery }: SearchTerm): string {
+  return `(item.search_vector @@ ${pgp.as.text(labelQuery)}::tsquery)`;
+}
+
+/** The items to test against every term. Only one branch of the union runs. */
+function buildCandidateItemsSql([firstTerm]: SearchTerm[]): string {
+  if (!firstTerm) return "drive_items";
+  const isRareSql = `(SELECT count(*) <= ${MAX_INDEX_LOOKUP_COUNT} FROM documents_0)`;
+  return `(
+    SELECT * FROM drive_items item WHERE ${isRareSql}
+      AND (sha256 = ANY(ARRAY(TABLE documents_0)) OR ${buildLabelMatchSql(firstTerm)})
+    UNION ALL
+    SELECT * FROM drive_items WHERE NOT ${isRareSql})`;
+}
+
+/** Viewable items in which each term matches the labels or the content: by rank, then newest first. */
+export function selectSearchMatches(
+  database: Queryable,
+  actor: Actor,
+  terms: SearchTerm[],
+  filters: SearchFilters,
+  page: SearchPage
+): Promise<SearchMatch[]> {
+  const documentCtes = terms.map(
+    ({ contentQuery }, index) =>
+      `documents_${index} AS MATERIALIZED (${buildCandidateDocumentsSql(contentQuery)}),`
+  );
+  const termConditions = terms.map(
+    (term, index) =>
+      `(item.sha256 IN (TABLE documents_${index}) OR ${buildLabelMatchSql(term)})`
+  );
+  const phraseConditions = terms.map(
+    ({ contentQuery }, index) =>
+      `(label_matches[${index + 1}] OR ${buildPhraseCheckSql(contentQuery, "sorted.sha256")})`
+  );
+  return database.any(
+    `WITH ${documentCtes.join(" ")} matches AS MATERIALIZED (
+       SELECT id, scope_id, sha256, updated_at,
+         ARRAY[${terms.map(buildLabelMatchSql).join(", ")}]::boolean[] AS label_matches
+       FROM ${buildCandidateItemsSql(terms)} item
+       WHERE ${joinConditions([IS_SEARCHABLE, buildFilterSql(filters), ...termConditions])}
+     )
+     SELECT id, rank, updated_at FROM (
+       SELECT * FROM (${VIEWABLE_MATCHES}) viewable,
+         LATERAL (SELECT cardinality(array_remove(label_matches, false)) AS rank) ranking
+       WHERE ${page.afterKey ? "(rank, updated_at, id) < ($(afterKey:list))" : "true"}
+       ORDER BY rank DESC, updated_at DESC, id DESC OFFSET 0
+     ) sorted
+     WHERE ${joinConditions(phraseConditions)}
+     ORDER BY rank DESC, updated_at DESC, id DESC LIMIT $(limit)`,
+    { actor, ...filters, ...page }
+  );
+}
+
+export function selectFilterOptions(
+  database: Queryable,
+  actor: Actor
+): Promise<DriveFilterOptions> {
+  return database.one(
+    `WITH matches AS MATERIALIZED (
+       SELECT scope_id, tags, attributes FROM drive_items item
+       WHERE (tags <> '{}' OR attributes <> '{}') AND ${IS_SEARCHABLE}
+     ), viewable AS (${VIEWABLE_MATCHES})
+     SELECT
+       ARRAY(
+         SELECT tag FROM viewable, unnest(tags) tag
+         GROUP BY tag ORDER BY count(*) DESC, tag LIMIT $(limit)
+       ) AS tags,
+       ARRAY(
+         SELECT json_build_object('name', key, 'value', value) FROM viewable, jsonb_each_text(attributes)
+         GROUP BY key, value ORDER BY key, value LIMIT $(limit)
+       ) AS attributes`,
+    { actor, limit: MAX_FILTER_OPTION_COUNT }
+  );
+}
