@@ -79,9 +79,12 @@ export function tokenizeText(
   text: string,
   mode: TokenizerMode = "prose"
 ): Token[] {
-  return [...text.matchAll(SEGMENT_PATTERN)].flatMap(segment =>
-    tokenizeSegment(segment, mode)
-  );
+  // This runs for every chat message, and flatMap is markedly slower than a loop.
+  const tokens: Token[] = [];
+  for (const segment of text.matchAll(SEGMENT_PATTERN)) {
+    for (const token of tokenizeSegment(segment, mode)) tokens.push(token);
+  }
+  return tokens;
 }
 
 export function parseQueryTerms(
@@ -103,7 +106,8 @@ export function parseQueryTerms(
 }
 
 function quoteLexeme(lexeme: string): string {
-  return `'${lexeme.replace(/['\\]/g, "$&$&")}'`;
+  // A replacer function is faster than the pattern "$&$&".
+  return `'${lexeme.replace(/['\\]/g, character => character + character)}'`;
 }
 
 /** A literal for `$(value)::tsvector`. Split long text into chunks first: phrases need exact positions. */
