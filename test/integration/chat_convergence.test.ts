@@ -5,10 +5,15 @@ import {
   ApiError,
   countSeqs,
   getUnreadRanges,
+  MAX_PAGE_SIZE,
   REACTION_EMOJIS
 } from "@chancery/shared";
 import fc from "fast-check";
-import { openChat, waitForFirstLoad } from "../support/chat_clients";
+import {
+  openChat,
+  startChatClients,
+  waitForFirstLoad
+} from "../support/chat_clients";
 import { createRealTarget, startClient } from "../support/contract_targets";
 import { startSuiteServer } from "../support/suite_server";
 import { waitUntil } from "../support/wait_until";
@@ -202,3 +207,33 @@ test("after random actions and faults, every client equals a fresh fetch", conte
     ),
     { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true }
   ));
+
+test("a client follows a server that was restored from a backup", async context => {
+  const [ann] = await startChatClients(context, createRealTarget(server));
+  ann.sendText("in the backup");
+  await ann.waitForMessage(ann.sendText("after the backup"));
+  await server.context.database.none(
+    `DELETE FROM messages WHERE conversation_id = $(id) AND seq > 1;
+     UPDATE conversations SET last_seq = 1 WHERE id = $(id)`,
+    { id: ann.id }
+  );
+  await ann.chat.refreshConversations();
+  await ann.waitForMessage(ann.sendText("after the restore"));
+  assert.deepEqual(
+    ann.messages.map(({ body }) => body),
+    ["in the backup", "after the restore"]
+  );
+});
+
+test("catch-up brings more recalls than fit in one page", async context => {
+  const [ann, bo] = await startChatClients(context, createRealTarget(server));
+  server.clock.advanceTime(0);
+  const ids = Array.from({ length: MAX_PAGE_SIZE + 1 }, () =>
+    ann.sendText("zanzibar")
+  );
+  await bo.waitForMessage(ids.at(-1));
+  bo.setOnline(false);
+  for (const id of ids) await ann.chat.recallMessage(id);
+  await bo.chat.refreshConversations();
+  assert.doesNotMatch(bo.getStoredText(), /zanzibar/);
+});

@@ -108,6 +108,16 @@ test("the newest 1,000 messages can be read offline after a restart", async cont
   assert.deepEqual(getShownSeqs(bo), listSeqs(11, 1010));
 });
 
+test("after missing more than 1,000 messages, catch-up fetches the newest 1,000", async context => {
+  const { ann, bo } = await startPair(context);
+  await sendTexts(ann, 1);
+  bo.setOnline(false);
+  await sendTexts(ann, MAX_CACHED_MESSAGES + 9);
+  bo.setOnline(true);
+  await flushPromises();
+  assert.deepEqual(getShownSeqs(bo), listSeqs(11, 1010));
+});
+
 test("an incoming message rewrites one chunk of the cache", async context => {
   const { ann, bo } = await startPair(context);
   await sendTexts(ann, 110);

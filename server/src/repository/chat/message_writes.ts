@@ -42,7 +42,7 @@ export interface InsertedMessage {
 }
 
 // The sorted input and the lateral subquery lock conversations in id order, so batches cannot deadlock.
-// Subqueries instead of joins keep the cached plan on index lookups, whatever the tables' sizes were when it was made.
+// With joins instead of subqueries, a plan cached while the tables were small could scan them for every batch.
 const INSERT_MESSAGES_SQL = `
   WITH input AS MATERIALIZED (
     SELECT * FROM ROWS FROM (json_to_recordset($1) AS (id uuid, "conversationId" uuid, "senderId" uuid,

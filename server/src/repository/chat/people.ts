@@ -22,12 +22,16 @@ export function selectMessageRecipients(
   message: Message
 ): Promise<MessageRecipient[]> {
   return database.any(
-    `SELECT ${PERSON_COLUMNS}, seen_seqs @> $(seq)::bigint AS has_read, users.id <> ALL(member_ids) AS has_left
-     FROM ${USERS_WITH_UNITS}
-     JOIN conversation_members ON user_id = users.id
-     JOIN conversations ON conversations.id = conversation_id
-     WHERE conversation_id = $(conversationId) AND user_id <> $(senderId)
-       AND joined_seq <= $(seq) AND (left_seq IS NULL OR left_seq >= $(seq))
+    `SELECT ${PERSON_COLUMNS}, users.id = ANY(reader_ids) AS has_read, users.id <> ALL(member_ids) AS has_left
+     FROM (
+       SELECT array_agg(user_id) AS recipient_ids,
+         coalesce(array_agg(user_id) FILTER (WHERE seen_seqs @> $(seq)::bigint), '{}') AS reader_ids,
+         coalesce(array_agg(user_id) FILTER (WHERE left_seq IS NULL), '{}') AS member_ids
+       FROM conversation_members
+       WHERE conversation_id = $(conversationId) AND user_id <> $(senderId)
+         AND joined_seq <= $(seq) AND (left_seq IS NULL OR left_seq >= $(seq))
+     ) recipients, ${USERS_WITH_UNITS}
+     WHERE users.id = ANY(recipient_ids)
      ORDER BY users.sort_name, users.id`,
     message
   );

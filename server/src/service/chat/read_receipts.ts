@@ -7,6 +7,7 @@ import {
   type ServerFrame
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
+import { groupBy } from "../../group_by";
 import { selectMessageRecipients } from "../../repository/chat/people";
 import {
   insertReadMarks,
@@ -17,19 +18,6 @@ import type { SocketRequest } from "../../websocket/socket_connection";
 import { requireVisibleMessage } from "./access";
 
 type ReadRequest = SocketRequest<ReadMessagesInput>;
-
-function groupResults<Key>(
-  results: ReadResult[],
-  getKey: (result: ReadResult) => Key
-): Map<Key, ReadResult[]> {
-  const groups = new Map<Key, ReadResult[]>();
-  for (const result of results) {
-    const group = groups.get(getKey(result));
-    if (group) group.push(result);
-    else groups.set(getKey(result), [result]);
-  }
-  return groups;
-}
 
 function createReadFrame(
   { session, input }: ReadRequest,
@@ -61,10 +49,7 @@ function publishReads(
     createReadFrame(request, newReads),
     session
   );
-  for (const [senderId, receipts] of groupResults(
-    newReads,
-    read => read.senderId
-  )) {
+  for (const [senderId, receipts] of groupBy(newReads, read => read.senderId)) {
     const visibleReceipts = receipts.filter(
       receipt => receipt.receiptRevision !== null
     );
@@ -86,7 +71,7 @@ export async function markMessagesRead(
     context.database,
     requests.map(({ session, input }) => ({ ...input, userId: session.userId }))
   );
-  const resultsByIndex = groupResults(allResults, result => result.index);
+  const resultsByIndex = groupBy(allResults, result => result.index);
 
   const errors: BatchErrors<ReadRequest> = new Map();
   requests.forEach((request, index) => {
