@@ -1,3 +1,4 @@
+import { setImmediate as finishEventLoopPoll } from "node:timers/promises";
 import { ApiError } from "@chancery/shared";
 import { isStatementRefusal } from "../db/errors";
 
@@ -87,7 +88,9 @@ export class BatchLanes<Request> {
     if (lane.openBatch && lane.openBatch.requests.length < MAX_BATCH_SIZE)
       return lane.openBatch;
     const requests: Request[] = [];
-    const result = lane.tail.then(() => {
+    const result = lane.tail.then(async () => {
+      // Frames that have already arrived on other sockets join this batch.
+      await finishEventLoopPoll();
       if (lane.openBatch?.requests === requests) lane.openBatch = null;
       return this.writeRequests(requests);
     });
