@@ -1,8 +1,13 @@
 import type { ComponentType, PropsWithChildren } from "react";
+import { ChatVisibilityProvider } from "../features/chat";
 import { FileCacheMaintenance } from "../features/files/FileCacheMaintenance";
+import { ScreenshotActionProvider } from "../features/screenshot";
 
 /** Wrap every signed-in screen, sheet and dialog, outermost first. They cannot open a sheet or a dialog themselves. */
-export const sessionProviders: ComponentType<PropsWithChildren>[] = [];
+export const sessionProviders: ComponentType<PropsWithChildren>[] = [
+  ChatVisibilityProvider,
+  ScreenshotActionProvider
+];
 
 /** Mounted beside the screens while a user is signed in, for background work such as reminders. */
 export const sessionComponents: ComponentType[] = [FileCacheMaintenance];

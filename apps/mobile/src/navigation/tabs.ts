@@ -1,7 +1,10 @@
 import BookUser from "lucide-react-native/icons/book-user";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ComponentType } from "react";
 import type { IconComponent } from "../components/ui";
+import { useUnreadMessageCount } from "../features/chat";
+import { MessagesScreen } from "../features/chat/screens/MessagesScreen";
 import { DirectoryScreen } from "../features/directory/screens/DirectoryScreen";
 import { WorkbenchScreen } from "../features/workbench/screens/WorkbenchScreen";
 import type { TabParamList } from "./types";
@@ -15,6 +18,12 @@ export interface TabDefinition {
 
 /** From left to right. The app opens on the first. */
 export const tabs: TabDefinition[] = [
+  {
+    name: "Messages",
+    icon: MessageCircle,
+    component: MessagesScreen,
+    useBadgeCount: useUnreadMessageCount
+  },
   { name: "Directory", icon: BookUser, component: DirectoryScreen },
   { name: "Workbench", icon: LayoutGrid, component: WorkbenchScreen }
 ];

@@ -24,6 +24,10 @@ export const lightColors = {
   chatCanvas: "#E5DDD5",
   ownBubble: "#D9FDD3",
   ownBubbleTextSecondary: "#56646D",
+  ownBubbleAccent: "#007D63",
+  bubbleInset: "rgba(17, 27, 33, 0.06)",
+  messageHighlight: "#FFF3B8",
+  pictureScrim: "rgba(0, 0, 0, 0.58)",
   highlight: "#FFF59D",
   onHighlight: "#111B21"
 };
@@ -56,6 +60,10 @@ export const darkColors: Colors = {
   chatCanvas: "#0B141A",
   ownBubble: "#005C4B",
   ownBubbleTextSecondary: "#BBC4C9",
+  ownBubbleAccent: "#7AE3C3",
+  bubbleInset: "rgba(0, 0, 0, 0.22)",
+  messageHighlight: "#3D2F14",
+  pictureScrim: "rgba(0, 0, 0, 0.58)",
   highlight: "#A26B1C",
   onHighlight: "#FFFFFF"
 };

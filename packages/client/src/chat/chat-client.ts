@@ -1,4 +1,5 @@
 import {
+  chatPersonSchema,
   createMessageQuote,
   type ChatPerson,
   type ConversationSettingsInput,
@@ -129,6 +130,11 @@ export class ChatClient {
   ): MessageQuote | undefined {
     const source = this.services.replica.readMessage(conversationId, seq);
     return source && createMessageQuote(source);
+  }
+
+  /** Adds a person from the directory to `peopleStore`. */
+  cachePerson(person: ChatPerson): void {
+    this.services.people.savePeople([chatPersonSchema.parse(person)]);
   }
 
   async recallMessage(id: string): Promise<void> {

@@ -5,13 +5,15 @@ import {
   type MessageMedia
 } from "@chancery/shared";
 import type { LocalFile } from "../adapters";
+import { listLocalFiles, type FormFile } from "../files/file-references";
 
 interface Dimensions {
   width: number;
   height: number;
 }
 
-type OutgoingAttachment = { file: LocalFile } & (
+/** A `file` with a `url` is already an attachment, and is not uploaded again. */
+type OutgoingAttachment = { file: FormFile } & (
   | { kind: "file" }
   | ({ kind: "image" } & Dimensions)
   | ({
@@ -81,5 +83,5 @@ export function listOutgoingFiles(content: OutgoingContent): LocalFile[] {
   if (!("file" in content)) return [];
   return content.kind === "video" && content.thumbnail
     ? [content.thumbnail.file, content.file]
-    : [content.file];
+    : listLocalFiles([content.file]);
 }

@@ -27,6 +27,22 @@ export function QueueStatusPill({ item }: { item: QueueItem }): ReactNode {
   );
 }
 
+/** Returns a function that asks before it discards the send queue's item `id`. */
+export function useDiscardQueuedItem(): (id: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { sendQueue } = useSession();
+  const confirm = useConfirm();
+  return async id => {
+    const isConfirmed = await confirm({
+      title: t("common.queue.discardTitle"),
+      message: t("common.queue.discardMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true
+    });
+    if (isConfirmed) sendQueue.discardItem(id);
+  };
+}
+
 interface QueuedItemRowProps extends Pick<
   RowProps,
   "subtitle" | "icon" | "iconColor" | "leading"
@@ -47,17 +63,7 @@ export function QueuedItemRow({
   const { t } = useTranslation();
   const { sendQueue } = useSession();
   const showActionSheet = useActionSheet();
-  const confirm = useConfirm();
-
-  async function discardItem(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t("common.queue.discardTitle"),
-      message: t("common.queue.discardMessage"),
-      confirmLabel: t("common.discard"),
-      isDestructive: true
-    });
-    if (isConfirmed) sendQueue.discardItem(item.id);
-  }
+  const discardItem = useDiscardQueuedItem();
 
   function showActions(): void {
     showActionSheet({
@@ -76,7 +82,7 @@ export function QueuedItemRow({
           label: t("common.discard"),
           icon: Trash,
           isDestructive: true,
-          onPress: discardItem
+          onPress: () => discardItem(item.id)
         }
       ]
     });

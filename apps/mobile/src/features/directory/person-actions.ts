@@ -1,6 +1,7 @@
 import type { User } from "@chancery/shared";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
+import { messagePersonAction } from "../chat";
 
 export interface PersonAction {
   labelKey: TranslationKey;
@@ -10,4 +11,4 @@ export interface PersonAction {
 }
 
 /** From left to right, on the page of any other active person. */
-export const personActions: PersonAction[] = [];
+export const personActions: PersonAction[] = [messagePersonAction];

@@ -1,9 +1,5 @@
 import type { FormFile } from "@chancery/client";
-import {
-  attachmentSchema,
-  getFileKind,
-  type Attachment
-} from "@chancery/shared";
+import { attachmentSchema, getFileKind } from "@chancery/shared";
 import Download from "lucide-react-native/icons/download";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Share2 from "lucide-react-native/icons/share-2";
@@ -16,38 +12,15 @@ import {
   Screen,
   SheetPanel,
   useOverlay,
-  useToast,
   type PressHandler,
   type ScreenProps
 } from "../../components/ui";
-import { useDownloadProgress, useSession } from "../../hooks";
+import { useDownloadProgress } from "../../hooks";
 import { useFormatters } from "../../i18n";
-import { usePlatform } from "../../platform";
-import { attachmentActions, type AttachmentAction } from "./attachment-actions";
+import { attachmentActions } from "./attachment-actions";
+import { AttachmentActionRow } from "./AttachmentActionRow";
+import { useSaveToPhotos } from "./use-save-to-photos";
 import { useShareFile } from "./use-share-file";
-
-interface ActionRowProps extends AttachmentAction {
-  attachment: Attachment;
-  onSelect: (handler: PressHandler) => void;
-}
-
-function ActionRow({
-  labelKey,
-  icon,
-  useHandler,
-  attachment,
-  onSelect
-}: ActionRowProps): ReactNode {
-  const { t } = useTranslation();
-  const handleAttachment = useHandler();
-  return (
-    <ActionSheetRow
-      label={t(labelKey)}
-      icon={icon}
-      onPress={() => onSelect(() => handleAttachment(attachment))}
-    />
-  );
-}
 
 function DownloadProgress({ fileId }: { fileId: string }): ReactNode {
   const { t } = useTranslation();
@@ -73,21 +46,14 @@ export function ViewerScreen({
 }: ViewerScreenProps): ReactNode {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
-  const { fileCache } = useSession();
-  const { cameraRoll } = usePlatform();
-  const { showToast } = useToast();
   const openOverlay = useOverlay();
   const shareFile = useShareFile();
+  const saveToPhotos = useSaveToPhotos();
   const isMedia = ["image", "video"].includes(getFileKind(file.name));
   // Undefined for a local file, and for one that is not an attachment.
   const attachment = attachmentSchema.safeParse(file).data;
   const hasMenu =
     isMedia || (attachment !== undefined && attachmentActions.length > 0);
-
-  async function saveToPhotos(): Promise<void> {
-    await cameraRoll.saveFile(await fileCache.fetchFile(file));
-    showToast(t("files.savedToPhotos"));
-  }
 
   async function showMenu(): Promise<void> {
     const runAction = await openOverlay<PressHandler>(close => (
@@ -96,12 +62,12 @@ export function ViewerScreen({
           <ActionSheetRow
             label={t("files.saveToPhotos")}
             icon={Download}
-            onPress={() => close(saveToPhotos)}
+            onPress={() => close(() => saveToPhotos(file))}
           />
         )}
         {attachment &&
           attachmentActions.map(action => (
-            <ActionRow
+            <AttachmentActionRow
               key={action.labelKey}
               {...action}
               attachment={attachment}

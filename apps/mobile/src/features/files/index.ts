@@ -5,6 +5,9 @@ export {
   type FormFile
 } from "@chancery/client";
 export { RemoteImage } from "../../components/ui";
+export { attachmentActions } from "./attachment-actions";
+export { attachmentSources, type AttachmentSource } from "./attachment-sources";
+export * from "./AttachmentActionRow";
 export * from "./AttachmentRow";
 export * from "./fields/AttachmentsField";
 export * from "./fields/PhotoGridField";
@@ -13,6 +16,7 @@ export { PhotoGrid } from "./pictures/PhotoGrid";
 export * from "./use-file-chooser";
 export * from "./use-file-picker";
 export * from "./use-open-attachment";
+export * from "./use-save-to-photos";
 export * from "./use-share-file";
 export * from "./voice/HoldToTalkButton";
 export * from "./voice/RecordingPill";

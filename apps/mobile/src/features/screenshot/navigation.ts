@@ -1,5 +1,12 @@
 import type { ScreenMap } from "../../navigation";
+import type { LocalImage } from "../../platform";
+import { ScreenshotScreen } from "./screens/ScreenshotScreen";
 
-export type ScreenshotParamList = Record<never, never>;
+export type ScreenshotParamList = {
+  /** The screen deletes `image` when it closes. */
+  Screenshot: { image: LocalImage };
+};
 
-export const screenshotScreens: ScreenMap<ScreenshotParamList> = {};
+export const screenshotScreens: ScreenMap<ScreenshotParamList> = {
+  Screenshot: ScreenshotScreen
+};

@@ -1,6 +1,7 @@
 import { createId } from "@chancery/client";
 import { useCallback, type ReactNode } from "react";
 import { Keyboard } from "react-native";
+import { useStore } from "zustand";
 import { useOverlayOwner, useOverlayStore } from "./overlay-store";
 
 type OpenOverlay = <Result>(
@@ -31,5 +32,12 @@ export function useOverlay(): OpenOverlay {
         });
       }),
     [overlayStore, owner]
+  );
+}
+
+/** Whether a sheet, a dialog or a picker covers the screen. */
+export function useHasOpenOverlay(): boolean {
+  return useStore(useOverlayStore().store, entries =>
+    entries.some(({ isClosing }) => !isClosing)
   );
 }

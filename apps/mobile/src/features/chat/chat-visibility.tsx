@@ -1,0 +1,37 @@
+import {
+  createContext,
+  useState,
+  type PropsWithChildren,
+  type ReactNode
+} from "react";
+import { createStore, type StoreApi } from "zustand";
+import { useRequiredContext } from "../../hooks";
+
+interface ChatVisibility {
+  /** The chat whose screen is focused, while the app is in the foreground and unlocked. */
+  visibleConversationId: string | null;
+  /** Set by the biometric lock, so that the messages under it stay unread. */
+  isAppLocked: boolean;
+}
+
+const ChatVisibilityContext = createContext<StoreApi<ChatVisibility> | null>(
+  null
+);
+
+export function ChatVisibilityProvider({
+  children
+}: PropsWithChildren): ReactNode {
+  const [store] = useState(() =>
+    createStore<ChatVisibility>(() => ({
+      visibleConversationId: null,
+      isAppLocked: false
+    }))
+  );
+  return (
+    <ChatVisibilityContext value={store}>{children}</ChatVisibilityContext>
+  );
+}
+
+export function useChatVisibility(): StoreApi<ChatVisibility> {
+  return useRequiredContext(ChatVisibilityContext, "ChatVisibilityProvider");
+}

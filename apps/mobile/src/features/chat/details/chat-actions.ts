@@ -1,0 +1,21 @@
+import type { IconComponent } from "../../../components/ui";
+import type { TranslationKey } from "../../../i18n";
+import type { AppNavigation } from "../../../navigation";
+import type { TileColor } from "../../../styles";
+
+interface ChatActionTarget {
+  conversationId: string;
+  title: string;
+  /** The active members other than the user. */
+  memberIds: string[];
+}
+
+interface ChatAction {
+  labelKey: TranslationKey;
+  icon: IconComponent;
+  color: TileColor;
+  onPress: (navigation: AppNavigation, target: ChatActionTarget) => unknown;
+}
+
+/** From top to bottom, on the details screen of every chat. */
+export const chatActions: ChatAction[] = [];
