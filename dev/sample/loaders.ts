@@ -1,9 +1,15 @@
+import { loadSampleAttendance, loadSampleWorkCalendar } from "./attendance";
 import { loadSampleChats } from "./chats";
+import { loadSampleCheckIns } from "./check_ins";
 import { loadSampleContacts } from "./contacts";
 import type { SampleOffice } from "./sample_office";
 
 /** In dependency order. Each loader starts with the clock at the system time. */
 export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
+  loadSampleWorkCalendar,
   loadSampleContacts,
-  loadSampleChats
+  loadSampleChats,
+  // After any approved leave, trip or correction.
+  loadSampleAttendance,
+  loadSampleCheckIns
 ];

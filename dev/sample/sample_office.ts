@@ -1,4 +1,5 @@
 import type { RunningServer } from "@chancery/server/create_server";
+import type { Database } from "@chancery/server/db/database";
 import { hashPassword } from "@chancery/server/service/accounts/secrets";
 import { createOrganization } from "@chancery/server/service/admin/operator_commands";
 import { UNIT_PATH_SEPARATOR } from "@chancery/shared";
@@ -14,6 +15,8 @@ import {
 /** What each feature's sample loader receives. Loaders use the HTTP API, and move `clock` to backdate records. */
 export interface SampleOffice {
   serverUrl: string;
+  /** For rows that are too many to create through the API. */
+  database: Database;
   clock: AdjustableClock;
   /** The real time at which loading began. Sample dates are relative to it. */
   now: Date;
@@ -86,6 +89,7 @@ export async function createSampleOffice(
 
   return {
     serverUrl: server.url,
+    database,
     clock,
     now: new Date(),
     users: [...usersByWorkId.values()],

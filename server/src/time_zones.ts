@@ -5,6 +5,9 @@ import { tzOffset } from "@date-fns/tz";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+const MAX_CACHED_OFFSETS = 20_000;
+
+const offsetCache = new Map<string, number>();
 
 export interface LocalDateTime {
   /** `yyyy-MM-dd` */
@@ -13,6 +16,10 @@ export interface LocalDateTime {
   time: string;
   /** `HH:mm:ss` */
   timeWithSeconds: string;
+}
+
+export function listTimeZones(): string[] {
+  return [...new Set([...Intl.supportedValuesOf("timeZone"), "UTC"])];
 }
 
 /** Throws a 400 for `field` unless `timeZone` exists. */
@@ -24,8 +31,20 @@ export function assertTimeZone(timeZone: string, field = "timeZone"): void {
   }
 }
 
-function getOffsetMs(timeZone: string, instantMs: number): number {
+export function getOffsetMs(timeZone: string, instantMs: number): number {
   return Math.round(tzOffset(timeZone, new Date(instantMs)) * MINUTE_MS);
+}
+
+/** Memoized, because a report converts the same few shift times for thousands of people and `Intl` is slow. */
+function getCachedOffsetMs(timeZone: string, instantMs: number): number {
+  const key = `${timeZone} ${instantMs}`;
+  let offsetMs = offsetCache.get(key);
+  if (offsetMs === undefined) {
+    if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
+    offsetMs = getOffsetMs(timeZone, instantMs);
+    offsetCache.set(key, offsetMs);
+  }
+  return offsetMs;
 }
 
 export function convertToLocal(
@@ -53,11 +72,11 @@ export function convertMinutesToInstant(
   timeZone: string
 ): Date {
   const wallClockMs = Date.parse(date) + minutes * MINUTE_MS;
-  const offsetBefore = getOffsetMs(timeZone, wallClockMs - DAY_MS);
-  const offsetAfter = getOffsetMs(timeZone, wallClockMs + DAY_MS);
+  const offsetBefore = getCachedOffsetMs(timeZone, wallClockMs - DAY_MS);
+  const offsetAfter = getCachedOffsetMs(timeZone, wallClockMs + DAY_MS);
   if (offsetBefore === offsetAfter) return new Date(wallClockMs - offsetBefore);
   const validOffset = [offsetBefore, offsetAfter].find(
-    offset => getOffsetMs(timeZone, wallClockMs - offset) === offset
+    offset => getCachedOffsetMs(timeZone, wallClockMs - offset) === offset
   );
   return new Date(wallClockMs - (validOffset ?? offsetBefore));
 }

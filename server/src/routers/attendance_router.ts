@@ -1,15 +1,38 @@
 import type { attendanceRoutes } from "@chancery/shared";
 import {
+  getAttendanceMonth,
+  getAttendanceToday
+} from "../service/attendance/own_attendance";
+import { createPunch } from "../service/attendance/punches";
+import { exportAttendanceReport } from "../service/attendance/report_export";
+import {
+  getAttendanceReport,
+  getAttendanceReportMember
+} from "../service/attendance/reports";
+import {
   changeUnitSetting,
   getUnitAttendanceSettings,
   setAttendanceRule,
   setWorkCalendar
 } from "../service/attendance/unit_settings";
+import { listTimeZones } from "../time_zones";
 import type { RouteHandlers } from "./http/route_handlers";
 
 export const attendanceRouter: RouteHandlers<typeof attendanceRoutes> = {
+  getAttendanceToday: ({ context, actor }) =>
+    getAttendanceToday(context, actor),
+  createPunch: ({ context, actor, body }) => createPunch(context, actor, body),
+  getAttendanceMonth: ({ context, actor, params }) =>
+    getAttendanceMonth(context, actor, params.month),
+  getAttendanceReport: ({ context, actor, params }) =>
+    getAttendanceReport(context, actor, params),
+  getAttendanceReportMember: ({ context, actor, params }) =>
+    getAttendanceReportMember(context, actor, params),
+  exportAttendanceReport: ({ context, actor, params, query }) =>
+    exportAttendanceReport(context, actor, params, query.language),
   getUnitAttendanceSettings: ({ context, actor, params }) =>
     getUnitAttendanceSettings(context, actor, params.id),
+  listTimeZones: () => Promise.resolve({ items: listTimeZones() }),
   setWorkCalendar: ({ context, actor, params, body }) =>
     setWorkCalendar(context, actor, params.id, body),
   removeWorkCalendar: ({ context, actor, params }) =>

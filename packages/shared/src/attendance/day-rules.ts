@@ -19,6 +19,8 @@ export interface Absence {
 export interface DayPlan {
   date: string;
   isWorkingDay: boolean;
+  /** Whether the account was active when the shift ended. */
+  isActive: boolean;
   /** A working day on which the account was active and had a rule throughout the shift. */
   isRequired: boolean;
   closeMs: number;
@@ -40,9 +42,9 @@ function isAtOrBefore(first: HalfDay, second: HalfDay): boolean {
   return first.half === "morning" || second.half === "afternoon";
 }
 
-/** Only a working day has absences. Leave taken during a trip counts as leave. */
+/** Only an active account's working day has absences. Leave taken during a trip counts as leave. */
 export function getDayAbsence(
-  { date, isWorkingDay }: DayPlan,
+  { date, isWorkingDay, isActive }: DayPlan,
   absences: Absence[]
 ): DayAbsence {
   function getKind(half: DayHalf): AbsenceKind | null {
@@ -55,7 +57,7 @@ export function getDayAbsence(
       .map(absence => absence.kind);
     return kinds.includes("leave") ? "leave" : (kinds[0] ?? null);
   }
-  if (!isWorkingDay) return { morning: null, afternoon: null };
+  if (!isWorkingDay || !isActive) return { morning: null, afternoon: null };
   return { morning: getKind("morning"), afternoon: getKind("afternoon") };
 }
 

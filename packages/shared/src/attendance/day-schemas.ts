@@ -6,7 +6,7 @@ import {
   localMonthSchema,
   localTimeSchema
 } from "../core";
-import { orgUnitSchema, userSchema } from "../directory";
+import { userSchema } from "../directory";
 import { attendanceRecordSchema, attendanceRuleSchema } from "./schemas";
 
 /** Every figure counts days. Once a month is over, `workingDays = present + leave + trip + missing`. */
@@ -55,11 +55,9 @@ export const attendanceTodaySchema = z.object({
   now: instantSchema,
   timeZone: z.string(),
   /** Lets the phone show the office's time without resolving `timeZone`. */
-  utcOffsetMinutes: z.number(),
+  utcOffsetMs: z.number(),
   rule: attendanceRuleSchema.nullable(),
-  day: attendanceDaySchema,
-  /** The units that the caller heads or administers. */
-  supervisedUnits: z.array(orgUnitSchema.pick({ id: true, name: true }))
+  day: attendanceDaySchema
 });
 export type AttendanceToday = z.infer<typeof attendanceTodaySchema>;
 
@@ -90,3 +88,11 @@ export const attendanceReportSchema = z.object({
   rows: z.array(reportRowSchema)
 });
 export type AttendanceReport = z.infer<typeof attendanceReportSchema>;
+
+export const attendanceReportParamsSchema = z.object({
+  unitId: idSchema,
+  month: localMonthSchema
+});
+export type AttendanceReportParams = z.infer<
+  typeof attendanceReportParamsSchema
+>;

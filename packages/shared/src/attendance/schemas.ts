@@ -9,7 +9,7 @@ import {
 import { orgUnitSchema } from "../directory";
 import { workCalendarSchema } from "./work-calendar";
 
-export const MAX_PUNCH_REASON_LENGTH = 500;
+const MAX_PUNCH_REASON_LENGTH = 500;
 const MAX_RADIUS_M = 100_000;
 
 export const coordinatesSchema = z.object({
@@ -40,13 +40,15 @@ export type AttendanceRule = z.infer<typeof attendanceRuleSchema>;
 export const punchTypeSchema = z.enum(["in", "out"]);
 export type PunchType = z.infer<typeof punchTypeSchema>;
 
-const reasonSchema = createTextSchema(MAX_PUNCH_REASON_LENGTH).trim();
+export const punchReasonSchema = createTextSchema(
+  MAX_PUNCH_REASON_LENGTH
+).trim();
 
 export const punchInputSchema = coordinatesSchema.extend({
   id: idSchema,
   type: punchTypeSchema,
   /** Required out of range. */
-  reason: reasonSchema.nullish(),
+  reason: punchReasonSchema.nullish(),
   isMocked: z.boolean().default(false)
 });
 export type PunchInput = z.infer<typeof punchInputSchema>;
@@ -80,7 +82,7 @@ export const punchCorrectionSchema = z.object({
   date: localDateSchema,
   type: punchTypeSchema,
   time: localTimeSchema,
-  reason: reasonSchema.min(1)
+  reason: punchReasonSchema.min(1)
 });
 export type PunchCorrection = z.infer<typeof punchCorrectionSchema>;
 

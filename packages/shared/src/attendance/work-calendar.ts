@@ -61,7 +61,10 @@ export const DEFAULT_WORK_CALENDAR: WorkCalendar = {
   extraWorkdays: []
 };
 
-export function isWorkingDay(calendar: WorkCalendar, date: string): boolean {
+export function isWorkingDay(
+  calendar: Pick<WorkCalendar, "weekdays" | "holidays" | "extraWorkdays">,
+  date: string
+): boolean {
   if (calendar.holidays.includes(date)) return false;
   return (
     calendar.weekdays.includes(getLocalWeekday(date)) ||

@@ -22,6 +22,8 @@ const MAX_ZONE_OFFSET_MS = 24 * 60 * 60_000;
 
 export interface ScheduledDay extends DayPlan {
   period: Period;
+  /** The units whose reports include this day. */
+  unitPathIds: string[];
   /** In milliseconds since the epoch. */
   shift: ShiftBounds;
 }
@@ -56,6 +58,15 @@ export function getShiftDate(period: Period, timeMs: number): string {
   );
 }
 
+function isDueInPeriod(period: Period, date: string): boolean {
+  return (
+    period.isActive &&
+    period.rule !== null &&
+    isWorkingDay(period.calendar, date) &&
+    getShiftInstants(period, date).start < period.toMs
+  );
+}
+
 /** A date is governed by the period in which its shift ended, so no later change can affect it. */
 function planDay(timeline: Timeline, date: string): ScheduledDay {
   const earliestMs = Date.parse(date) - MAX_ZONE_OFFSET_MS;
@@ -68,15 +79,19 @@ function planDay(timeline: Timeline, date: string): ScheduledDay {
   const periodsDuringShift = periods.filter(
     ({ fromMs, toMs }) => fromMs < shift.end && toMs > shift.start
   );
+  const firstPeriodInUnit = periods.find(
+    ({ toMs, unitPathIds }) => toMs >= period.toMs && unitPathIds.length > 0
+  );
   return {
     date,
     period,
+    unitPathIds: firstPeriodInUnit?.unitPathIds ?? [],
     shift,
     closeMs: shift.close,
+    isActive: period.isActive,
     isWorkingDay: isWorkingDay(period.calendar, date),
-    isRequired: [period, ...periodsDuringShift].every(
-      ({ isActive, rule, calendar }) =>
-        isActive && rule !== null && isWorkingDay(calendar, date)
+    isRequired: [period, ...periodsDuringShift].every(candidate =>
+      isDueInPeriod(candidate, date)
     )
   };
 }

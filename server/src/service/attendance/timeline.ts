@@ -57,29 +57,34 @@ export function buildTimeline(
     ...new Set(changeTimes.sort((first, second) => first - second))
   ];
 
-  const timeline: Timeline = [];
-  for (const fromMs of startTimes.reverse()) {
-    const nextPeriod = timeline[0];
+  const periods = startTimes.map((fromMs, index) => {
     const { unitPathIds = [], isActive = false } =
       memberships.findLast(membership => membership.effectiveMs <= fromMs) ??
       {};
-    const rule =
-      findSettingInForce(versions, "rule", unitPathIds, fromMs)?.value ?? null;
-    // Without a rule no day was judged, so the first calendar can extend backwards, which backdated leave needs.
-    const fallbackCalendar =
-      nextPeriod && !rule ? nextPeriod.calendar : DEFAULT_WORK_CALENDAR;
-    timeline.unshift({
+    return {
       fromMs,
-      toMs: nextPeriod?.fromMs ?? Infinity,
+      toMs: startTimes[index + 1] ?? Infinity,
       unitPathIds,
       isActive,
-      rule,
-      calendar:
-        findSettingInForce(versions, "calendar", unitPathIds, fromMs)?.value ??
-        fallbackCalendar
-    });
-  }
-  return timeline;
+      rule:
+        findSettingInForce(versions, "rule", unitPathIds, fromMs)?.value ??
+        null,
+      calendar: findSettingInForce(versions, "calendar", unitPathIds, fromMs)
+        ?.value
+    };
+  });
+
+  // No day was judged before the first setting, so a first calendar extends backwards, as backdated leave needs.
+  const firstConfigured = periods.find(
+    period => period.calendar ?? period.rule
+  );
+  return periods.map(period => {
+    const source =
+      firstConfigured && period.fromMs < firstConfigured.fromMs
+        ? firstConfigured
+        : period;
+    return { ...period, calendar: source.calendar ?? DEFAULT_WORK_CALENDAR };
+  });
 }
 
 /** The first period that lasts beyond the time that `getTimeMs` computes for it. */

@@ -1,3 +1,6 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import ClockCheck from "lucide-react-native/icons/clock-check";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
@@ -12,7 +15,29 @@ export interface ConsolePage {
 }
 
 /** Other features' pages for one unit, in display order. */
-export const unitPages: ConsolePage[] = [];
+export const unitPages: ConsolePage[] = [
+  {
+    labelKey: "attendance.calendar.title",
+    icon: CalendarDays,
+    color: "coral",
+    onPress: (navigation, unitId) =>
+      navigation.navigate("WorkCalendar", { unitId })
+  },
+  {
+    labelKey: "attendance.rule.title",
+    icon: ClockCheck,
+    color: "blue",
+    onPress: (navigation, unitId) =>
+      navigation.navigate("AttendanceRule", { unitId })
+  },
+  {
+    labelKey: "attendance.report.title",
+    icon: ChartColumn,
+    color: "green",
+    onPress: (navigation, unitId) =>
+      navigation.navigate("AttendanceReport", { unitId })
+  }
+];
 
 /** Other features' pages for one member, in display order. */
 export const memberPages: ConsolePage[] = [];

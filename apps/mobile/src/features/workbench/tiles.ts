@@ -1,4 +1,6 @@
 import type { Role } from "@chancery/shared";
+import ClockCheck from "lucide-react-native/icons/clock-check";
+import MapPin from "lucide-react-native/icons/map-pin";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ComponentType } from "react";
 import type { IconComponent } from "../../components/ui";
@@ -25,6 +27,20 @@ export interface WorkbenchTile {
 
 /** In display order within each section. */
 export const workbenchTiles: WorkbenchTile[] = [
+  {
+    section: "workday",
+    labelKey: "attendance.title",
+    icon: ClockCheck,
+    color: "blue",
+    onPress: navigation => navigation.navigate("Attendance")
+  },
+  {
+    section: "workday",
+    labelKey: "checkIns.title",
+    icon: MapPin,
+    color: "coral",
+    onPress: navigation => navigation.navigate("CheckIns")
+  },
   {
     section: "management",
     labelKey: "admin.title",

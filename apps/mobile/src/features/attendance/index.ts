@@ -1,0 +1,4 @@
+export * from "./location/location-text";
+export * from "./location/LocationStatus";
+export * from "./location/use-location-fix";
+export * from "./use-supervised-units";

@@ -1,0 +1,149 @@
+import { attendanceRuleInputSchema, isOvernightShift } from "@chancery/shared";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  FieldRow,
+  NumberField,
+  TimeField,
+  useSchemaForm
+} from "../../../components/form";
+import { Banner, Button, Card, useToast } from "../../../components/ui";
+import { useApiMutation } from "../../../hooks";
+import { useAppNavigation, type StackScreenProps } from "../../../navigation";
+import { usePlatform } from "../../../platform";
+import { describeAccuracy } from "../location/location-text";
+import { getProposedCalendar } from "../settings/proposed-calendar";
+import {
+  SettingFormScreen,
+  SettingLoader,
+  type SettingFormProps
+} from "../settings/SettingFormScreen";
+
+const DEFAULT_RADIUS_M = 200;
+// About 0.1 m.
+const COORDINATE_DECIMALS = 6;
+
+function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { location } = usePlatform();
+  const { showToast } = useToast();
+  const setRule = useApiMutation("setAttendanceRule");
+  const setCalendar = useApiMutation("setWorkCalendar");
+  const { rule, calendarUnit } = settings;
+  const calendar = getProposedCalendar(settings);
+  const form = useSchemaForm({
+    schema: attendanceRuleInputSchema,
+    defaultValues: rule ?? {
+      radiusM: DEFAULT_RADIUS_M,
+      shiftStart: calendar.dayStart,
+      shiftEnd: calendar.dayEnd
+    },
+    onSubmit: async body => {
+      const params = { id: unitId };
+      // Without a calendar the shift would be in UTC.
+      if (!calendarUnit)
+        await setCalendar.mutateAsync({ params, body: calendar });
+      await setRule.mutateAsync({ params, body });
+      showToast(t("attendance.settings.saved"));
+      navigation.goBack();
+    }
+  });
+  const { control } = form;
+  const [shiftStart, shiftEnd] = useWatch({
+    control,
+    name: ["shiftStart", "shiftEnd"]
+  });
+
+  function setCoordinate(name: "lat" | "lng", degrees: number): void {
+    form.setValue(name, Number(degrees.toFixed(COORDINATE_DECIMALS)), {
+      shouldDirty: true,
+      shouldValidate: true
+    });
+  }
+
+  async function fillCurrentLocation(): Promise<void> {
+    const fix = await location.getCurrentFix();
+    setCoordinate("lat", fix.latitude);
+    setCoordinate("lng", fix.longitude);
+    showToast(describeAccuracy(t, fix));
+  }
+
+  return (
+    <SettingFormScreen
+      kind="rule"
+      unitId={unitId}
+      settings={settings}
+      form={form}
+    >
+      <Card
+        title={t("attendance.rule.office")}
+        footnote={t("attendance.rule.coordinatesHint")}
+      >
+        <Button
+          isCompact
+          variant="secondary"
+          icon={LocateFixed}
+          label={t("attendance.rule.useMyLocation")}
+          onPress={fillCurrentLocation}
+        />
+        <FieldRow>
+          <NumberField
+            control={control}
+            name="lat"
+            keypad="signed"
+            label={t("attendance.rule.lat")}
+          />
+          <NumberField
+            control={control}
+            name="lng"
+            keypad="signed"
+            label={t("attendance.rule.lng")}
+          />
+        </FieldRow>
+        <NumberField
+          control={control}
+          name="radiusM"
+          keypad="integer"
+          label={t("attendance.rule.radius")}
+          unit={t("attendance.rule.radiusUnit")}
+        />
+      </Card>
+      <Card
+        title={t("attendance.rule.shift")}
+        footnote={t(
+          calendarUnit
+            ? "attendance.timesInZone"
+            : "attendance.rule.createsCalendar",
+          { timeZone: calendar.timeZone }
+        )}
+      >
+        <FieldRow>
+          <TimeField
+            control={control}
+            name="shiftStart"
+            label={t("attendance.rule.start")}
+          />
+          <TimeField
+            control={control}
+            name="shiftEnd"
+            label={t("attendance.rule.end")}
+          />
+        </FieldRow>
+        {isOvernightShift({ shiftStart, shiftEnd }) && (
+          <Banner message={t("attendance.rule.overnight")} />
+        )}
+      </Card>
+    </SettingFormScreen>
+  );
+}
+
+export function AttendanceRuleScreen({
+  route
+}: StackScreenProps<"AttendanceRule">): ReactNode {
+  return (
+    <SettingLoader kind="rule" unitId={route.params.unitId} form={RuleForm} />
+  );
+}
