@@ -1,4 +1,8 @@
-import { sendAccountCode, sendAccountCodeJob } from "../service/accounts/codes";
+import {
+  sendAccountCode,
+  sendAccountCodeJob,
+  sendBulkAccountCodeJob
+} from "../service/accounts/codes";
 import { deleteExpiredAccountData } from "../service/accounts/retention";
 import {
   defineJobHandler,
@@ -9,6 +13,10 @@ import {
 export const accountsJobs: JobHandler[] = [
   defineJobHandler(sendAccountCodeJob, sendAccountCode, {
     concurrency: 50,
+    timeoutSeconds: 120
+  }),
+  defineJobHandler(sendBulkAccountCodeJob, sendAccountCode, {
+    concurrency: 20,
     timeoutSeconds: 120
   }),
   defineScheduledJob(

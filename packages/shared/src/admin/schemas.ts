@@ -1,10 +1,23 @@
 import { z } from "zod";
-import { MAX_EMAIL_LENGTH } from "../accounts";
-import { createLineSchema, idSchema } from "../core";
-import { roleSchema, userStatusSchema } from "../directory";
+import { accountSchema, MAX_EMAIL_LENGTH } from "../accounts";
+import { approvalHandoverSchema } from "../approvals";
+import {
+  createLineSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  searchQuerySchema
+} from "../core";
+import {
+  orgUnitSchema,
+  roleSchema,
+  userStatusSchema,
+  userSummarySchema
+} from "../directory";
 
 export const UNIT_PATH_SEPARATOR = "/";
 export const MAX_UNIT_DEPTH = 20;
+export const MAX_UNIT_COUNT = 10_000;
 
 export const createUnitInputSchema = z.object({
   name: createLineSchema(100)
@@ -16,6 +29,16 @@ export const createUnitInputSchema = z.object({
   parentId: idSchema
 });
 export type CreateUnitInput = z.infer<typeof createUnitInputSchema>;
+
+export const updateUnitInputSchema = createUnitInputSchema
+  .extend({ headId: idSchema.nullable() })
+  .partial();
+export type UpdateUnitInput = z.infer<typeof updateUnitInputSchema>;
+
+export const unitOrderInputSchema = z.object({
+  /** Every child of the unit, in the new order. */
+  unitIds: z.array(idSchema).max(MAX_UNIT_COUNT)
+});
 
 const userFieldsSchema = z.object({
   // Without `@`, a login matches either a work ID or an e-mail address, never both.
@@ -38,9 +61,58 @@ export const createUserInputSchema = userFieldsSchema.extend({
 export type CreateUserInput = z.infer<typeof createUserInputSchema>;
 
 export const updateUserInputSchema = userFieldsSchema
-  .extend({ status: userStatusSchema })
+  .extend({
+    status: userStatusSchema,
+    /** Takes over the duties of a member who is disabled or loses the approver role. Defaults to the next head up. */
+    successorId: idSchema.nullable()
+  })
   .partial();
 export type UpdateUserInput = z.infer<typeof updateUserInputSchema>;
+
+export const memberStateSchema = z.enum([
+  "active",
+  "invited",
+  "locked",
+  "disabled"
+]);
+export type MemberState = z.infer<typeof memberStateSchema>;
+
+export const memberSchema = accountSchema.extend({
+  state: memberStateSchema,
+  isActivated: z.boolean(),
+  /** Null unless the account is locked now. */
+  lockedUntil: instantSchema.nullable()
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberCountsSchema = z.record(memberStateSchema, z.int());
+export type MemberCounts = z.infer<typeof memberCountsSchema>;
+
+export const memberListQuerySchema = pageQuerySchema.extend({
+  q: searchQuerySchema.optional(),
+  /** Direct members of this unit. Without it, everyone in the admin's scope. */
+  unitId: idSchema.optional(),
+  state: memberStateSchema.optional()
+});
+export type MemberListQuery = z.infer<typeof memberListQuerySchema>;
+
+export const memberHandoverSchema = z.object({
+  approvals: approvalHandoverSchema,
+  headedUnits: z.array(
+    orgUnitSchema.pick({ id: true, name: true }).extend({
+      /** A unit outside the admin's scope never passes to the successor whom they name. */
+      isInScope: z.boolean()
+    })
+  ),
+  groups: z.array(
+    z.object({
+      id: idSchema,
+      title: z.string(),
+      successor: userSummarySchema.nullable()
+    })
+  )
+});
+export type MemberHandover = z.infer<typeof memberHandoverSchema>;
 
 /** The query of a route that answers with a spreadsheet. */
 export const exportQuerySchema = z.object({

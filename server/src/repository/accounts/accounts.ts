@@ -55,14 +55,35 @@ export async function updatePasswordHash(
   );
 }
 
-export async function updatePendingEmail(
+export async function clearPendingEmail(
   database: Queryable,
-  userId: string,
-  email: string | null
+  userId: string
 ): Promise<void> {
   await database.none(
-    "UPDATE users SET pending_email = $(email) WHERE id = $(userId)",
-    { userId, email }
+    "UPDATE users SET pending_email = NULL WHERE id = $(userId)",
+    { userId }
+  );
+}
+
+export interface RequestedEmail {
+  userId: string;
+  email: string;
+}
+
+/** Replaces the address of an unactivated account, and stores that of an activated one as pending. */
+export function storeRequestedEmails(
+  database: Queryable,
+  requests: RequestedEmail[]
+): Promise<(RequestedEmail & { status: UserStatus; isPending: boolean })[]> {
+  // One statement decides under the row's lock, so a concurrent activation cannot come in between.
+  return database.any(
+    `UPDATE users SET
+       email = CASE WHEN password_hash IS NULL THEN request.email ELSE users.email END,
+       pending_email = CASE WHEN password_hash IS NOT NULL THEN request.email END
+     FROM jsonb_to_recordset($(requests:json)) AS request ("userId" uuid, email text)
+     WHERE users.id = request."userId"
+     RETURNING users.id AS user_id, request.email, status, pending_email IS NOT NULL AS is_pending`,
+    { requests }
   );
 }
 
@@ -78,12 +99,17 @@ export async function updateEmail(
 }
 
 /** Only an activated account counts: an unactivated admin may never be able to sign in. */
+export function selectActiveRootAdmins(
+  database: Queryable
+): Promise<Pick<Account, "id" | "unitId">[]> {
+  return database.any(
+    `SELECT users.id, unit_id FROM ${USERS_WITH_UNITS}
+     WHERE parent_id IS NULL AND role = 'admin' AND status = 'active' AND password_hash IS NOT NULL`
+  );
+}
+
 export async function hasActiveRootAdmin(
   database: Queryable
 ): Promise<boolean> {
-  const { exists } = await database.one<{ exists: boolean }>(
-    `SELECT EXISTS (SELECT FROM ${USERS_WITH_UNITS}
-       WHERE parent_id IS NULL AND role = 'admin' AND status = 'active' AND password_hash IS NOT NULL)`
-  );
-  return exists;
+  return (await selectActiveRootAdmins(database)).length > 0;
 }

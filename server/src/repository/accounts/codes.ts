@@ -88,11 +88,11 @@ export async function deleteMatchingCode(
 
 export async function deleteCodes(
   database: Queryable,
-  userId: string,
+  userIds: string[],
   purposes: readonly CodePurpose[] = CODE_PURPOSES
 ): Promise<void> {
   await database.none(
-    "DELETE FROM account_codes WHERE user_id = $(userId) AND purpose = ANY($(purposes))",
-    { userId, purposes }
+    "DELETE FROM account_codes WHERE user_id = ANY($(userIds)::uuid[]) AND purpose = ANY($(purposes))",
+    { userIds, purposes }
   );
 }

@@ -5,7 +5,7 @@ import {
 } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
 
-const UNIT_COLUMNS = `units.id, units.name, units.parent_id, units.sort_order AS "order", units.path, units.head_id`;
+export const UNIT_COLUMNS = `units.id, units.name, units.parent_id, units.sort_order AS "order", units.path, units.head_id`;
 
 export interface UnitRow extends OrgUnit {
   /** Unit ids from the root down to and including this unit. */

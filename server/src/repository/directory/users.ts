@@ -38,12 +38,13 @@ export async function insertUsers(
   });
 }
 
+/** Leaves `email` alone: only the e-mail change flow writes it. */
 export async function updateUsers(
   database: Queryable,
   users: UserRow[]
 ): Promise<void> {
   await database.none(
-    `UPDATE users SET work_id = input."workId", name = input.name, email = input.email, unit_id = input."unitId",
+    `UPDATE users SET work_id = input."workId", name = input.name, unit_id = input."unitId",
        title = input.title, phone = input.phone, role = input.role, status = input.status,
        sort_name = input."sortName", search_vector = input."searchVector"
      FROM ${USER_RECORDSET} WHERE users.id = input.id`,

@@ -25,6 +25,11 @@ export const sendAccountCodeJob: JobType<{ requestId: string }> = {
   name: "send-account-code"
 };
 
+/** A queue of its own, so that a reset code never waits behind the invitations of an import. */
+export const sendBulkAccountCodeJob: typeof sendAccountCodeJob = {
+  name: "send-bulk-account-code"
+};
+
 function generateCodeGroup(): string {
   return Array.from(
     { length: 4 },
@@ -58,7 +63,7 @@ export async function enqueueAccountCodes(
   );
   await context.jobs.enqueueMany(
     transaction,
-    sendAccountCodeJob,
+    userIds.length > 1 ? sendBulkAccountCodeJob : sendAccountCodeJob,
     requestIds.map(requestId => ({ requestId }))
   );
 }

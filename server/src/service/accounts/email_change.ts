@@ -6,15 +6,21 @@ import {
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
 import { runInTransaction, type Transaction } from "../../db/database";
+import { groupBy } from "../../group_by";
 import {
+  clearPendingEmail,
   lockCredentials,
   selectAccount,
   selectCredentialsByLogin,
+  storeRequestedEmails,
   updateEmail,
-  updatePendingEmail
+  type RequestedEmail
 } from "../../repository/accounts/accounts";
 import { deleteCodes } from "../../repository/accounts/codes";
-import { insertAuditEvent } from "../../repository/audit/events";
+import {
+  insertAuditEvent,
+  insertAuditEvents
+} from "../../repository/audit/events";
 import { consumeAccountCode, enqueueAccountCodes } from "./codes";
 import { rethrowLoginConflict } from "./login_conflicts";
 
@@ -31,7 +37,7 @@ export async function applyEmailChange(
   { userId, email, actorId }: EmailChange
 ): Promise<void> {
   await updateEmail(transaction, userId, email).catch(rethrowLoginConflict);
-  await deleteCodes(transaction, userId);
+  await deleteCodes(transaction, [userId]);
   await insertAuditEvent(transaction, at, {
     action: "email_changed",
     actorId,
@@ -44,39 +50,38 @@ export async function applyEmailChange(
  * Reset codes go to the account's address, so an activated account keeps its address until
  * the owner confirms. Otherwise an admin could redirect the codes and take over the account.
  */
-export async function requestEmailChange(
+export async function requestEmailChanges(
   context: ServerContext,
   transaction: Transaction,
-  change: EmailChange
+  actorId: string,
+  requests: RequestedEmail[]
 ): Promise<void> {
-  const { userId, email, actorId } = change;
-  const { passwordHash, status } = await lockCredentials(transaction, userId);
-  const isActivated = passwordHash !== null;
-  if (isActivated) {
-    const addressOwner = await selectCredentialsByLogin(transaction, email);
-    if (addressOwner && addressOwner.userId !== userId)
-      throw createFieldError("email", "email_taken", 409);
-    await updatePendingEmail(transaction, userId, email);
-    await deleteCodes(transaction, userId, ["email_change"]);
-    await insertAuditEvent(transaction, context.clock.now(), {
-      action: "email_change_requested",
+  if (requests.length === 0) return;
+  const changes = await storeRequestedEmails(transaction, requests).catch(
+    rethrowLoginConflict
+  );
+  await insertAuditEvents(
+    transaction,
+    context.clock.now(),
+    changes.map(({ userId, email, isPending }) => ({
+      action: isPending ? "email_change_requested" : "email_changed",
       actorId,
       subjectUserId: userId,
       details: { email }
-    });
-    transaction.afterCommit(() =>
-      context.hub.publishChange([userId], "accounts")
-    );
-  } else {
-    await applyEmailChange(transaction, context.clock.now(), change);
+    }))
+  );
+
+  const userIds = changes.map(change => change.userId);
+  await deleteCodes(transaction, userIds, ["activation", "email_change"]);
+  const changesByPurpose = groupBy(
+    changes.filter(change => change.status === "active"),
+    change => (change.isPending ? "email_change" : "activation")
+  );
+  for (const [purpose, recipients] of changesByPurpose) {
+    const recipientIds = recipients.map(recipient => recipient.userId);
+    await enqueueAccountCodes(context, transaction, recipientIds, purpose);
   }
-  if (status === "active")
-    await enqueueAccountCodes(
-      context,
-      transaction,
-      [userId],
-      isActivated ? "email_change" : "activation"
-    );
+  transaction.afterCommit(() => context.hub.publishChange(userIds, "accounts"));
 }
 
 export function confirmEmailChange(
@@ -121,8 +126,8 @@ export function decideEmailChange(
         actorId: actor.id
       });
     } else {
-      await updatePendingEmail(transaction, actor.id, null);
-      await deleteCodes(transaction, actor.id, ["email_change"]);
+      await clearPendingEmail(transaction, actor.id);
+      await deleteCodes(transaction, [actor.id], ["email_change"]);
     }
   });
 }

@@ -84,7 +84,7 @@ export async function changePassword(
       { login: actor.workId, password: input.currentPassword },
       async (transaction, userId) => {
         await updatePasswordHash(transaction, userId, passwordHash);
-        await deleteCodes(transaction, userId, ["reset"]);
+        await deleteCodes(transaction, [userId], ["reset"]);
         await endSessions(context, transaction, {
           userId,
           exceptId: actor.sessionId
