@@ -4,6 +4,7 @@ import { DocumentError } from "./converter/document_error";
 import { renderThumbnail } from "./converter/images";
 import { openDocument, renderPage } from "./converter/render_page";
 import type { TaskRequest, TaskResponse, WorkerTasks } from "./converter/tasks";
+import { readStaffFile } from "./spreadsheets/read_staff_file";
 import { writeXlsx } from "./spreadsheets/write_xlsx";
 
 const tasks: WorkerTasks = {
@@ -11,6 +12,7 @@ const tasks: WorkerTasks = {
   openDocument,
   renderPage,
   renderThumbnail,
+  readStaffFile,
   writeXlsx
 };
 

@@ -39,7 +39,7 @@ function getSeparator(localName: string, isInsideCell: boolean): string {
 }
 
 /** 1 for a cell reference such as "A7", and 27 for "AA7". */
-function parseColumnNumber(cellReference = ""): number {
+export function parseColumnNumber(cellReference = ""): number {
   const letters = /^[A-Z]{0,3}/.exec(cellReference)?.[0] ?? "";
   return [...letters].reduce(
     (number, letter) => number * 26 + parseInt(letter, 36) - 9,

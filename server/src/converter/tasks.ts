@@ -1,4 +1,8 @@
 import type { PageSize, PreviewFailure, TextStatus } from "@chancery/shared";
+import type {
+  StaffFileInput,
+  StaffFileOutcome
+} from "../spreadsheets/read_staff_file";
 import type { SpreadsheetSheet } from "../spreadsheets/write_xlsx";
 
 /** `office` is LibreOffice's PDF. `office_text` is an office document's text on plain pages. */
@@ -54,6 +58,7 @@ export interface WorkerTasks {
   renderPage(input: RenderPageInput): Promise<Buffer | null>;
   /** A WebP. */
   renderThumbnail(input: ThumbnailInput): Promise<Buffer>;
+  readStaffFile(input: StaffFileInput): Promise<StaffFileOutcome>;
   writeXlsx(sheets: SpreadsheetSheet[]): Promise<Buffer>;
 }
 

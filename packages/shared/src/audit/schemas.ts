@@ -23,7 +23,7 @@ const auditPersonSchema = userSchema.pick({
   avatarUrl: true
 });
 
-const auditDetailsSchema = z.record(
+export const auditDetailsSchema = z.record(
   z.string(),
   z.union([z.string(), z.number(), z.boolean(), z.null()])
 );

@@ -1,4 +1,10 @@
-import type { CreateUserInput, Member, UserStatus } from "@chancery/shared";
+import {
+  getPreviousValueKey,
+  type AuditDetails,
+  type CreateUserInput,
+  type Member,
+  type UserStatus
+} from "@chancery/shared";
 
 export interface MemberFields extends CreateUserInput {
   id: string;
@@ -37,4 +43,23 @@ export function hasChangedField(
 
 export function listChangedFields(update: MemberUpdate): EditableField[] {
   return EDITABLE_FIELDS.filter(field => hasChangedField(update, field));
+}
+
+/** The old and the new value of each changed field. */
+export function describeMemberUpdate(
+  update: MemberUpdate,
+  pathsByUnitId: ReadonlyMap<string, string>
+): AuditDetails {
+  const { previous, next } = update;
+  const details: AuditDetails = {};
+  for (const field of listChangedFields(update)) {
+    if (field === "unitId") {
+      details.unit = pathsByUnitId.get(next.unitId) ?? null;
+      details.previousUnit = pathsByUnitId.get(previous.unitId) ?? null;
+    } else {
+      details[field] = next[field];
+      details[getPreviousValueKey(field)] = previous[field];
+    }
+  }
+  return details;
 }

@@ -1,9 +1,4 @@
-import {
-  getPreviousValueKey,
-  type AuditAction,
-  type AuditDetails,
-  type User
-} from "@chancery/shared";
+import type { AuditAction, User } from "@chancery/shared";
 import { deleteCodes } from "../../repository/accounts/codes";
 import { selectUnitsByIds } from "../../repository/admin/units";
 import { recordMembershipChanges } from "../../repository/attendance/memberships";
@@ -22,8 +17,8 @@ import { transferOwnedGroups } from "../chat/group_ownership";
 import { buildUserIndexFields } from "../directory/user_index";
 import { handOverDuties } from "./handover";
 import {
+  describeMemberUpdate,
   hasChangedField,
-  listChangedFields,
   type MemberEdits,
   type MemberFields,
   type MemberUpdate
@@ -68,25 +63,6 @@ function getAuditAction(update: MemberUpdate): AuditAction {
   return update.next.status === "disabled" ? "user_disabled" : "user_enabled";
 }
 
-/** Omits the e-mail address, whose change is an event of its own. */
-function buildAuditDetails(
-  update: MemberUpdate,
-  pathsByUnitId: Map<string, string>
-): AuditDetails {
-  const { previous, next } = update;
-  const details: AuditDetails = {};
-  for (const field of listChangedFields(update)) {
-    if (field === "unitId") {
-      details.unit = pathsByUnitId.get(next.unitId) ?? null;
-      details.previousUnit = pathsByUnitId.get(previous.unitId) ?? null;
-    } else if (field !== "email") {
-      details[field] = next[field];
-      details[getPreviousValueKey(field)] = previous[field];
-    }
-  }
-  return details;
-}
-
 async function auditUpdates(
   { transaction, admin, now }: OrganizationChange,
   updates: MemberUpdate[]
@@ -96,11 +72,15 @@ async function auditUpdates(
     updates.flatMap(({ previous, next }) => [previous.unitId, next.unitId])
   );
   const pathsByUnitId = new Map(units.map(unit => [unit.id, unit.path]));
-  const events = updates.map(update => ({
-    action: getAuditAction(update),
+  // A change of the e-mail address is an event of its own.
+  const events = updates.map(({ previous, next }) => ({
+    action: getAuditAction({ previous, next }),
     actorId: admin.id,
-    subjectUserId: update.next.id,
-    details: buildAuditDetails(update, pathsByUnitId)
+    subjectUserId: next.id,
+    details: describeMemberUpdate(
+      { previous, next: { ...next, email: previous.email } },
+      pathsByUnitId
+    )
   }));
   await insertAuditEvents(
     transaction,

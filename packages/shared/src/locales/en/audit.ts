@@ -61,6 +61,7 @@ export const audit = {
       role: "Role",
       status: "Account",
       head: "Head",
+      needsConfirmation: "Owner must confirm the e-mail",
       deviceName: "Device",
       period: "Period",
       inherited: "Follows the parent unit",

@@ -63,6 +63,7 @@ export const audit: typeof english = {
       role: "角色",
       status: "账号",
       head: "负责人",
+      needsConfirmation: "新邮箱须本人确认",
       deviceName: "设备",
       period: "期间",
       inherited: "沿用上级部门",
