@@ -80,6 +80,12 @@ test("a department admin cannot take an outsider's work ID", () =>
     { code: "work_id_taken" }
   ));
 
+test("a department admin cannot imitate a work ID with an invisible character", () =>
+  assert.rejects(
+    updateMember(admin, admin, { workId: `${server.admin.workId}\u200B` }),
+    { status: 400 }
+  ));
+
 test("a department admin cannot take an outsider's e-mail address", () =>
   assert.rejects(
     updateMember(admin, admin, { email: server.admin.email.toUpperCase() }),

@@ -16,8 +16,9 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-// Zero-width spaces and direction marks, which come along with pasted text.
-const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+// ASCII control characters, zero-width spaces and direction marks, which come along with pasted text.
+const INVISIBLE_CHARACTERS =
+  /[^\s -~\u0080-\uFFFF]|[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 // Rosters pad a two-character Chinese name to the width of three.
 const PADDED_HAN_PAIR = /^(\p{Script=Han}) (\p{Script=Han})$/u;
 

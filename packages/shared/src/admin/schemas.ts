@@ -19,6 +19,9 @@ export const UNIT_PATH_SEPARATOR = "/";
 export const MAX_UNIT_DEPTH = 20;
 export const MAX_UNIT_COUNT = 10_000;
 
+// Would let a work ID look like someone else's: a control or format character, or unusual spacing.
+const INVISIBLE_DIFFERENCE = /[\p{Cc}\p{Cf}]|[^\S ]| {2}/u;
+
 export const createUnitInputSchema = z.object({
   name: createLineSchema(100)
     .min(1)
@@ -44,7 +47,9 @@ const userFieldsSchema = z.object({
   // Without `@`, a login matches either a work ID or an e-mail address, never both.
   workId: createLineSchema(50)
     .min(1)
-    .refine(workId => !workId.includes("@"), "work_id_has_at_sign"),
+    .refine(workId => !workId.includes("@"), "work_id_has_at_sign")
+    .refine(workId => !INVISIBLE_DIFFERENCE.test(workId), "invalid_characters")
+    .normalize("NFC"),
   name: createLineSchema(100).min(1),
   email: createLineSchema(MAX_EMAIL_LENGTH).pipe(z.email()),
   unitId: idSchema,

@@ -39,7 +39,7 @@ export function deleteUnit(
         `Unit ${unitId} has child units`
       );
 
-    await releaseUnitSpace(context, transaction, unitId);
+    await releaseUnitSpace(transaction, unitId);
     await insertAuditEvent(transaction, now, {
       action: "unit_deleted",
       actorId: actor.id,

@@ -6,6 +6,7 @@ import {
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
 import type { Queryable, Transaction } from "../../db/database";
+import { selectUnitsByHeadIds } from "../../repository/admin/units";
 import {
   selectGoverningAdmins,
   selectHeads,
@@ -27,6 +28,7 @@ import {
   selectOpenRequestIds
 } from "../../repository/approvals/steps";
 import { insertAuditEvents } from "../../repository/audit/events";
+import { selectUnit } from "../../repository/directory/units";
 import { isInAdminScope, requireAdministeredUser } from "../admin/scope";
 import { requireRequest } from "./access";
 import { requireApprovers } from "./approvers";
@@ -47,13 +49,15 @@ async function listDefaultSuccessors(
   unitId: string,
   userId: string
 ): Promise<UserSummary[]> {
-  const heads = await selectHeads(database, unitId);
-  const ownHeadIndex = heads.map(head => head.id).lastIndexOf(userId);
+  // A user who was just disabled or demoted is no longer among `selectHeads`, so their units decide their rank.
+  const unit = await selectUnit(database, unitId);
+  const [highestHeadedUnit] = (await selectUnitsByHeadIds(database, [userId]))
+    .filter(({ id }) => unit?.pathIds.includes(id))
+    .sort((first, second) => first.pathIds.length - second.pathIds.length);
+  const firstUnitId = highestHeadedUnit ? highestHeadedUnit.parentId : unitId;
+  const heads = firstUnitId ? await selectHeads(database, firstUnitId) : [];
   const admins = await selectGoverningAdmins(database, unitId);
-  return [
-    ...heads.slice(ownHeadIndex + 1),
-    ...admins.filter(admin => admin.id !== userId)
-  ];
+  return [...heads, ...admins.filter(admin => admin.id !== userId)];
 }
 
 export async function previewApprovalHandover(
