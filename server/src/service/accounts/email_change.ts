@@ -11,7 +11,6 @@ import {
   clearPendingEmail,
   lockCredentials,
   selectAccount,
-  selectCredentialsByLogin,
   storeRequestedEmails,
   updateEmail,
   type RequestedEmail
