@@ -1,5 +1,7 @@
+import { createHash, createHmac } from "node:crypto";
 import type {
   FileTransport,
+  HashOptions,
   KeyValueStorage,
   LocalFile,
   NetworkMonitor,
@@ -91,6 +93,16 @@ export class MemoryFileTransport implements FileTransport {
       new Uint8Array(await response.arrayBuffer())
     );
     return { status: 200, text: "" };
+  }
+
+  async hashFile(file: LocalFile, { hmacKey, onProgress }: HashOptions) {
+    const bytes = this.bytesByFileId.get(file.id);
+    if (!bytes) throw new Error(`File ${file.id} does not exist`);
+    onProgress?.(1);
+    return {
+      sha256: createHash("sha256").update(bytes).digest("hex"),
+      hmacSha256: createHmac("sha256", hmacKey).update(bytes).digest("hex")
+    };
   }
 
   async hasFile(file: LocalFile) {

@@ -1,5 +1,7 @@
 import {
   createId,
+  type FileDigests,
+  type HashOptions,
   type HttpResponse,
   type LocalFile,
   type TransferRequest
@@ -8,8 +10,6 @@ import {
   DeviceError,
   runDeviceCall,
   UNKNOWN_MIME,
-  type FileDigests,
-  type HashOptions,
   type PrivateFiles,
   type StoredFile,
   type TextFileContent

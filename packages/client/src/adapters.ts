@@ -41,6 +41,16 @@ export interface TransferOptions {
   signal?: AbortSignal;
 }
 
+/** Both values are lower-case hex. */
+export interface FileDigests {
+  sha256: string;
+  hmacSha256: string;
+}
+
+export interface HashOptions extends TransferOptions {
+  hmacKey: string;
+}
+
 export interface TransferRequest extends TransferOptions {
   url: string;
   headers: Record<string, string>;
@@ -60,6 +70,8 @@ export interface FileTransport {
   ): Promise<HttpResponse>;
   /** Creates `request.file` only from a complete response with status 200. */
   downloadFile(request: TransferRequest): Promise<HttpResponse>;
+  /** Computes both digests in one streaming pass, in constant memory. */
+  hashFile(file: LocalFile, options: HashOptions): Promise<FileDigests>;
   hasFile(file: LocalFile): Promise<boolean>;
   /** Succeeds if the file does not exist. */
   deleteFile(file: LocalFile): Promise<void>;

@@ -11,6 +11,7 @@ export type { ChatEvents } from "./chat/chat-events";
 export type { ChatMessage, MessageReference } from "./chat/chat-outbox";
 export type * from "./chat/chat-timeline";
 export type { OutgoingContent } from "./chat/outgoing-content";
+export * from "./drive/drive-uploads";
 export * from "./event-emitter";
 export * from "./files/draft-uploads";
 export * from "./files/file-cache";

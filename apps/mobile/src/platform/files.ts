@@ -1,18 +1,4 @@
-import type {
-  FileTransport,
-  LocalFile,
-  TransferOptions
-} from "@chancery/client";
-
-/** Both values are lower-case hex. */
-export interface FileDigests {
-  sha256: string;
-  hmacSha256: string;
-}
-
-export interface HashOptions extends TransferOptions {
-  hmacKey: string;
-}
+import type { FileTransport, LocalFile } from "@chancery/client";
 
 export interface TextFileContent {
   name: string;
@@ -31,8 +17,6 @@ export interface StoredFile extends LocalFile {
 export interface PrivateFiles extends FileTransport {
   /** A URI for `<Image>`. It may change between launches, so do not store it. Rejects if the file is missing. */
   getFileUri(file: LocalFile): Promise<string>;
-  /** Computes both digests in one streaming pass, in constant memory. */
-  hashFile(file: LocalFile, options: HashOptions): Promise<FileDigests>;
   writeTextFile(content: TextFileContent): Promise<LocalFile>;
   /** The copy has a new id. */
   copyFile(file: LocalFile): Promise<LocalFile>;

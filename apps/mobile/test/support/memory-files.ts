@@ -1,10 +1,9 @@
-import { createHash, createHmac, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import type { LocalFile } from "@chancery/client";
 import { MemoryFileTransport } from "@chancery/test/support/memory_device";
 import {
   DeviceError,
   UNKNOWN_MIME,
-  type HashOptions,
   type PrivateFiles,
   type TextFileContent
 } from "../../src/platform";
@@ -26,15 +25,6 @@ export class MemoryFiles extends MemoryFileTransport implements PrivateFiles {
   async getFileUri(file: LocalFile) {
     const base64 = Buffer.from(this.readBytes(file)).toString("base64");
     return `data:${file.mime};base64,${base64}`;
-  }
-
-  async hashFile(file: LocalFile, { hmacKey, onProgress }: HashOptions) {
-    const bytes = this.readBytes(file);
-    onProgress?.(1);
-    return {
-      sha256: createHash("sha256").update(bytes).digest("hex"),
-      hmacSha256: createHmac("sha256", hmacKey).update(bytes).digest("hex")
-    };
   }
 
   async writeTextFile({ name, mime, text }: TextFileContent) {

@@ -3,7 +3,7 @@ import type { LocalFile } from "../adapters";
 
 export const SEND_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
-export type QueueItemKind = "request" | "message";
+export type QueueItemKind = "request" | "message" | "driveUpload";
 
 export interface NewQueueItem<Payload = unknown> {
   /** The client-generated id of the record. Enqueuing an id again replaces its item. */

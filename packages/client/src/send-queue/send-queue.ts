@@ -24,7 +24,10 @@ interface SendQueueOptions extends Pick<ClientOptions, "network" | "files"> {
 }
 
 /** Resolves once the server has committed `payload`, and rejects with an `ApiError`. Must be idempotent. */
-type Sender<Payload> = (payload: Payload) => Promise<unknown>;
+type Sender<Payload> = (
+  payload: Payload,
+  signal: AbortSignal
+) => Promise<unknown>;
 
 interface Attempt {
   itemId: string;
@@ -176,7 +179,7 @@ export class SendQueue {
       uploadedFileIds = [...uploadedFileIds, file.id];
       this.queue.saveItem({ ...item, uploadedFileIds });
     }
-    await sendPayload(item.payload as never);
+    await sendPayload(item.payload as never, signal);
     if (signal.aborted) return;
     this.backoffByItemId.delete(item.id);
     this.queue.deleteItem(item.id);

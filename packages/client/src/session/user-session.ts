@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
 import { ApiClient } from "../api/api-client";
 import { ChatClient } from "../chat/chat-client";
+import { DriveUploads } from "../drive/drive-uploads";
 import { DraftUploads } from "../files/draft-uploads";
 import { FileCache } from "../files/file-cache";
 import { RealtimeConnection } from "../realtime/realtime-connection";
@@ -29,6 +30,7 @@ export class UserSession {
   readonly fileCache: FileCache;
   readonly uploads: DraftUploads;
   readonly sendQueue: SendQueue;
+  readonly driveUploads: DriveUploads;
   readonly chat: ChatClient;
   private isStopped = false;
 
@@ -61,6 +63,11 @@ export class UserSession {
       draftUploads: this.uploads
     });
     registerRequestSender(this.sendQueue, this.api);
+    this.driveUploads = new DriveUploads(
+      this.api,
+      options.files,
+      this.sendQueue
+    );
     this.chat = new ChatClient({
       userId: user.id,
       api: this.api,

@@ -1,9 +1,8 @@
-import type { LocalFile } from "@chancery/client";
+import type { FileDigests, HashOptions, LocalFile } from "@chancery/client";
 import BlobUtil from "react-native-blob-util";
 import { toByteArray } from "react-native-quick-base64";
 import { createHash, createHmac } from "react-native-quick-crypto";
 import { DeviceError } from "../device-error";
-import type { FileDigests, HashOptions } from "../files";
 import { getFilePath, withTemporaryPath } from "./file-system";
 
 export const HASH_CHUNK_BYTES = 2 * 1024 * 1024;
