@@ -7,12 +7,12 @@ export const consoleMailer: Mailer = {
     console.log(
       `\nMail to ${inspect(to, { breakLength: Infinity })}\nSubject: ${subject}\n\n${typeof text === "string" ? text : ""}`
     );
-    return Promise.resolve();
+    return Promise.resolve([]);
   },
   close() {}
 };
 
 export const silentMailer: Mailer = {
-  send: () => Promise.resolve(),
+  send: () => Promise.resolve([]),
   close() {}
 };

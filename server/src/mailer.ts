@@ -3,9 +3,18 @@ import { isLoopbackHost } from "./settings";
 
 const SMTP_TIMEOUT_MS = 30_000;
 
+/** The fields that nodemailer sets on the error for an SMTP reply. */
+export interface SmtpError {
+  command?: string;
+  responseCode?: number;
+  recipient?: string;
+  /** Set if every recipient was refused. */
+  rejectedErrors?: SmtpError[];
+}
+
 export interface Mailer {
-  /** Resolves once the SMTP server has accepted the message. */
-  send(message: SendMailOptions): Promise<void>;
+  /** Resolves once the SMTP server has accepted the message for some recipient, with an error for each other one. */
+  send(message: SendMailOptions): Promise<SmtpError[]>;
   close(): void;
 }
 
@@ -34,7 +43,8 @@ export function createSmtpMailer(smtpUrl: string): Mailer {
   });
   return {
     async send(message) {
-      await transport.sendMail(message);
+      const { rejectedErrors = [] } = await transport.sendMail(message);
+      return rejectedErrors;
     },
     close: () => transport.close()
   };

@@ -12,6 +12,7 @@ export class MemoryMailer implements Mailer {
 
   async send(message: MailMessage) {
     this.messages.push(message);
+    return [];
   }
 
   close() {}

@@ -4,25 +4,41 @@ import PostalMime, { type Email } from "postal-mime";
 import { SMTPServer } from "smtp-server";
 
 export interface ReceivedMail extends Email {
+  envelopeSender: string;
   envelopeRecipients: string[];
+}
+
+function createRefusal(responseCode: number) {
+  return Object.assign(new Error("Refused"), { responseCode });
 }
 
 /** A real SMTP server on loopback that parses and keeps what it receives. */
 export async function startSmtpServer(port = 0) {
   const mails: ReceivedMail[] = [];
+  const refusalCodesByAddress = new Map<string, number>();
+  const refusedFileNames = new Set<string | null>();
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = refusalCodesByAddress.get(address);
+      callback(responseCode ? createRefusal(responseCode) : null);
+    },
     onData(stream, { envelope }, callback) {
       buffer(stream)
         .then(bytes => PostalMime.parse(bytes))
-        .then(email =>
+        .then(email => {
+          if (
+            email.attachments.some(file => refusedFileNames.has(file.filename))
+          )
+            throw createRefusal(552);
           mails.push({
             ...email,
+            envelopeSender: envelope.mailFrom ? envelope.mailFrom.address : "",
             envelopeRecipients: envelope.rcptTo.map(({ address }) => address)
-          })
-        )
+          });
+        })
         .then(() => callback(), callback);
     }
   });
@@ -35,6 +51,8 @@ export async function startSmtpServer(port = 0) {
     url: `smtp://127.0.0.1:${address.port}`,
     port: address.port,
     mails,
+    refusalCodesByAddress,
+    refusedFileNames,
     close: () => new Promise<void>(resolve => server.close(resolve))
   };
 }

@@ -1,1 +1,4 @@
+export * from "./limits";
+export * from "./reply-rules";
 export * from "./routes";
+export * from "./schemas";

@@ -8,6 +8,7 @@ import {
 } from "../../repository/files/attachments";
 import { canReadApprovalRequest } from "../approvals/access";
 import { canReadMessage } from "../chat/access";
+import { canReadMail } from "../mail/access";
 import { canReadCheckIn } from "../check_ins/access";
 
 type OwnerReadCheck = (
@@ -24,6 +25,7 @@ const OWNER_READ_CHECKS: Partial<Record<AttachmentOwnerType, OwnerReadCheck>> =
     approval_request: canReadApprovalRequest,
     avatar: allowAllStaff,
     check_in: canReadCheckIn,
+    mail: canReadMail,
     message: canReadMessage
   };
 

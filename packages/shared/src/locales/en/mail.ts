@@ -1,1 +1,90 @@
-export const mail = { text: {}, errors: {}, notifications: {} };
+export const mail = {
+  text: {
+    title: "Mail",
+    folders: { inbox: "Inbox", sent: "Sent", drafts: "Drafts", trash: "Trash" },
+    empty: {
+      inbox: "No mail yet – write to a colleague.",
+      sent: "Nothing sent yet – write to a colleague.",
+      drafts: "No drafts – what you write is saved here.",
+      trash: "Trash is empty."
+    },
+    compose: "Write a mail",
+    openInbox: "Open Inbox",
+    search: "Search mail",
+    me: "me",
+    unread: "Unread",
+    hasAttachments: "Has attachments",
+    noSubject: "(No subject)",
+    noRecipients: "(No recipients)",
+    nameSeparator: ", ",
+    namesAndMore: "{{names}} and {{count, number}} more",
+    toNames: "To {{names}}",
+    labeledValue: "{{label}}: {{value}}",
+    mailCount: "{{count, number}} mails",
+    markRead: "Mark read",
+    markUnread: "Mark unread",
+    markedRead: "Marked as read",
+    markedUnread: "Marked as unread",
+    moveToTrash: "Move to Trash",
+    movedToTrash: "Moved to Trash",
+    restore: "Restore",
+    restored: "Restored",
+    deleteForGood: "Delete for good",
+    deleteTitle_one: "Delete this mail for good?",
+    deleteTitle_other: "Delete these {{count, number}} mails for good?",
+    deleteMessage: "This cannot be undone. Other people keep their copies.",
+    deleted: "Deleted for good",
+    emptyTrash: "Empty Trash",
+    emptyTrashTitle: "Delete everything in Trash for good?",
+    trashHint: "Mail stays here until you delete it.",
+    showEarlier: "Show earlier mails",
+    reply: "Reply",
+    replyAll: "Reply all",
+    forward: "Forward",
+    forwardedMail: "---------- Forwarded mail ----------",
+    replyTo: "Reply to {{names}}",
+    replyPlaceholder: "Write a reply",
+    sendReply: "Send reply",
+    openEditor: "Open the full editor",
+    quickReplies: {
+      received: "Received",
+      willHandle: "Will handle",
+      agreed: "Agreed"
+    },
+    newMail: "New mail",
+    fields: {
+      from: "From",
+      date: "Date",
+      to: "To",
+      cc: "Cc",
+      subject: "Subject",
+      body: "Message",
+      attachments: "Attachments"
+    },
+    choosePeople: "Choose from the directory",
+    attachmentHint: "Up to {{size}} each.",
+    savedOnPhone: "Saved on this phone",
+    draftSaved: "Draft saved",
+    discardDraft: "Discard draft",
+    discardTitle: "Discard this draft?",
+    discardMessage: "It is removed from all your devices.",
+    mailSent: "Mail sent",
+    sending: "Sending…",
+    sendsWhenOnline: "This mail will be sent when you are back online.",
+    sendRefused: "A mail was not sent. It is back in Drafts.",
+    draftProblems_one: "A draft needs your attention.",
+    draftProblems_other: "{{count, number}} drafts need your attention.",
+    review: "Review"
+  },
+  errors: {
+    mail_recipient_required: "Choose at least one recipient.",
+    mail_already_sent:
+      "An earlier version of this mail was already sent. This version was not.",
+    mail_draft_conflict:
+      "This draft was changed or discarded on another device. This version is kept separately.",
+    mail_wrong_folder: "This mail cannot be moved to that folder."
+  },
+  notifications: {
+    mail_received: { title: "Mail from {{name}}", body: "{{subject}}" }
+  }
+};
