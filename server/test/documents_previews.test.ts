@@ -184,6 +184,7 @@ for (const [name, bytes, reason] of [
   ["truncated.docx", generateDocx(["Text"]).subarray(0, 200), "damaged"],
   ["truncated.jpg", picture.subarray(0, 2000), "damaged"],
   ["text.pdf", Buffer.from("This is not a PDF."), "damaged"],
+  ["binary.txt", picture.subarray(100), "damaged"],
   ["empty.pdf", Buffer.alloc(0), "empty"],
   ["blank.txt", Buffer.from(" \n\n"), "empty"],
   ["oversized.docx", generateOversizedDocx(), "too_large"],

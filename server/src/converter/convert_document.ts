@@ -3,6 +3,7 @@ import { join } from "node:path";
 import type { PageSize } from "@chancery/shared";
 import chardet from "chardet";
 import iconv from "iconv-lite";
+import { writeChunkFiles } from "./chunk_files";
 import { detectFormat } from "./detect_format";
 import { DocumentError } from "./document_error";
 import { listImagePages } from "./images";
@@ -21,6 +22,8 @@ import {
 
 const PRINTABLE_WIDTH_POINTS = 480;
 const MAX_SHEET_EDGE_POINTS = 2400;
+const BINARY_SAMPLE_LENGTH = 8192;
+const MAX_CONTROL_CHARACTER_SHARE = 0.05;
 const OLE_SECTOR_BYTES = 512;
 const ENCRYPTED_PACKAGE_STREAM = Buffer.from("EncryptedPackage", "utf16le");
 
@@ -48,11 +51,19 @@ function readPdf(bytes: Buffer): Content {
   }
 }
 
+function isBinaryData(text: string): boolean {
+  const sample = text.slice(0, BINARY_SAMPLE_LENGTH);
+  const controlCharacters = sample.match(/(?!\s)\p{Cc}/gu) ?? [];
+  return controlCharacters.length > sample.length * MAX_CONTROL_CHARACTER_SHARE;
+}
+
 function decodeText(bytes: Buffer): string {
   if (bytes.length > MAX_TEXT_FILE_BYTES) throw new DocumentError("too_large");
   const encoding = chardet.detect(bytes) ?? "";
   if (!iconv.encodingExists(encoding)) throw new DocumentError("unsupported");
-  return cleanText(iconv.decode(bytes, encoding));
+  const text = iconv.decode(bytes, encoding);
+  if (isBinaryData(text)) throw new DocumentError("damaged");
+  return cleanText(text);
 }
 
 async function writePlainPages(
@@ -176,11 +187,10 @@ export async function convertDocument(
   input: ConvertInput
 ): Promise<Conversion> {
   const { pageTexts, unshownText = "", ...preview } = await readContent(input);
-  return {
-    ...preview,
-    ...buildTextIndex([
-      ...pageTexts.map((text, index) => ({ pageNumber: index + 1, text })),
-      { pageNumber: null, text: unshownText }
-    ])
-  };
+  const { chunks, textStatus } = buildTextIndex([
+    ...pageTexts.map((text, index) => ({ pageNumber: index + 1, text })),
+    { pageNumber: null, text: unshownText }
+  ]);
+  const chunkPaths = await writeChunkFiles(input.outputDirectory, chunks);
+  return { ...preview, textStatus, chunkPaths };
 }

@@ -10,6 +10,7 @@ export type DocumentLayout =
   "pdf" | "image" | "text" | "office" | "office_text";
 
 export interface TextChunk {
+  chunkIndex: number;
   /** Null for text that no page shows. */
   pageNumber: number | null;
   text: string;
@@ -28,7 +29,8 @@ export interface Conversion {
   /** The file that pages are drawn from, unless that is the original. */
   derivedPath?: string;
   textStatus: Exclude<TextStatus, PreviewFailure | "pending">;
-  chunks: TextChunk[];
+  /** In text order; see `readChunkFile`. */
+  chunkPaths: string[];
 }
 
 export interface OpenDocumentInput {

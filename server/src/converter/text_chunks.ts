@@ -7,7 +7,11 @@ const OVERLAP_LENGTH = 100;
 const SEGMENT_PATTERN = /.{1,2000}$|.{1900,1999}[^\p{L}\p{N}\p{M}]|.{2000}/gsu;
 const CHINESE_LINE_BREAK = /(?<=\p{sc=Han}) ?\n ?(?=\p{sc=Han})/gu;
 
-export type PageText = Omit<TextChunk, "searchVector">;
+export type PageText = Pick<TextChunk, "pageNumber" | "text">;
+
+interface TextIndex extends Pick<Conversion, "textStatus"> {
+  chunks: TextChunk[];
+}
 
 /**
  * Unifies line breaks, and removes what PostgreSQL or Pango rejects. That includes U+0002 and
@@ -45,9 +49,7 @@ function getOverlap(text: string): string {
 }
 
 /** Each chunk starts with the end of the previous one, so that a phrase across a boundary matches. */
-export function buildTextIndex(
-  pages: PageText[]
-): Pick<Conversion, "chunks" | "textStatus"> {
+export function buildTextIndex(pages: PageText[]): TextIndex {
   const chunks: TextChunk[] = [];
   let characterCount = 0;
   let overlap = "";
@@ -60,7 +62,12 @@ export function buildTextIndex(
         /\p{sc=Han}$/u.test(overlap) && pageNumber !== null;
       const separator = index === 0 && !continuesChinese ? "\n" : "";
       const text = overlap + separator + segment;
-      chunks.push({ pageNumber, text, searchVector: buildSearchVector(text) });
+      chunks.push({
+        chunkIndex: chunks.length,
+        pageNumber,
+        text,
+        searchVector: buildSearchVector(text)
+      });
       characterCount += segment.length;
       overlap = getOverlap(segment);
     }

@@ -2,9 +2,6 @@ import type { PreviewFailure, TextStatus } from "@chancery/shared";
 import type { Conversion, TextChunk } from "../../converter/tasks";
 import type { Queryable } from "../../db/database";
 
-// Small statements keep the event loop responsive while a long document is saved.
-const CHUNKS_PER_STATEMENT = 50;
-
 export type ConvertedDocument = Pick<
   Conversion,
   "layout" | "pages" | "textStatus"
@@ -56,16 +53,12 @@ export async function insertDocumentChunks(
   sha256: string,
   chunks: TextChunk[]
 ): Promise<void> {
-  for (let offset = 0; offset < chunks.length; offset += CHUNKS_PER_STATEMENT) {
-    const batch = chunks.slice(offset, offset + CHUNKS_PER_STATEMENT);
-    await database.none(
-      `INSERT INTO document_chunks (sha256, chunk_index, page_number, text, search_vector)
-       SELECT $(sha256), $(offset) + ordinality, (value->>'pageNumber')::integer, value->>'text',
-         (value->>'searchVector')::tsvector
-       FROM jsonb_array_elements($(batch:json)) WITH ORDINALITY`,
-      { sha256, offset, batch }
-    );
-  }
+  await database.none(
+    `INSERT INTO document_chunks (sha256, chunk_index, page_number, text, search_vector)
+     SELECT $(sha256), chunk.* FROM jsonb_to_recordset($(chunks:json))
+       AS chunk ("chunkIndex" integer, "pageNumber" integer, text text, "searchVector" tsvector)`,
+    { sha256, chunks }
+  );
 }
 
 export function selectDocumentsAwaitingLibreOffice(

@@ -1,11 +1,8 @@
 import { isOfficeDocument, isPreviewable } from "@chancery/shared";
 import type { ServerContext } from "../../context";
+import { readChunkFile } from "../../converter/chunk_files";
 import { DocumentError } from "../../converter/document_error";
-import type {
-  Conversion,
-  DocumentLayout,
-  TextChunk
-} from "../../converter/tasks";
+import type { DocumentLayout } from "../../converter/tasks";
 import { runInTransaction, type Transaction } from "../../db/database";
 import type { JobType } from "../../outbox/job_definitions";
 import {
@@ -52,10 +49,31 @@ export async function queueDocumentConversion(
   await jobs.enqueue(transaction, jobType, { sha256 });
 }
 
-function runConversion(
-  context: ServerContext,
-  sha256: string
-): Promise<Conversion> {
+function saveResult(
+  { database, converter }: ServerContext,
+  sha256: string,
+  result: DocumentResult,
+  chunkPaths: string[] = []
+): Promise<void> {
+  const awaitsLibreoffice =
+    converter.libreOfficePath === null &&
+    (result.layout === "office_text" ||
+      result.textStatus === "needs_libreoffice");
+  return runInTransaction(database, async transaction => {
+    if (!(await selectBlobForReference(transaction, sha256))) return;
+    await deleteDocumentAwaitingLibreOffice(transaction, sha256);
+    const record = { ...result, awaitsLibreoffice };
+    if (!(await insertDocument(transaction, sha256, record))) return;
+    for (const path of chunkPaths)
+      await insertDocumentChunks(
+        transaction,
+        sha256,
+        await readChunkFile(path)
+      );
+  });
+}
+
+function runConversion(context: ServerContext, sha256: string): Promise<void> {
   const { conversionPool, libreOfficePath } = context.converter;
   const original: BlobKey = { sha256, variant: "original" };
   return conversionPool.runWithWorker(worker =>
@@ -68,28 +86,9 @@ function runConversion(
       const derivedKey = { sha256, variant: PAGE_VARIANTS[conversion.layout] };
       if (conversion.derivedPath)
         await storeDerivedFile(context, derivedKey, conversion.derivedPath);
-      return conversion;
+      await saveResult(context, sha256, conversion, conversion.chunkPaths);
     })
   );
-}
-
-function saveResult(
-  { database, converter }: ServerContext,
-  sha256: string,
-  result: DocumentResult,
-  chunks: TextChunk[] = []
-): Promise<void> {
-  const awaitsLibreoffice =
-    converter.libreOfficePath === null &&
-    (result.layout === "office_text" ||
-      result.textStatus === "needs_libreoffice");
-  return runInTransaction(database, async transaction => {
-    if (!(await selectBlobForReference(transaction, sha256))) return;
-    await deleteDocumentAwaitingLibreOffice(transaction, sha256);
-    const record = { ...result, awaitsLibreoffice };
-    if (await insertDocument(transaction, sha256, record))
-      await insertDocumentChunks(transaction, sha256, chunks);
-  });
 }
 
 /** A fault of the document is saved as its result. Any other error propagates, so that the job is retried. */
@@ -101,8 +100,7 @@ async function convertAndSave(
   if (!blob) return;
   try {
     assertProcessableSize(blob.size);
-    const conversion = await runConversion(context, sha256);
-    await saveResult(context, sha256, conversion, conversion.chunks);
+    await runConversion(context, sha256);
   } catch (error) {
     if (!(error instanceof DocumentError)) throw error;
     await saveResult(context, sha256, {
