@@ -118,8 +118,3 @@ export const memberHandoverSchema = z.object({
   )
 });
 export type MemberHandover = z.infer<typeof memberHandoverSchema>;
-
-/** The query of a route that answers with a spreadsheet. */
-export const exportQuerySchema = z.object({
-  language: z.enum(["en", "zh-CN"]).default("en")
-});

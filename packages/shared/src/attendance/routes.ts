@@ -1,8 +1,8 @@
-import { exportQuerySchema } from "../admin";
 import {
   BINARY,
   createListSchema,
   defineRoutes,
+  exportQuerySchema,
   idParamsSchema,
   idSchema,
   timeZoneSchema

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { exportQuerySchema } from "../admin";
 import {
+  exportQuerySchema,
   idSchema,
   instantSchema,
   pageQuerySchema,

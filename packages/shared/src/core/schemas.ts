@@ -102,3 +102,8 @@ export const snippetSchema = z.object({
   ranges: z.array(z.tuple([z.int(), z.int()]))
 });
 export type Snippet = z.infer<typeof snippetSchema>;
+
+/** The query of a route that answers with a spreadsheet. */
+export const exportQuerySchema = z.object({
+  language: z.enum(["en", "zh-CN"]).default("en")
+});

@@ -1,5 +1,4 @@
-import { exportQuerySchema } from "../admin";
-import { BINARY, defineRoutes } from "../core";
+import { BINARY, defineRoutes, exportQuerySchema } from "../core";
 import { staffImportQuerySchema, staffImportResultSchema } from "./schemas";
 
 export const staffImportRoutes = defineRoutes("staffImport", {
