@@ -62,6 +62,8 @@ const forbiddenCalls = {
   "read an outsider's account": () => getMember(admin, other.member),
   "list another department's members": () =>
     listMembers(admin, { unitId: other.team.id }),
+  "search the whole organization's accounts": () =>
+    listMembers(admin, { withinUnitId: rootId }),
   "preview an outsider's handover": () =>
     callWithId("previewMemberHandover", other.member),
   "unlock an outsider": () => callWithId("unlockMember", other.member),

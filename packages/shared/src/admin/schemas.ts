@@ -95,8 +95,10 @@ export type MemberCounts = z.infer<typeof memberCountsSchema>;
 
 export const memberListQuerySchema = pageQuerySchema.extend({
   q: searchQuerySchema.optional(),
-  /** Direct members of this unit. Without it, everyone in the admin's scope. */
+  /** Direct members of this unit. */
   unitId: idSchema.optional(),
+  /** Members of this unit and its descendants. Defaults to the admin's unit. */
+  withinUnitId: idSchema.optional(),
   state: memberStateSchema.optional()
 });
 export type MemberListQuery = z.infer<typeof memberListQuerySchema>;

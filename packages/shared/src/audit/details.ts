@@ -1,7 +1,6 @@
 import type { Translation } from "../locales";
 import type { AuditDetails } from "./schemas";
 
-type AuditText = Translation["audit"];
 type DetailValue = AuditDetails[string];
 
 export interface AuditDetailLine {
@@ -14,19 +13,34 @@ export function getPreviousValueKey(key: string): string {
   return `previous${key.charAt(0).toUpperCase()}${key.slice(1)}`;
 }
 
-function formatValue(key: string, value: DetailValue, text: AuditText): string {
-  if (value === null || value === "") return text.none;
-  if (typeof value === "boolean") return value ? text.yes : text.no;
-  const labelsByKey: Record<string, Record<string, string>> = text.values;
-  return labelsByKey[key]?.[value] ?? String(value);
+/** The translated values of the details that hold an enum, by detail key. */
+function getValueLabels({
+  admin,
+  approvals
+}: Translation): Record<string, Record<string, string>> {
+  return { role: admin.roles, status: admin.states, type: approvals.types };
+}
+
+function formatValue(
+  key: string,
+  value: DetailValue,
+  translation: Translation
+): string {
+  const { none, yes, no } = translation.audit;
+  if (value === null || value === "") return none;
+  if (typeof value === "boolean") return value ? yes : no;
+  return getValueLabels(translation)[key]?.[value] ?? String(value);
 }
 
 /** One line for each detail; a change reads `old → new`. The app and the export share it. */
 export function formatAuditDetails(
   details: AuditDetails,
-  text: AuditText
+  translation: Translation
 ): AuditDetailLine[] {
-  const labels: Record<string, string> = text.details;
+  const labels: Record<string, string> = {
+    ...translation.admin.fields,
+    ...translation.audit.details
+  };
   const previousValueKeys = Object.keys(details).map(getPreviousValueKey);
   return Object.entries(details)
     .filter(([key]) => !previousValueKeys.includes(key))
@@ -36,7 +50,9 @@ export function formatAuditDetails(
         previousValue === undefined ? [value] : [previousValue, value];
       return {
         label: labels[key] ?? key,
-        text: values.map(item => formatValue(key, item, text)).join(" → ")
+        text: values
+          .map(item => formatValue(key, item, translation))
+          .join(" → ")
       };
     });
 }

@@ -21,11 +21,18 @@ const cursorSchema = z.tuple([idSchema]);
 export async function listMembers(
   { database, clock }: ServerContext,
   actor: Actor,
-  { q, unitId, state, cursor, limit }: MemberListQuery
+  {
+    q,
+    unitId,
+    withinUnitId = unitId ?? actor.unitId,
+    state,
+    cursor,
+    limit
+  }: MemberListQuery
 ): Promise<Page<Member>> {
-  if (unitId) await requireAdministeredUnit(database, actor, unitId);
+  await requireAdministeredUnit(database, actor, withinUnitId);
   const filter = {
-    withinUnitId: actor.unitId,
+    withinUnitId,
     unitId,
     state,
     searchQuery: q ? buildSearchQuery(parseQueryTerms(q, "names")) : undefined,

@@ -55,7 +55,7 @@ function buildRow(
     subject?.name ?? null,
     subject?.workId ?? null,
     unitPath,
-    formatAuditDetails(details, text)
+    formatAuditDetails(details, translations[language])
       .map(line => `${line.label}: ${line.text}`)
       .join("; ")
   ];

@@ -29,12 +29,12 @@ function buildStaffSheet(
   language: Language,
   records: Partial<Record<StaffField, string>>[]
 ): SpreadsheetSheet {
-  const text = translations[language].staffImport;
+  const { staffImport: text, admin } = translations[language];
   const fields = staffFieldSchema.options;
   return {
     name: text.sheetName,
     columns: fields.map(field => ({
-      header: text.fields[field],
+      header: admin.fields[field],
       width: COLUMN_WIDTHS[field]
     })),
     rows: records.map(record => fields.map(field => record[field] ?? ""))
@@ -45,7 +45,7 @@ export function getStaffTemplate(
   context: ServerContext,
   language: Language
 ): Promise<BinaryResponse> {
-  const text = translations[language].staffImport;
+  const { staffImport: text, admin } = translations[language];
   const emptyRecords = Array.from({ length: TEMPLATE_ROW_COUNT }, () => ({}));
   return createSpreadsheetResponse(context, text.templateName, [
     buildStaffSheet(language, emptyRecords),
@@ -56,7 +56,7 @@ export function getStaffTemplate(
         { header: text.instructionHeader, width: 120 }
       ],
       rows: staffFieldSchema.options.map(field => [
-        text.fields[field],
+        admin.fields[field],
         text.instructions[field]
       ])
     }
@@ -69,7 +69,7 @@ export async function exportStaff(
   language: Language
 ): Promise<BinaryResponse> {
   const { database, clock } = context;
-  const labels = translations[language].audit.values;
+  const labels = translations[language].admin;
   const members = await selectMembers(
     database,
     { withinUnitId: actor.unitId },
@@ -86,8 +86,8 @@ export async function exportStaff(
         title,
         phone,
         unit: units.pathsById.get(unitId),
-        role: labels.role[role],
-        status: labels.status[status]
+        role: labels.roles[role],
+        status: labels.states[status]
       })
     )
   );

@@ -1,9 +1,10 @@
 import Network from "lucide-react-native/icons/network";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Row, RowGroup, Text } from "../../components/ui";
+import { Row, RowGroup } from "../../components/ui";
 import { useCurrentUser } from "../../hooks";
 import { useDirectoryPicker, useUnitTree } from "../directory";
+import { ChangeLabel } from "./ChangeLabel";
 import { unitPages } from "./console-pages";
 import { ConsolePageRows } from "./ConsolePageRows";
 
@@ -33,11 +34,7 @@ export function UnitPagesCard(): ReactNode {
         title={unit.name}
         icon={Network}
         iconColor="blue"
-        trailing={
-          <Text variant="captionStrong" color="accent">
-            {t("admin.changeUnit")}
-          </Text>
-        }
+        trailing={<ChangeLabel />}
         onPress={pickUnit}
       />
       <ConsolePageRows pages={unitPages} recordId={unit.id} />

@@ -1,2 +1,4 @@
+export * from "./ChangeLabel";
+export * from "./CountTiles";
 export * from "./restrict-to-admins";
 export * from "./use-share-export";

@@ -1,4 +1,9 @@
-export { describePosition, PersonRow, UnitRow } from "./DirectoryRows";
+export {
+  describePosition,
+  DIRECTORY_TILE_SIZE,
+  PersonRow,
+  UnitRow
+} from "./DirectoryRows";
 export * from "./fields/PeopleField";
 export * from "./fields/UnitField";
 export type {

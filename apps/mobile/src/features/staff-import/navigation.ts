@@ -1,5 +1,11 @@
 import type { ScreenMap } from "../../navigation";
+import { restrictToAdmins } from "../admin";
+import { StaffImportScreen } from "./screens/StaffImportScreen";
 
-export type StaffImportParamList = Record<never, never>;
+export type StaffImportParamList = {
+  StaffImport: undefined;
+};
 
-export const staffImportScreens: ScreenMap<StaffImportParamList> = {};
+export const staffImportScreens: ScreenMap<StaffImportParamList> = {
+  StaffImport: restrictToAdmins(StaffImportScreen)
+};

@@ -5,7 +5,114 @@ export const admin = {
     leaveConsole: "Leave the console",
     unitPages: "Rules and reports",
     chooseUnit: "Choose a unit",
-    changeUnit: "Change"
+    change: "Change",
+    optional: "Optional",
+    organization: "Organization",
+    unitsAndMembers: "Units and members",
+    addMember: "Add a member",
+    addUnit: "Add a unit",
+    emptyUnit: "This unit has no members yet.",
+    noMatchingMembers: "No member matches.",
+    clearFilters: "Clear filters",
+    fields: {
+      workId: "Work ID",
+      name: "Name",
+      email: "E-mail",
+      unit: "Unit",
+      title: "Title",
+      phone: "Work phone",
+      role: "Role",
+      status: "Account status"
+    },
+    states: {
+      active: "Active",
+      invited: "Invited",
+      locked: "Locked",
+      disabled: "Disabled"
+    },
+    roles: { staff: "Staff", approver: "Approver", admin: "Admin" },
+    roleHints: {
+      staff: "Uses chat, mail, the drive and the office apps",
+      approver: "Also decides requests, and can head a unit",
+      admin: "Also manages their own unit and all below it"
+    },
+    unit: {
+      settings: "Unit settings",
+      name: "Unit name",
+      parent: "Parent unit",
+      head: "Head",
+      headedBy: "Headed by {{name}}",
+      noHead: "No head",
+      headHint:
+        "The head decides requests that have no approval chain, and sees the members' attendance. Without one, the next head up does.",
+      chooseHead: "Choose a head",
+      removeHead: "Remove the head",
+      rename: "Rename unit",
+      moveTo: "Move into",
+      move: "Move",
+      moveTitle: "Move {{name}} into {{parent}}?",
+      moveMessage:
+        "Its members and the units below it move too. From now on they inherit the rules, admins and drive access of the new parent.",
+      reorder: "Order of units",
+      reorderHint: "The directory lists the units in this order.",
+      moveUp: "Move {{name}} up",
+      moveDown: "Move {{name}} down",
+      delete: "Delete unit",
+      deleteHint:
+        "To delete this unit, first move its members and the units below it.",
+      deleteTitle: "Delete {{name}}?",
+      deleteMessage:
+        "Its rules and approval chains are deleted too. This cannot be undone."
+    },
+    member: {
+      title: "Member",
+      edit: "Edit member",
+      headOf: "Head of",
+      addAndInvite: "Add and invite",
+      invitationHint: "The activation code goes to this address.",
+      emailChangeHint:
+        "A new address applies only after its owner confirms it.",
+      invitationSent: "An invitation is on its way to {{email}}.",
+      notActivated: "This account is not activated yet.",
+      reinvite: "Invite again",
+      lockedUntil: "Locked until {{time}} after five wrong passwords.",
+      unlock: "Unlock",
+      pendingEmail: "The change to {{email}} awaits the owner's confirmation.",
+      enable: "Enable account",
+      disable: "Disable account",
+      disableNamed: "Disable {{name}}",
+      disableMessage:
+        "{{name}} will be signed out everywhere and cannot sign in. Their chats and records stay readable."
+    },
+    transfer: {
+      action: "Transfer to another unit",
+      title: "Transfer {{name}} to {{unit}}?",
+      message: "The rules and drive access of the new unit apply at once.",
+      adminMessage:
+        "This member is an admin. They will manage the new unit and all below it, instead of the old one.",
+      stopsBeingHead: "They will no longer be head of {{name}}.",
+      confirm: "Transfer"
+    },
+    handover: {
+      successor: "Who takes over",
+      chooseSuccessor: "Choose who takes over",
+      nextInLine: "Next in line",
+      namedByYou: "Named by you",
+      duties: "What passes on",
+      pendingStepCount_one: "1 open approval step",
+      pendingStepCount_other: "{{count, number}} open approval steps",
+      chainStepCount_one: "1 step in an approval chain",
+      chainStepCount_other: "{{count, number}} steps in approval chains",
+      deputyRoleCount_one: "Deputy for 1 approver",
+      deputyRoleCount_other: "Deputy for {{count, number}} approvers",
+      headOf: "Head of {{name}}",
+      passesTo: "Passes to {{name}}",
+      leftWithoutHead: "Left vacant; the next head up decides",
+      exceptions:
+        "The successor's own requests, and those from units that you do not manage, go to the next head up.",
+      groups: "Groups that they own",
+      noGroupSuccessor: "No other active member"
+    }
   },
   errors: {
     unit_name_has_separator: "A unit's name cannot contain a slash.",

@@ -52,14 +52,6 @@ export const audit = {
       audit_log_exported: "Audit log exported"
     },
     details: {
-      workId: "Work ID",
-      name: "Name",
-      email: "E-mail",
-      unit: "Unit",
-      title: "Title",
-      phone: "Work phone",
-      role: "Role",
-      status: "Account",
       head: "Head",
       needsConfirmation: "Owner must confirm the e-mail",
       deviceName: "Device",
@@ -67,11 +59,55 @@ export const audit = {
       inherited: "Follows the parent unit",
       created: "Added",
       updated: "Changed",
-      rowCount: "Rows"
+      rowCount: "Rows",
+      type: "Request type",
+      steps: "Steps",
+      successor: "Successor",
+      kind: "Kind of leave",
+      fromYear: "From year",
+      days: "Days",
+      memberCount: "Members",
+      deputy: "Deputy",
+      startDate: "From",
+      endDate: "Through",
+      item: "File or folder",
+      grantee: "Granted to",
+      rights: "Rights",
+      inherits: "Inherits permissions"
     },
-    values: {
-      role: { staff: "Staff", approver: "Approver", admin: "Admin" },
-      status: { active: "Active", disabled: "Disabled" }
+    detailLine: "{{label}}: {{text}}",
+    targetAndActor: "{{target}} · by {{actor}}",
+    empty: "No entry matches.",
+    export: "Export these entries",
+    exporting: "Preparing the file…",
+    categories: {
+      signIns: "Sign-ins",
+      security: "Locks, passwords and e-mail",
+      members: "Members",
+      units: "Units",
+      settings: "Rules and apps",
+      permissions: "Drive permissions",
+      recordViews: "Records viewed",
+      exports: "Exports"
+    },
+    filters: {
+      category: "Event",
+      person: "Person",
+      unit: "Unit",
+      period: "Period",
+      lastDays: "Last {{days}} days",
+      chooseDates: "Choose dates",
+      firstDay: "First day",
+      lastDay: "Last day"
+    },
+    recordViews: {
+      title: "Who looked at my records",
+      explanation:
+        "Your heads and admins can open your attendance and locations. When they do, it is listed here.",
+      empty: "Nobody has looked at your records.",
+      checkAgain: "Check again",
+      attendance_viewed: "Attendance",
+      locations_viewed: "Locations"
     }
   },
   errors: {

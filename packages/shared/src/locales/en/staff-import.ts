@@ -7,16 +7,57 @@ export const staffImport = {
     instructionsSheetName: "Instructions",
     columnHeader: "Column",
     instructionHeader: "What to enter",
-    fields: {
-      workId: "Work ID",
-      name: "Name",
-      email: "E-mail",
-      unit: "Unit",
-      title: "Title",
-      phone: "Phone",
-      role: "Role",
-      status: "Account status"
+    introTitle: "Add or update many people at once",
+    intro:
+      "Choose a CSV or xlsx file. You see every change before anything is saved.",
+    getTemplate: "Get the template",
+    chooseFile: "Choose a file",
+    chooseAnotherFile: "Choose another file",
+    columns: "Columns",
+    columnsHint:
+      "Headers can be English or Chinese, in any order. A column that you leave out changes nothing, and nobody is removed for being absent from the file.",
+    previewSubtitle: "Preview: nothing is saved yet",
+    readAs: "Read as {{encoding}}",
+    chooseEncoding: "If names look wrong, choose another encoding",
+    encodings: {
+      "UTF-8": "Unicode",
+      GB18030: "Simplified Chinese, also GBK",
+      Big5: "Traditional Chinese",
+      "windows-1252": "Western European",
+      "windows-1250": "Central European",
+      "windows-1251": "Cyrillic",
+      macintosh: "Western European, from a Mac",
+      "UTF-16LE": "Excel's Unicode text"
     },
+    tabs: {
+      errors: "Problems",
+      additions: "New",
+      updates: "Changed",
+      units: "New units"
+    },
+    unchanged: "Unchanged",
+    rowNumber: "Row {{row}}",
+    wholeRow: "Whole row",
+    truncated: "Showing the first {{shown, number}} of {{total, number}}.",
+    fixErrors_one:
+      "Fix 1 problem and choose the file again. Until then nothing is imported.",
+    fixErrors_other:
+      "Fix {{count, number}} problems and choose the file again. Until then nothing is imported.",
+    nothingToChange: "Everyone in this file is already up to date.",
+    noRows: "This file has a header but no people.",
+    ignoredColumns: "Columns not imported: {{columns}}",
+    apply_one: "Import 1 person",
+    apply_other: "Import {{count, number}} people",
+    confirmTitle_one: "Import 1 person?",
+    confirmTitle_other: "Import {{count, number}} people?",
+    confirmInvitations:
+      "The changes apply at once, and new members are mailed an activation code.",
+    confirmChanges: "The changes apply at once.",
+    confirm: "Import",
+    applied: "The import is complete.",
+    appliedWithInvitations:
+      "The import is complete. Invitations are on their way.",
+    viewMembers: "View members",
     instructions: {
       workId:
         "Required. A known work ID updates that person; any other adds a new one.",

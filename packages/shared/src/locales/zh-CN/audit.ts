@@ -54,14 +54,6 @@ export const audit: typeof english = {
       audit_log_exported: "导出审计日志"
     },
     details: {
-      workId: "工号",
-      name: "名称",
-      email: "邮箱",
-      unit: "部门",
-      title: "职务",
-      phone: "工作电话",
-      role: "角色",
-      status: "账号",
       head: "负责人",
       needsConfirmation: "新邮箱须本人确认",
       deviceName: "设备",
@@ -69,11 +61,55 @@ export const audit: typeof english = {
       inherited: "沿用上级部门",
       created: "新增",
       updated: "变更",
-      rowCount: "行数"
+      rowCount: "行数",
+      type: "申请类型",
+      steps: "审批环节",
+      successor: "接手人",
+      kind: "假期类型",
+      fromYear: "起始年度",
+      days: "天数",
+      memberCount: "成员数",
+      deputy: "代理人",
+      startDate: "开始日期",
+      endDate: "结束日期",
+      item: "文件或文件夹",
+      grantee: "授权对象",
+      rights: "权限",
+      inherits: "继承上级权限"
     },
-    values: {
-      role: { staff: "员工", approver: "审批人", admin: "管理员" },
-      status: { active: "正常", disabled: "已停用" }
+    detailLine: "{{label}}：{{text}}",
+    targetAndActor: "{{target}} · 操作人：{{actor}}",
+    empty: "没有符合条件的记录。",
+    export: "导出这些记录",
+    exporting: "正在生成文件…",
+    categories: {
+      signIns: "登录",
+      security: "锁定、密码与邮箱",
+      members: "成员",
+      units: "部门",
+      settings: "规则与应用",
+      permissions: "云盘权限",
+      recordViews: "查看记录",
+      exports: "导出"
+    },
+    filters: {
+      category: "事件",
+      person: "人员",
+      unit: "部门",
+      period: "时间",
+      lastDays: "最近 {{days}} 天",
+      chooseDates: "选择日期",
+      firstDay: "开始日期",
+      lastDay: "结束日期"
+    },
+    recordViews: {
+      title: "谁查看过我的记录",
+      explanation:
+        "您的部门负责人和管理员可以查看您的考勤和位置，查看记录会列在这里。",
+      empty: "还没有人查看过您的记录。",
+      checkAgain: "刷新",
+      attendance_viewed: "考勤",
+      locations_viewed: "位置"
     }
   },
   errors: {
