@@ -1,38 +1,70 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { subHours } from "date-fns/subHours";
-import { createRouteCaller } from "../server/route_caller";
+import type { SignedInUser } from "../server/route_caller";
 import type { SampleOffice } from "./sample_office";
 import { FEATURED_WORK_IDS, SAMPLE_PASSWORD } from "./staff";
 
 const FINANCE_ADMIN_WORK_ID = "0202";
-const NEW_STAFF_CSV = `workId,name,email,unit,title,Account status
-0291,陈思远,0291@lakeside.example,Finance/Budget,Graduate Trainee,
-0292,Leila Haddad,0292@lakeside.example,Finance/Accounts,Accounts Assistant,
-0293,Oliver Grant,0293@lakeside.example,Finance/Accounts,Retired Cashier,Disabled`;
-
-/** Invited and disabled members, recent sign-ins, and views of the featured staff member's attendance. */
-export async function loadSampleAdministration({
-  serverUrl,
-  clock,
-  now,
-  getUser
-}: SampleOffice): Promise<void> {
-  const financeAdmin = getUser(FINANCE_ADMIN_WORK_ID);
-  clock.setTime(subHours(now, 2));
-  await financeAdmin.call("importStaff", {
-    query: {},
-    body: Buffer.from(NEW_STAFF_CSV)
-  });
-
-  const viewers = [getUser(FEATURED_WORK_IDS.approver), financeAdmin];
-  for (const [index, viewer] of viewers.entries()) {
-    clock.setTime(subHours(now, 1 + index * 26));
-    await createRouteCaller(serverUrl).call("signIn", {
-      body: {
-        login: viewer.workId,
-        password: SAMPLE_PASSWORD,
-        deviceName: "Office phone"
-      }
-    });
-    await viewer.call("ROUTE", {});
+const ADDED_MEMBERS = [
+  {
+    workId: "0291",
+    name: "陈思远",
+    title: "Graduate Trainee",
+    status: "active"
+  },
+  {
+    workId: "0292",
+    name: "Leila Haddad",
+    title: "Accounts Assistant",
+    status: "active"
+  },
+  {
+    workId: "0293",
+    name: "Oliver Grant",
+    title: "Seasonal Cashier",
+    status: "disabled"
   }
+] as const;
+
+async function addMembers({ getUser, getUnitId }: SampleOffice): Promise<void> {
+  const admin = getUser(FINANCE_ADMIN_WORK_ID);
+  const unitId = getUnitId("Finance/Accounts");
+  for (const { status, ...fields } of ADDED_MEMBERS) {
+    const { id } = await admin.call("createUser", {
+      body: { ...fields, unitId, email: `${fields.workId}@lakeside.example` }
+    });
+    await admin.call("updateUser", { params: { id }, body: { status } });
+  }
+}
+
+async function signInAndViewReport(
+  { clock, getUnitId }: SampleOffice,
+  viewer: SignedInUser
+): Promise<void> {
+  await viewer.call("signIn", {
+    body: {
+      login: viewer.workId,
+      password: SAMPLE_PASSWORD,
+      deviceName: "Office phone"
+    }
+  });
+  await viewer.call("getAttendanceReport", {
+    params: {
+      unitId: getUnitId("Finance/Budget"),
+      month: lightFormat(clock.now(), "yyyy-MM")
+    }
+  });
+}
+
+/** Invited and disabled members, and recent audit events. */
+export async function loadSampleAdministration(
+  office: SampleOffice
+): Promise<void> {
+  const { clock, now, getUser } = office;
+  clock.setTime(subHours(now, 27));
+  await signInAndViewReport(office, getUser(FINANCE_ADMIN_WORK_ID));
+  clock.setTime(subHours(now, 2));
+  await addMembers(office);
+  clock.setTime(subHours(now, 1));
+  await signInAndViewReport(office, getUser(FEATURED_WORK_IDS.approver));
 }

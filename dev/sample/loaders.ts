@@ -1,3 +1,4 @@
+import { loadSampleAdministration } from "./admin";
 import { loadSampleAttendance, loadSampleWorkCalendar } from "./attendance";
 import { loadSampleChats } from "./chats";
 import { loadSampleCheckIns } from "./check_ins";
@@ -11,5 +12,6 @@ export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
   loadSampleChats,
   // After any approved leave, trip or correction.
   loadSampleAttendance,
-  loadSampleCheckIns
+  loadSampleCheckIns,
+  loadSampleAdministration
 ];
