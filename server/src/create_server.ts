@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import http from "node:http";
 import https from "node:https";
 import type { AddressInfo } from "node:net";
+import { joinCluster } from "./cluster/join_cluster";
 import type { ServerContext } from "./context";
 import { DocumentConverter } from "./converter/document_converter";
 import { openDatabase } from "./db/database";
@@ -13,6 +14,7 @@ import { RateLimiter } from "./rate_limiter";
 import { createHttpApp } from "./routers/http/app";
 import type { Settings } from "./settings";
 import { DiskBlobStore } from "./storage/disk_blob_store";
+import { openS3BlobStore } from "./storage/s3_blob_store";
 import { deleteStaleTemporaryFiles } from "./storage/temporary_files";
 import { SocketHub } from "./websocket/socket_hub";
 import { attachSocketServer } from "./websocket/socket_server";
@@ -86,12 +88,17 @@ export async function createServer(
   const context: ServerContext = {
     ...options,
     database: openDatabase(settings.DATABASE_URL),
-    blobStore: new DiskBlobStore(settings.DATA_DIR),
+    blobStore: settings.S3_URL
+      ? await openS3BlobStore(settings.S3_URL)
+      : new DiskBlobStore(settings.DATA_DIR),
     converter: new DocumentConverter(settings.LIBREOFFICE_PATH),
     jobs: new JobQueue(settings.DATABASE_URL, logger),
     hub: new SocketHub(),
     userRateLimiter: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE)
   };
+  const cluster = settings.REDIS_URL
+    ? joinCluster(context, settings.REDIS_URL)
+    : null;
   await context.jobs.start(context, jobHandlers);
 
   const listener = createListener(settings, createHttpApp(context));
@@ -106,6 +113,7 @@ export async function createServer(
       await Promise.all([closeListener(listener), socketServer.close()]);
       context.converter.close();
       await context.jobs.stop();
+      await cluster?.close();
       context.mailer.close();
       context.userRateLimiter.close();
       await context.database.$pool.end();

@@ -2,6 +2,7 @@ import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import type { ServerContext } from "../context";
 import type { Transaction } from "../db/database";
+import { JobDatabase } from "./job_database";
 import type { JobHandler, JobType } from "./job_definitions";
 
 // With exponential backoff from 1 s, 18 retries span about three days.
@@ -11,6 +12,7 @@ const SCHEDULED_POLLING_INTERVAL_SECONDS = 60;
 
 /** Durable background jobs in PostgreSQL. Delivery is at least once, so handlers must be idempotent. */
 export class JobQueue {
+  private readonly database: JobDatabase;
   private readonly boss: PgBoss;
   private readonly workerIds = new Map<string, string>();
 
@@ -18,9 +20,9 @@ export class JobQueue {
     connectionString: string,
     private readonly logger: Logger
   ) {
+    this.database = new JobDatabase(connectionString);
     this.boss = new PgBoss({
-      connectionString,
-      max: 3,
+      db: this.database,
       maintenanceIntervalSeconds: 15,
       deleteAfterDays: 1
     });
@@ -57,8 +59,20 @@ export class JobQueue {
     transaction.afterCommit(() => this.notifyWorker(name));
   }
 
+  /** The number of jobs that wait to start or to be retried, by job name. */
+  async countWaitingJobs(): Promise<Map<string, number>> {
+    const counts = new Map<string, number>();
+    for (const name of this.workerIds.keys())
+      counts.set(name, await this.boss.getQueueSize(name));
+    return counts;
+  }
+
   async stop(): Promise<void> {
+    for (const name of this.workerIds.keys()) await this.boss.offWork(name);
+    // pg-boss does not wait for a fetch in flight, whose jobs would then stay claimed until they time out.
+    await this.database.waitForQueries();
     await this.boss.stop({ graceful: true, wait: true, timeout: 10_000 });
+    await this.database.close();
   }
 
   private async startWorker(

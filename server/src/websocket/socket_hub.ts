@@ -7,11 +7,41 @@ import {
 } from "@chancery/shared";
 import { serializeFrame, type SocketSession } from "./socket_connection";
 
+/** A hub call in a form that can be repeated on another server. */
+export type HubEvent =
+  | { type: "send"; userIds: readonly string[]; frame: ServerFrame }
+  | { type: "broadcast"; frame: ServerFrame }
+  | { type: "close"; userId: string; sessionIds: readonly string[] };
+
 /** Fan-out to connected users. Delivery is best effort; call it from `transaction.afterCommit`. */
 export class SocketHub {
   private readonly sessionsByUserId = new Map<string, Set<SocketSession>>();
   /** One list of revoked session ids for each authentication in progress. */
   private readonly revocationsDuringAuthentication = new Set<string[]>();
+  private relayEvent: ((event: HubEvent) => void) | null = null;
+
+  /** `relayEvent` receives each call that other servers must repeat with `applyEvent`. */
+  setRelay(relayEvent: (event: HubEvent) => void): void {
+    this.relayEvent = relayEvent;
+  }
+
+  /** Applies `event` to this server's sockets only. */
+  applyEvent(event: HubEvent): void {
+    switch (event.type) {
+      case "send":
+        return this.sendToLocalUsers(event.userIds, event.frame);
+      case "broadcast":
+        return this.sendToLocalUsers(this.sessionsByUserId.keys(), event.frame);
+      case "close":
+        return this.closeLocalSessions(event.userId, event.sessionIds);
+    }
+  }
+
+  listLocalSessions(): SocketSession[] {
+    return [...this.sessionsByUserId.values()].flatMap(sessions => [
+      ...sessions
+    ]);
+  }
 
   /**
    * Subscribes the session that `authenticate` returns, unless its socket has closed meanwhile.
@@ -42,20 +72,13 @@ export class SocketHub {
     if (sessions?.size === 0) this.sessionsByUserId.delete(session.userId);
   }
 
-  /** Serializes `frame` at most once, however many sockets receive it. */
   sendToUsers(
     userIds: readonly string[],
     frame: ServerFrame,
     excludedSession?: SocketSession
   ): void {
-    let serializedFrame: Buffer | undefined;
-    for (const userId of new Set(userIds)) {
-      for (const session of this.sessionsByUserId.get(userId) ?? []) {
-        if (session === excludedSession) continue;
-        serializedFrame ??= serializeFrame(frame);
-        session.connection.sendSerialized(serializedFrame);
-      }
-    }
+    this.sendToLocalUsers(userIds, frame, excludedSession);
+    this.relayEvent?.({ type: "send", userIds, frame });
   }
 
   /** Makes these users' apps refetch their queries of `topic`. */
@@ -65,7 +88,10 @@ export class SocketHub {
 
   /** Makes every connected app refetch its queries of `topic`. */
   broadcastChange(topic: Topic): void {
-    this.publishChange([...this.sessionsByUserId.keys()], topic);
+    this.publishEvent({
+      type: "broadcast",
+      frame: { type: "topic.change", data: { topic } }
+    });
   }
 
   showNotification(
@@ -86,6 +112,34 @@ export class SocketHub {
   }
 
   closeSessions(userId: string, sessionIds: readonly string[]): void {
+    this.publishEvent({ type: "close", userId, sessionIds });
+  }
+
+  private publishEvent(event: HubEvent): void {
+    this.applyEvent(event);
+    this.relayEvent?.(event);
+  }
+
+  /** Serializes `frame` at most once, however many sockets receive it. */
+  private sendToLocalUsers(
+    userIds: Iterable<string>,
+    frame: ServerFrame,
+    excludedSession?: SocketSession
+  ): void {
+    let serializedFrame: Buffer | undefined;
+    for (const userId of new Set(userIds)) {
+      for (const session of this.sessionsByUserId.get(userId) ?? []) {
+        if (session === excludedSession) continue;
+        serializedFrame ??= serializeFrame(frame);
+        session.connection.sendSerialized(serializedFrame);
+      }
+    }
+  }
+
+  private closeLocalSessions(
+    userId: string,
+    sessionIds: readonly string[]
+  ): void {
     for (const revokedSessionIds of this.revocationsDuringAuthentication)
       revokedSessionIds.push(...sessionIds);
     for (const session of this.sessionsByUserId.get(userId) ?? []) {

@@ -44,6 +44,17 @@ export async function selectActor(
   return row && { ...row, authenticatedAt };
 }
 
+export function selectExistingSessionIds(
+  database: Queryable,
+  ids: string[]
+): Promise<string[]> {
+  return database.map(
+    "SELECT id FROM sessions WHERE id = ANY($(ids)::uuid[])",
+    { ids },
+    (row: { id: string }) => row.id
+  );
+}
+
 /** Matches the current or the previous refresh token. */
 export function lockSessionByTokenHash(
   transaction: Queryable,

@@ -12,6 +12,7 @@ import type { ServerContext } from "../../context";
 import { createApiRouter } from "./api_router";
 import { createErrorHandler } from "./error_handler";
 import { createHealthRouter } from "./health_router";
+import { createMetricsRouter } from "./metrics_router";
 
 /** Logs the path without its query string, which can hold search terms and file names. */
 function createRequestLogger(logger: Logger): RequestHandler {
@@ -46,6 +47,8 @@ export function createHttpApp(context: ServerContext): Express {
     response.set("Cache-Control", "no-store");
     next();
   });
+  const metricsToken = context.settings.METRICS_TOKEN;
+  if (metricsToken) app.use(createMetricsRouter(context, metricsToken));
   app.use(createHealthRouter(context));
   app.use(createApiRouter(context));
   app.use(request => {

@@ -23,6 +23,7 @@ import {
   rotateTokenHash,
   selectActor,
   selectDeviceSessions,
+  selectExistingSessionIds,
   type SessionFilter
 } from "../../repository/accounts/sessions";
 import { insertAuditEvent } from "../../repository/audit/events";
@@ -140,6 +141,23 @@ export async function endSessions(
   const sessionIds = await deleteSessions(transaction, filter);
   transaction.afterCommit(() => hub.closeSessions(filter.userId, sessionIds));
   return sessionIds.length;
+}
+
+/** Closes the sockets of sessions that ended on another server whose event was lost. */
+export async function closeRevokedSockets({
+  database,
+  hub
+}: ServerContext): Promise<void> {
+  const sessions = hub.listLocalSessions();
+  const existingIds = new Set(
+    await selectExistingSessionIds(
+      database,
+      sessions.map(session => session.sessionId)
+    )
+  );
+  for (const { userId, sessionId } of sessions) {
+    if (!existingIds.has(sessionId)) hub.closeSessions(userId, [sessionId]);
+  }
 }
 
 export async function listSessions(
