@@ -5,9 +5,6 @@ import { tzOffset } from "@date-fns/tz";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
-const MAX_CACHED_OFFSETS = 20_000;
-
-const offsetCache = new Map<string, number>();
 
 export interface LocalDateTime {
   /** `yyyy-MM-dd` */
@@ -35,18 +32,6 @@ export function getOffsetMs(timeZone: string, instantMs: number): number {
   return Math.round(tzOffset(timeZone, new Date(instantMs)) * MINUTE_MS);
 }
 
-/** Memoized, because a report converts the same few shift times for thousands of people and `Intl` is slow. */
-function getCachedOffsetMs(timeZone: string, instantMs: number): number {
-  const key = `${timeZone} ${instantMs}`;
-  let offsetMs = offsetCache.get(key);
-  if (offsetMs === undefined) {
-    if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
-    offsetMs = getOffsetMs(timeZone, instantMs);
-    offsetCache.set(key, offsetMs);
-  }
-  return offsetMs;
-}
-
 export function convertToLocal(
   instant: Date | string | number,
   timeZone: string
@@ -72,11 +57,11 @@ export function convertMinutesToInstant(
   timeZone: string
 ): Date {
   const wallClockMs = Date.parse(date) + minutes * MINUTE_MS;
-  const offsetBefore = getCachedOffsetMs(timeZone, wallClockMs - DAY_MS);
-  const offsetAfter = getCachedOffsetMs(timeZone, wallClockMs + DAY_MS);
+  const offsetBefore = getOffsetMs(timeZone, wallClockMs - DAY_MS);
+  const offsetAfter = getOffsetMs(timeZone, wallClockMs + DAY_MS);
   if (offsetBefore === offsetAfter) return new Date(wallClockMs - offsetBefore);
   const validOffset = [offsetBefore, offsetAfter].find(
-    offset => getCachedOffsetMs(timeZone, wallClockMs - offset) === offset
+    offset => getOffsetMs(timeZone, wallClockMs - offset) === offset
   );
   return new Date(wallClockMs - (validOffset ?? offsetBefore));
 }

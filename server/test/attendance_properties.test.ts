@@ -10,11 +10,11 @@ import {
   EXAMPLE_RULE
 } from "@chancery/test/support/example_office";
 import fc from "fast-check";
+import { Schedule } from "../src/service/attendance/schedule";
 import {
   getShiftDate,
-  getShiftInstants,
-  Schedule
-} from "../src/service/attendance/schedule";
+  getShiftInstants
+} from "../src/service/attendance/shift_instants";
 import { buildTimeline } from "../src/service/attendance/timeline";
 
 const OPTIONS = { seed: 1, numRuns: 300 };

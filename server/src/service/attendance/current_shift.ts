@@ -10,7 +10,8 @@ import {
   selectPunches,
   type PunchRow
 } from "../../repository/attendance/punches";
-import { getShiftDate, loadSchedule, type Schedule } from "./schedule";
+import { loadSchedule, type Schedule } from "./schedule";
+import { getShiftDate } from "./shift_instants";
 import type { Period } from "./timeline";
 
 export interface CurrentShift {

@@ -22,7 +22,8 @@ import {
   type CurrentShift
 } from "./current_shift";
 import { convertToRecord } from "./days";
-import { getShiftInstants, type Schedule } from "./schedule";
+import type { Schedule } from "./schedule";
+import { getShiftInstants } from "./shift_instants";
 
 type PunchShift = Pick<
   PunchRow,

@@ -24,6 +24,7 @@ import {
   type ReportMember
 } from "../../repository/attendance/supervision";
 import { selectUnit, type UnitRow } from "../../repository/directory/units";
+import { splitIntoBatches } from "../../split_into_batches";
 import { isInAdminScope } from "../admin/scope";
 import { recordRecordViews } from "../audit/record_views";
 import { createMonthFilter, loadAttendanceMonth } from "./days";
@@ -133,8 +134,7 @@ export async function getAttendanceReport(
     selectUnitNamesById(database)
   ]);
   const rows: AttendanceReportRow[] = [];
-  for (let offset = 0; offset < members.length; offset += MEMBERS_PER_BATCH) {
-    const batch = members.slice(offset, offset + MEMBERS_PER_BATCH);
+  for (const batch of splitIntoBatches(members, MEMBERS_PER_BATCH)) {
     for (const row of await computeRows(
       context,
       params,

@@ -1,6 +1,4 @@
 import {
-  addLocalDays,
-  getShiftMinutes,
   isWorkingDay,
   type DayPlan,
   type ShiftBounds,
@@ -10,7 +8,7 @@ import type { Queryable } from "../../db/database";
 import { groupBy } from "../../group_by";
 import { selectMembershipVersions } from "../../repository/attendance/memberships";
 import { selectSettingVersions } from "../../repository/attendance/unit_settings";
-import { convertMinutesToInstant, convertToLocal } from "../../time_zones";
+import { getShiftInstants } from "./shift_instants";
 import {
   buildTimeline,
   findPeriod,
@@ -26,36 +24,6 @@ export interface ScheduledDay extends DayPlan {
   unitPathIds: string[];
   /** In milliseconds since the epoch. */
   shift: ShiftBounds;
-}
-
-/** In milliseconds since the epoch. Without a rule, the calendar's hours stand in for the shift. */
-export function getShiftInstants(
-  { calendar, rule }: Period,
-  date: string
-): ShiftBounds {
-  const minutes = getShiftMinutes(
-    rule ?? { shiftStart: calendar.dayStart, shiftEnd: calendar.dayEnd },
-    calendar.midday
-  );
-  const convertBound = (bound: keyof ShiftBounds): number =>
-    convertMinutesToInstant(date, minutes[bound], calendar.timeZone).getTime();
-  return {
-    open: convertBound("open"),
-    start: convertBound("start"),
-    midday: convertBound("midday"),
-    end: convertBound("end"),
-    close: convertBound("close")
-  };
-}
-
-/** The latest date whose shift has opened at `timeMs`. */
-export function getShiftDate(period: Period, timeMs: number): string {
-  const { date } = convertToLocal(timeMs, period.calendar.timeZone);
-  return (
-    [addLocalDays(date, 1), date].find(
-      candidate => getShiftInstants(period, candidate).open <= timeMs
-    ) ?? addLocalDays(date, -1)
-  );
 }
 
 function isDueInPeriod(period: Period, date: string): boolean {
@@ -99,7 +67,6 @@ function planDay(timeline: Timeline, date: string): ScheduledDay {
 /** What was, is and will be expected of a person on each date. */
 export class Schedule {
   private readonly timeline: Timeline;
-  private readonly daysByDate = new Map<string, ScheduledDay>();
 
   constructor(timeline: Timeline) {
     this.timeline = timeline;
@@ -110,13 +77,11 @@ export class Schedule {
   }
 
   getDay(date: string): ScheduledDay {
-    const day = this.daysByDate.get(date) ?? planDay(this.timeline, date);
-    this.daysByDate.set(date, day);
-    return day;
+    return planDay(this.timeline, date);
   }
 }
 
-/** Returns a lookup by user id. People with the same history share one `Schedule`, and so its zone conversions. */
+/** Returns a lookup by user id. */
 export async function loadSchedules(
   database: Queryable,
   userIds: string[]
@@ -130,21 +95,10 @@ export async function loadSchedules(
     memberships,
     membership => membership.userId
   );
-  const schedulesByHistory = new Map<string, Schedule>();
-
-  return userId => {
-    const history = membershipsByUserId.get(userId) ?? [];
-    const key = JSON.stringify(history, [
-      "effectiveMs",
-      "unitPathIds",
-      "isActive"
-    ]);
-    const schedule =
-      schedulesByHistory.get(key) ??
-      new Schedule(buildTimeline(history, versions));
-    schedulesByHistory.set(key, schedule);
-    return schedule;
-  };
+  return userId =>
+    new Schedule(
+      buildTimeline(membershipsByUserId.get(userId) ?? [], versions)
+    );
 }
 
 export async function loadSchedule(
