@@ -51,7 +51,7 @@ export const attendance = {
       mocked: "Simulated location",
       restDaysWorked: "Rest day worked"
     },
-    figureValue: "{{label}} {{value, number}}",
+    figureValue: "{{label}}\u00A0{{value, number}}",
     halves: {
       morning: "{{label}} (morning)",
       afternoon: "{{label}} (afternoon)"

@@ -51,7 +51,7 @@ export const attendance: typeof english = {
       mocked: "模拟定位",
       restDaysWorked: "休息日出勤"
     },
-    figureValue: "{{label}} {{value, number}}",
+    figureValue: "{{label}}\u00A0{{value, number}}",
     halves: {
       morning: "上午{{label}}",
       afternoon: "下午{{label}}"

@@ -10,7 +10,7 @@ import {
   useSchemaForm
 } from "../../../components/form";
 import { Banner, Button, Card, useToast } from "../../../components/ui";
-import { useApiMutation } from "../../../hooks";
+import { useApiMutation, useCurrentUser } from "../../../hooks";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
 import { usePlatform } from "../../../platform";
 import { describeAccuracy } from "../location/location-text";
@@ -30,6 +30,7 @@ function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
   const navigation = useAppNavigation();
   const { location } = usePlatform();
   const { showToast } = useToast();
+  const adminUnitId = useCurrentUser().unitId;
   const setRule = useApiMutation("setAttendanceRule");
   const setCalendar = useApiMutation("setWorkCalendar");
   const { rule, calendarUnit } = settings;
@@ -42,11 +43,13 @@ function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
       shiftEnd: calendar.dayEnd
     },
     onSubmit: async body => {
-      const params = { id: unitId };
-      // Without a calendar the shift would be in UTC.
+      // Without a calendar the shift would be in UTC. One in a lower unit would hide holidays set above it later.
       if (!calendarUnit)
-        await setCalendar.mutateAsync({ params, body: calendar });
-      await setRule.mutateAsync({ params, body });
+        await setCalendar.mutateAsync({
+          params: { id: adminUnitId },
+          body: calendar
+        });
+      await setRule.mutateAsync({ params: { id: unitId }, body });
       showToast(t("attendance.settings.saved"));
       navigation.goBack();
     }
