@@ -102,3 +102,14 @@ export async function selectFirstAvailableName(
   );
   return row?.name;
 }
+
+export function selectOwnerIdsByContent(
+  database: Queryable,
+  sha256: string
+): Promise<string[]> {
+  return database.map(
+    "SELECT DISTINCT owner_id FROM drive_items WHERE sha256 = $(sha256)",
+    { sha256 },
+    (row: { ownerId: string }) => row.ownerId
+  );
+}

@@ -3,7 +3,10 @@ import type { Actor, ServerContext } from "../../context";
 import type { Transaction } from "../../db/database";
 import { insertFileEvents } from "../../repository/drive/events";
 import { selectGranteeIdsOfItems } from "../../repository/drive/grants";
-import type { ItemRecord } from "../../repository/drive/items";
+import {
+  selectOwnerIdsByContent,
+  type ItemRecord
+} from "../../repository/drive/items";
 import { selectSpace } from "../../repository/drive/spaces";
 
 interface ItemChange {
@@ -15,7 +18,7 @@ interface ItemChange {
 
 /**
  * Writes the FileEvents, and refreshes the apps of the actor, the owners and the people granted
- * by name. A unit can have thousands of members, so theirs refetch when a screen is next shown.
+ * by name. A unit can have thousands of members, so theirs refetch when a screen is next opened.
  */
 export async function recordItemChange(
   { clock, hub }: ServerContext,
@@ -34,4 +37,12 @@ export async function recordItemChange(
   const audienceIds = [actor.id, item.ownerId, ...granteeIds];
   if (spaceOwnerId) audienceIds.push(spaceOwnerId);
   transaction.afterCommit(() => hub.publishChange(audienceIds, "drive"));
+}
+
+/** Refreshes the text status and the search results of those who own a file with this content. */
+export async function publishTextStatus(
+  { database, hub }: ServerContext,
+  sha256: string
+): Promise<void> {
+  hub.publishChange(await selectOwnerIdsByContent(database, sha256), "drive");
 }

@@ -1,0 +1,93 @@
+import type { DriveItem } from "@chancery/shared";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import FolderPlus from "lucide-react-native/icons/folder-plus";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Breadcrumbs,
+  FullScreenPanel,
+  PagedList,
+  type RowProps
+} from "../../../components/ui";
+import { useAndroidBack } from "../../../hooks";
+import { DriveTabs } from "../browser/DriveTabs";
+import { SpaceList } from "../browser/SpaceList";
+import { useListing, type DriveTab } from "../browser/use-listing";
+import { DriveItemRow } from "../DriveItemRow";
+import { useCreateFolder } from "../use-create-folder";
+
+type OpenedFolder = Pick<DriveItem, "id" | "name">;
+
+interface DrivePickerProps {
+  title: string;
+  /** By default, a press opens a folder and does nothing on a file. */
+  getRowProps: (item: DriveItem) => Partial<RowProps>;
+  /** Makes this a picker of folders, which can also create one. `folder` is undefined outside any folder. */
+  renderFooter?: (folder: DriveItem | undefined) => ReactNode;
+}
+
+export function DrivePicker({
+  title,
+  getRowProps,
+  renderFooter
+}: DrivePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const createFolder = useCreateFolder();
+  const [tab, setTab] = useState<DriveTab>("personal");
+  const [path, setPath] = useState<OpenedFolder[]>([]);
+  const folderId = path.at(-1)?.id;
+  const listing = useListing({ tab, folderId });
+  const { folder } = listing;
+  const openFolder = (opened: OpenedFolder): void => setPath([...path, opened]);
+  useAndroidBack(path.length > 0, () => setPath(path.slice(0, -1)));
+
+  function renderItem(item: DriveItem): ReactElement {
+    return (
+      <DriveItemRow
+        item={item}
+        hasChevron={item.isFolder}
+        onPress={item.isFolder ? () => openFolder(item) : undefined}
+        {...getRowProps(item)}
+      />
+    );
+  }
+
+  const toolbar =
+    path.length === 0 ? (
+      <DriveTabs value={tab} onChange={setTab} />
+    ) : (
+      <Breadcrumbs
+        items={[{ name: t(`drive.tabs.${tab}`) }, ...path]}
+        onSelect={(_item, index) => setPath(path.slice(0, index))}
+      />
+    );
+  const newFolderAction = renderFooter &&
+    folder?.permissions.upload && {
+      label: t("drive.actions.newFolder"),
+      icon: FolderPlus,
+      onPress: () => createFolder(folder.id)
+    };
+
+  return (
+    <FullScreenPanel
+      title={title}
+      toolbar={toolbar}
+      actions={[newFolderAction]}
+      footer={renderFooter?.(folder)}
+    >
+      {listing.kind === "spaces" ? (
+        <SpaceList onOpen={openFolder} />
+      ) : (
+        <PagedList
+          key={folderId ?? tab}
+          query={listing.query}
+          renderItem={renderItem}
+          empty={{
+            icon: FolderOpen,
+            message: t(`drive.empty.${listing.kind}`)
+          }}
+        />
+      )}
+    </FullScreenPanel>
+  );
+}

@@ -1,0 +1,54 @@
+import { localDateSchema } from "@chancery/shared";
+import { format } from "date-fns/format";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { DateField, FieldRow, useSchemaForm } from "../../../components/form";
+import { Button, SheetPanel } from "../../../components/ui";
+import { useFormatters } from "../../../i18n";
+import { buildDateRangeQuery, type SearchFilter } from "./search-filters";
+
+const dateRangeSchema = z
+  .object({ from: localDateSchema, to: localDateSchema })
+  .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    message: "end_before_start"
+  });
+
+interface DateRangeSheetProps {
+  onSelect: (filter: SearchFilter) => void;
+}
+
+export function DateRangeSheet({ onSelect }: DateRangeSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const form = useSchemaForm({
+    schema: dateRangeSchema,
+    defaultValues: {
+      from: format(new Date(), "yyyy-MM-01"),
+      to: format(new Date(), "yyyy-MM-dd")
+    },
+    onSubmit: ({ from, to }) =>
+      onSelect({
+        label: `${formatDate(from)} – ${formatDate(to)}`,
+        query: buildDateRangeQuery(from, to)
+      })
+  });
+  return (
+    <SheetPanel isPadded title={t("drive.search.chooseDates")}>
+      <FieldRow>
+        <DateField
+          control={form.control}
+          name="from"
+          label={t("drive.search.from")}
+        />
+        <DateField
+          control={form.control}
+          name="to"
+          label={t("drive.search.to")}
+        />
+      </FieldRow>
+      <Button label={t("common.done")} onPress={form.submit} />
+    </SheetPanel>
+  );
+}

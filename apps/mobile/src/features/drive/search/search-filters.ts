@@ -1,0 +1,38 @@
+import type { DriveSearchQuery } from "@chancery/shared";
+import { addDays } from "date-fns/addDays";
+import { parseISO } from "date-fns/parseISO";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
+
+export type FilterQuery = Omit<DriveSearchQuery, "q" | "cursor" | "limit">;
+
+export interface SearchFilter {
+  /** The text of its chip. */
+  label: string;
+  query: FilterQuery;
+}
+
+export type FilterName = "folder" | "kind" | "date" | "tag" | "attribute";
+export type SearchFilters = Partial<Record<FilterName, SearchFilter>>;
+
+export function mergeFilterQueries(filters: SearchFilters): FilterQuery {
+  return Object.values(filters).reduce<FilterQuery>(
+    (query, filter) => ({ ...query, ...filter?.query }),
+    {}
+  );
+}
+
+/** Today and the days before it, in the phone's time zone. */
+export function buildRecentDaysQuery(dayCount: number): FilterQuery {
+  return {
+    updatedFrom: startOfDay(subDays(new Date(), dayCount - 1)).toISOString()
+  };
+}
+
+/** Both `yyyy-MM-dd` dates are inclusive, in the phone's time zone. */
+export function buildDateRangeQuery(from: string, to: string): FilterQuery {
+  return {
+    updatedFrom: parseISO(from).toISOString(),
+    updatedTo: addDays(parseISO(to), 1).toISOString()
+  };
+}

@@ -1,0 +1,86 @@
+import type { DriveUpload, QueueItem } from "@chancery/client";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { IconButton, ProgressBar, Row, Text } from "../../../components/ui";
+import { useIsOnline, useSession } from "../../../hooks";
+import { translateFailure, useFormatters } from "../../../i18n";
+import { spacing } from "../../../styles";
+import { FileIcon } from "../../files";
+import { DRIVE_TILE_SIZE } from "../DriveItemRow";
+
+export function DriveUploadRow({
+  upload
+}: {
+  upload: QueueItem<DriveUpload>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatFileSize } = useFormatters();
+  const { driveUploads, sendQueue } = useSession();
+  const isOnline = useIsOnline();
+  const { id, name, size } = upload.payload.file;
+  const progress = useStore(driveUploads.progressStore, state => state[id]);
+
+  function renderStatus(): ReactNode {
+    if (upload.failure)
+      return (
+        <Text variant="caption" color="danger">
+          {translateFailure(t, upload.failure)}
+        </Text>
+      );
+    if (!progress)
+      return t(isOnline ? "drive.uploads.waiting" : "files.uploadWaiting");
+    const percent = Math.floor(progress.fraction * 100);
+    return progress.phase === "hashing"
+      ? t("drive.uploads.hashing", { percent })
+      : t("files.uploadProgress", { percent, size: formatFileSize(size) });
+  }
+
+  return (
+    <View>
+      <Row
+        title={name}
+        subtitle={renderStatus()}
+        leading={<FileIcon name={name} />}
+        accessory={
+          <>
+            {upload.failure && (
+              <IconButton
+                icon={RotateCw}
+                color="accent"
+                label={t("files.retryUpload", { name })}
+                onPress={() => sendQueue.resendItem(id)}
+              />
+            )}
+            <IconButton
+              icon={X}
+              color="textSecondary"
+              label={t("files.cancelUpload", { name })}
+              onPress={() => driveUploads.cancelUpload(id)}
+            />
+          </>
+        }
+      />
+      {progress && (
+        <View style={styles.progress}>
+          <ProgressBar
+            label={t("files.uploading", { name })}
+            progress={progress.fraction}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    position: "absolute",
+    left: spacing.gutter + DRIVE_TILE_SIZE + spacing.md,
+    right: spacing.gutter,
+    bottom: 0
+  }
+});
