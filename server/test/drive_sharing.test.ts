@@ -129,6 +129,22 @@ test("a restricted unit names the people who keep access through their own grant
   );
 });
 
+test("a manager is marked as such, whatever the nearest grant says", async () => {
+  const unit = await server.createUnit("Archive");
+  const root = await getUnitRoot(server.admin, unit);
+  const folder = await createFolder(server.admin, root);
+  await setGrant(server.admin, root, ann, DRIVE_FLAGS);
+  await setGrant(server.admin, folder, ann, []);
+  const permissions = await listPermissions(server.admin, folder);
+  assert.deepEqual(
+    permissions.map(entry => [entry.granteeName, entry.isSpaceManager]),
+    [
+      ["Archive", false],
+      ["Ann", true]
+    ]
+  );
+});
+
 test("the source of a grant is not named if the caller cannot view it", async () => {
   const hidden = await createFolder(owner);
   const folder = await createFolder(owner, hidden, "Visible");

@@ -129,7 +129,7 @@ test("acceptance 12: search finds a PDF's text only for those with access", asyn
   await waitUntilIndexed(owner, items[0].item);
 
   await searchDrive(page, "budget");
-  await pressButton(page, "minutes.pdf Page 2 · The budget review");
+  await pressButton(page, /^minutes.pdf Page 2 .*The budget review/);
   await expect(
     page.frameLocator("iframe").getByAltText("Page 2 of 2")
   ).toBeInViewport();

@@ -86,6 +86,8 @@ const drivePermissionSchema = driveGrantSchema.extend({
   itemName: z.string().nullable(),
   granteeName: z.string(),
   granteeAvatarUrl: z.string().nullable(),
+  /** The grantee owns or manages the space, and so holds every flag whatever this grant says. */
+  isSpaceManager: z.boolean(),
   /** People and units within this unit whose own grant has a flag that this one lacks. */
   exemptGranteeNames: z.array(z.string())
 });

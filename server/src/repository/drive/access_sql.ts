@@ -9,15 +9,27 @@ const ALL_FLAGS = pgp.as.array(DRIVE_FLAGS);
 export const ACTOR_GRANTEE_IDS =
   "($(actor.unitPathIds)::uuid[] || $(actor.id)::uuid)";
 
-/** The actor's personal space, the spaces in their admin scope, and those whose root grants them every flag. */
-const MANAGED_SPACE_IDS = `
-  SELECT id FROM drive_spaces WHERE user_id = $(actor.id)
-  UNION ALL
-  SELECT drive_spaces.id FROM drive_spaces JOIN units ON units.id = unit_id
-  WHERE $(actor.role) = 'admin' AND units.path_ids @> ARRAY[$(actor.unitId)::uuid]
-  UNION ALL
-  SELECT item_id FROM drive_grants JOIN drive_spaces ON drive_spaces.id = item_id
-  WHERE grantee_id = ANY(${ACTOR_GRANTEE_IDS}) AND flags @> ${ALL_FLAGS}`;
+/**
+ * The grantee's personal space, the spaces in their admin scope, and those whose root grants them
+ * every flag. `adminUnitIdSql` is NULL unless the grantee is an admin.
+ */
+export function buildManagedSpaceIdsSql(
+  granteeIdsSql: string,
+  adminUnitIdSql: string
+): string {
+  return `SELECT id FROM drive_spaces WHERE user_id = ANY(${granteeIdsSql})
+    UNION ALL
+    SELECT drive_spaces.id FROM drive_spaces JOIN units ON units.id = unit_id
+    WHERE ${adminUnitIdSql} IS NOT NULL AND units.path_ids @> ARRAY[${adminUnitIdSql}]
+    UNION ALL
+    SELECT item_id FROM drive_grants JOIN drive_spaces ON drive_spaces.id = item_id
+    WHERE grantee_id = ANY(${granteeIdsSql}) AND flags @> ${ALL_FLAGS}`;
+}
+
+const MANAGED_SPACE_IDS = buildManagedSpaceIdsSql(
+  ACTOR_GRANTEE_IDS,
+  "CASE WHEN $(actor.role) = 'admin' THEN $(actor.unitId)::uuid END"
+);
 
 /** A cheap prefilter: the actor can view nothing outside these spaces. */
 export const REACHABLE_SPACE_IDS = `${MANAGED_SPACE_IDS}

@@ -5,28 +5,36 @@ import {
   type UpdateDrivePermissionsInput
 } from "@chancery/shared";
 import type { Queryable, Transaction } from "../../db/database";
-import { buildGrantedFlagsSql, GRANTS_IN_FORCE } from "./access_sql";
+import {
+  buildGrantedFlagsSql,
+  buildManagedSpaceIdsSql,
+  GRANTS_IN_FORCE
+} from "./access_sql";
 
 export interface Grantee extends Pick<DriveGrant, "granteeId" | "granteeType"> {
   granteeName: string;
   granteeAvatarUrl: string | null;
   /** Ids from the root unit down to and including the grantee. */
   granteePathIds: string[];
+  /** Null unless the grantee is an admin. */
+  adminUnitId: string | null;
 }
 
 export interface GrantRecord extends Grantee {
   id: string;
   itemId: string;
   flags: DriveFlag[];
+  isSpaceManager: boolean;
 }
 
 /** A query for the `Grantee` whose id is in column `idSql`. */
 function buildGranteeSql(idSql: string): string {
   return `SELECT id AS grantee_id, 'unit' AS grantee_type, name AS grantee_name,
-      NULL AS grantee_avatar_url, path_ids AS grantee_path_ids
+      NULL AS grantee_avatar_url, path_ids AS grantee_path_ids, NULL AS admin_unit_id
     FROM units WHERE id = ${idSql}
     UNION ALL
-    SELECT id, 'user', name, avatar_url, (SELECT path_ids FROM units WHERE id = users.unit_id) || id
+    SELECT id, 'user', name, avatar_url, (SELECT path_ids FROM units WHERE id = users.unit_id) || id,
+      CASE WHEN role = 'admin' THEN unit_id END
     FROM users WHERE id = ${idSql}`;
 }
 
@@ -48,7 +56,8 @@ export function selectGrantsInForce(
   itemId: string
 ): Promise<GrantRecord[]> {
   return database.any(
-    `SELECT grant_in_force.id, grant_in_force.item_id, grant_in_force.flags, grantee.*
+    `SELECT grant_in_force.id, grant_in_force.item_id, grant_in_force.flags, grantee.*,
+       item.space_id IN (${buildManagedSpaceIdsSql("grantee_path_ids", "admin_unit_id")}) AS is_space_manager
      FROM drive_items item, LATERAL (${GRANTS_IN_FORCE}) grant_in_force,
        LATERAL (${buildGranteeSql("grant_in_force.grantee_id")}) grantee
      WHERE item.id = $(itemId)

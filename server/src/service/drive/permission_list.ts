@@ -34,7 +34,7 @@ export async function listDrivePermissions(
   ]);
   const viewableItems = pathItems.filter(({ flags }) => flags.includes("view"));
   const items = grants.map(grant => {
-    const { flags, granteePathIds, ...permission } = grant;
+    const { flags, granteePathIds, adminUnitId, ...permission } = grant;
     return {
       ...permission,
       ...createDriveFlags(flags),

@@ -54,7 +54,7 @@ export function useItemCommands(): ItemCommands {
       const folder = await pickFolder({
         title: t("drive.picker.moveTitle", { name: item.name }),
         confirmLabel: t("drive.picker.moveHere"),
-        movedItem: item
+        movedItem: await callApi("getDriveItem", { params: { id: item.id } })
       });
       if (!folder) return;
       await updateItem.mutateAsync({

@@ -14,27 +14,41 @@ import { DriveTabs } from "../browser/DriveTabs";
 import { SpaceList } from "../browser/SpaceList";
 import { useListing, type DriveTab } from "../browser/use-listing";
 import { DriveItemRow } from "../DriveItemRow";
+import { isMyFiles, type NamedDriveItem } from "../item-text";
 import { useCreateFolder } from "../use-create-folder";
 
 type OpenedFolder = Pick<DriveItem, "id" | "name">;
 
 interface DrivePickerProps {
   title: string;
+  /** The folder to start in, preceded by its viewable ancestors. By default, My files. */
+  initialPath?: NamedDriveItem[];
   /** By default, a press opens a folder and does nothing on a file. */
   getRowProps: (item: DriveItem) => Partial<RowProps>;
   /** Makes this a picker of folders, which can also create one. `folder` is undefined outside any folder. */
   renderFooter?: (folder: DriveItem | undefined) => ReactNode;
 }
 
+function getTabOfPath([outermostFolder]: NamedDriveItem[]): DriveTab {
+  return outermostFolder?.parentId === null
+    ? outermostFolder.spaceType
+    : "shared";
+}
+
 export function DrivePicker({
   title,
+  initialPath,
   getRowProps,
   renderFooter
 }: DrivePickerProps): ReactNode {
   const { t } = useTranslation();
   const createFolder = useCreateFolder();
-  const [tab, setTab] = useState<DriveTab>("personal");
-  const [path, setPath] = useState<OpenedFolder[]>([]);
+  const [tab, setTab] = useState(
+    initialPath ? getTabOfPath(initialPath) : "personal"
+  );
+  const [path, setPath] = useState<OpenedFolder[]>(
+    initialPath?.filter(item => !isMyFiles(item)) ?? []
+  );
   const folderId = path.at(-1)?.id;
   const listing = useListing({ tab, folderId });
   const { folder } = listing;

@@ -1,4 +1,4 @@
-import type { Attachment, DriveItem } from "@chancery/shared";
+import type { Attachment, DriveItem, DriveItemDetails } from "@chancery/shared";
 import { useTranslation } from "react-i18next";
 import { Button, useOverlay, type RowProps } from "../../../components/ui";
 import { useApiCall } from "../../../hooks";
@@ -9,7 +9,7 @@ interface FolderPickerOptions {
   title: string;
   confirmLabel: string;
   /** Neither this item nor its current folder can be chosen. */
-  movedItem?: DriveItem;
+  movedItem?: DriveItemDetails;
 }
 
 /** Returns a function that resolves with a folder to which the user may upload, or with null. */
@@ -21,6 +21,7 @@ export function useDriveFolderPicker(): (
     openOverlay<DriveItem>(close => (
       <DrivePicker
         title={title}
+        initialPath={movedItem?.ancestors}
         getRowProps={item => ({
           isDisabled: item.isFolder && item.id === movedItem?.id
         })}

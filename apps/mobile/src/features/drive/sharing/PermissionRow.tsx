@@ -31,22 +31,31 @@ export function PermissionRow({
 }: PermissionRowProps): ReactNode {
   const { t } = useTranslation();
   const { granteeName, itemName, exemptGranteeNames } = permission;
-  const role = item.parentId === null ? findDriveRole(permission) : undefined;
-  const rights = role
-    ? t(`drive.roles.${role}.name`)
-    : describeFlags(t, permission);
-  const source =
-    itemName === null
-      ? t("drive.sharing.fromHidden")
-      : t("drive.sharing.from", { name: itemName });
+  const isOwnGrant = permission.itemId === item.id;
+
+  function describeRights(): string {
+    if (item.parentId === null) {
+      const role = permission.isSpaceManager
+        ? "manager"
+        : findDriveRole(permission);
+      return role
+        ? t(`drive.roles.${role}.name`)
+        : describeFlags(t, permission);
+    }
+    if (permission.isSpaceManager) return t("drive.sharing.alwaysFullAccess");
+    if (isOwnGrant) return describeFlags(t, permission);
+    const source =
+      itemName === null
+        ? t("drive.sharing.fromHidden")
+        : t("drive.sharing.from", { name: itemName });
+    return `${describeFlags(t, permission)}\n${source}`;
+  }
 
   return (
     <>
       <Row
         title={granteeName}
-        subtitle={
-          permission.itemId === item.id ? rights : `${rights}\n${source}`
-        }
+        subtitle={describeRights()}
         leading={
           permission.granteeType === "unit" ? (
             <IconTile icon={Network} color="blue" size={DRIVE_TILE_SIZE} />
@@ -54,7 +63,7 @@ export function PermissionRow({
             <Avatar name={granteeName} url={permission.granteeAvatarUrl} />
           )
         }
-        onPress={onPress}
+        onPress={isOwnGrant || !permission.isSpaceManager ? onPress : undefined}
       />
       {exemptGranteeNames.length > 0 && (
         <Banner
