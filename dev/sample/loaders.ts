@@ -3,12 +3,14 @@ import { loadSampleAttendance, loadSampleWorkCalendar } from "./attendance";
 import { loadSampleChats } from "./chats";
 import { loadSampleCheckIns } from "./check_ins";
 import { loadSampleContacts } from "./contacts";
+import { loadSampleDrive } from "./drive";
 import type { SampleOffice } from "./sample_office";
 
 /** In dependency order. Each loader starts with the clock at the system time. */
 export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
   loadSampleWorkCalendar,
   loadSampleContacts,
+  loadSampleDrive,
   loadSampleChats,
   // After any approved leave, trip or correction.
   loadSampleAttendance,

@@ -5,6 +5,7 @@ import {
   ensureConverted,
   queueOutdatedDocuments
 } from "../service/documents/conversion";
+import { publishTextStatus } from "../service/drive/changes";
 import {
   defineJobHandler,
   defineScheduledJob,
@@ -20,6 +21,7 @@ async function runConversionJob(
   { sha256 }: { sha256: string }
 ): Promise<void> {
   await ensureConverted(context, sha256);
+  await publishTextStatus(context, sha256);
 }
 
 export const documentsJobs: JobHandler[] = [

@@ -1,5 +1,6 @@
 import type { ComponentType, PropsWithChildren } from "react";
 import { ChatVisibilityProvider } from "../features/chat";
+import { DriveUploadNotices } from "../features/drive/uploads/DriveUploadNotices";
 import { FileCacheMaintenance } from "../features/files/FileCacheMaintenance";
 import { ScreenshotActionProvider } from "../features/screenshot";
 
@@ -10,4 +11,7 @@ export const sessionProviders: ComponentType<PropsWithChildren>[] = [
 ];
 
 /** Mounted beside the screens while a user is signed in, for background work such as reminders. */
-export const sessionComponents: ComponentType[] = [FileCacheMaintenance];
+export const sessionComponents: ComponentType[] = [
+  DriveUploadNotices,
+  FileCacheMaintenance
+];

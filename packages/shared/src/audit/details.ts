@@ -13,12 +13,21 @@ export function getPreviousValueKey(key: string): string {
   return `previous${key.charAt(0).toUpperCase()}${key.slice(1)}`;
 }
 
-/** The translated values of the details that hold an enum, by detail key. */
+/** The translated values of the details that hold an enum or a list of them, by detail key. */
 function getValueLabels({
   admin,
-  approvals
+  approvals,
+  drive
 }: Translation): Record<string, Record<string, string>> {
-  return { role: admin.roles, status: admin.states, type: approvals.types };
+  const flagNames = Object.fromEntries(
+    Object.entries(drive.flags).map(([flag, { name }]) => [flag, name])
+  );
+  return {
+    role: admin.roles,
+    status: admin.states,
+    type: approvals.types,
+    rights: { ...flagNames, none: drive.sharing.noAccess }
+  };
 }
 
 function formatValue(
@@ -29,7 +38,11 @@ function formatValue(
   const { none, yes, no } = translation.audit;
   if (value === null || value === "") return none;
   if (typeof value === "boolean") return value ? yes : no;
-  return getValueLabels(translation)[key]?.[value] ?? String(value);
+  const labels = getValueLabels(translation)[key];
+  return String(value)
+    .split(", ")
+    .map(part => labels?.[part] ?? part)
+    .join(", ");
 }
 
 /** One line for each detail; a change reads `old → new`. The app and the export share it. */

@@ -1,6 +1,7 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import ClockCheck from "lucide-react-native/icons/clock-check";
+import HardDrive from "lucide-react-native/icons/hard-drive";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
@@ -36,6 +37,13 @@ export const unitPages: ConsolePage[] = [
     color: "green",
     onPress: (navigation, unitId) =>
       navigation.navigate("AttendanceReport", { unitId })
+  },
+  {
+    labelKey: "drive.roles.title",
+    icon: HardDrive,
+    color: "amber",
+    onPress: (navigation, unitId) =>
+      navigation.navigate("DriveRoles", { unitId })
   }
 ];
 

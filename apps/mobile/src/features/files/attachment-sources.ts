@@ -1,6 +1,8 @@
 import type { Attachment } from "@chancery/shared";
+import HardDrive from "lucide-react-native/icons/hard-drive";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
+import { useDriveAttachmentPicker } from "../drive";
 
 export interface FileLimits {
   maxCount: number;
@@ -16,4 +18,10 @@ export interface AttachmentSource {
 }
 
 /** Offered after the phone's own sources wherever a form takes any type of file. */
-export const attachmentSources: AttachmentSource[] = [];
+export const attachmentSources: AttachmentSource[] = [
+  {
+    labelKey: "drive.picker.fromDrive",
+    icon: HardDrive,
+    usePicker: useDriveAttachmentPicker
+  }
+];

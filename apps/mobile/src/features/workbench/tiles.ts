@@ -1,5 +1,6 @@
 import type { Role } from "@chancery/shared";
 import ClockCheck from "lucide-react-native/icons/clock-check";
+import HardDrive from "lucide-react-native/icons/hard-drive";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ComponentType } from "react";
@@ -40,6 +41,13 @@ export const workbenchTiles: WorkbenchTile[] = [
     icon: MapPin,
     color: "coral",
     onPress: navigation => navigation.navigate("CheckIns")
+  },
+  {
+    section: "office",
+    labelKey: "drive.title",
+    icon: HardDrive,
+    color: "amber",
+    onPress: navigation => navigation.navigate("Drive")
   },
   {
     section: "management",
