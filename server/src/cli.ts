@@ -10,6 +10,7 @@ import { z } from "zod";
 import { systemClock } from "./clock";
 import { openDatabase } from "./db/database";
 import { runMigrations } from "./db/migrate";
+import { loadEnvironmentFile } from "./environment_file";
 import { exitWithError } from "./exit_with_error";
 import {
   createOrganization,
@@ -85,4 +86,5 @@ async function runCommand(): Promise<void> {
   await database.$pool.end();
 }
 
+loadEnvironmentFile();
 runCommand().catch(exitWithError);

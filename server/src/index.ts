@@ -1,5 +1,6 @@
 import { systemClock } from "./clock";
 import { createServer } from "./create_server";
+import { loadEnvironmentFile } from "./environment_file";
 import { exitWithError } from "./exit_with_error";
 import { createLogger } from "./logger";
 import { createSmtpMailer } from "./mailer";
@@ -23,4 +24,5 @@ async function startServer(): Promise<void> {
   logger.info("Server stopped");
 }
 
+loadEnvironmentFile();
 startServer().catch(exitWithError);

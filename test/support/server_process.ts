@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { findFreePort } from "./free_port";
 import { waitUntil } from "./wait_until";
 
+// Also the working directory, so that a developer's .env in the repository's root is not read.
 const DIST_DIRECTORY = join(import.meta.dirname, "../../server/dist");
 
 export function isPortOpen(port: number) {
@@ -26,7 +27,12 @@ export function runServerCommand(
   return spawnSync(
     process.execPath,
     [join(DIST_DIRECTORY, "cli.js"), ...args],
-    { env: { ...process.env, ...variables }, input, encoding: "utf8" }
+    {
+      cwd: DIST_DIRECTORY,
+      env: { ...process.env, ...variables },
+      input,
+      encoding: "utf8"
+    }
   );
 }
 
@@ -34,6 +40,7 @@ export function runServerCommand(
 export async function startServerProcess(variables: Record<string, string>) {
   const port = Number(variables.PORT) || (await findFreePort());
   const child = spawn(process.execPath, [join(DIST_DIRECTORY, "index.js")], {
+    cwd: DIST_DIRECTORY,
     env: { ...process.env, ...variables, PORT: String(port) },
     stdio: ["ignore", process.stderr, process.stderr]
   });

@@ -1,19 +1,22 @@
 import assert from "node:assert/strict";
 import { SessionManager, type SocketFactory } from "@chancery/client";
-import { WebSocket } from "ws";
+import { WebSocket, type ClientOptions } from "ws";
 import { createMemoryDevice } from "./memory_device";
 
 /** Node 20 has no global WebSocket. */
-export const openNodeSocket: SocketFactory = (
-  url,
-  { onOpen, onMessage, onClose }
-) => {
-  const socket = new WebSocket(url);
-  socket.on("open", onOpen).on("close", onClose);
-  socket.on("message", payload => onMessage(String(payload)));
-  socket.on("error", () => socket.terminate());
-  return socket;
-};
+export function createNodeSocketFactory(
+  options?: ClientOptions
+): SocketFactory {
+  return (url, { onOpen, onMessage, onClose }) => {
+    const socket = new WebSocket(url, options);
+    socket.on("open", onOpen).on("close", onClose);
+    socket.on("message", payload => onMessage(String(payload)));
+    socket.on("error", () => socket.terminate());
+    return socket;
+  };
+}
+
+export const openNodeSocket = createNodeSocketFactory();
 
 export function createTestClient(
   serverUrl: string,
