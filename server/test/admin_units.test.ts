@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { uploadToDrive } from "@chancery/dev/server/drive_caller";
 import { MAX_UNIT_DEPTH } from "@chancery/shared";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
 import {
@@ -171,6 +172,45 @@ test("a unit with a child unit cannot be deleted", async () => {
     status: 409,
     code: "unit_has_children"
   });
+});
+
+test("a unit with files in its drive space cannot be deleted", async () => {
+  const { unit, team, admin, member } = await createDepartment(server);
+  const { id: parentId } = await admin.call("getUnitDriveRoot", {
+    params: { id: team.id }
+  });
+  await uploadToDrive(
+    member,
+    { name: "plan.txt", parentId },
+    Buffer.from("plan")
+  );
+  await updateMember(admin, member, { unitId: unit.id });
+  await assert.rejects(deleteUnit(team), {
+    status: 409,
+    code: "drive_space_not_empty"
+  });
+});
+
+test("a unit whose head is a step of another unit's chain cannot be deleted", async () => {
+  const named = await server.createUnit();
+  const { id } = await server.createUnit();
+  await server.admin.call("setApprovalChain", {
+    params: { id, type: "trip" },
+    body: { steps: [{ headOfUnitId: named.id }] }
+  });
+  await assert.rejects(deleteUnit(named), {
+    status: 409,
+    code: "unit_named_in_chain"
+  });
+});
+
+test("concurrent reads of the tree each include the unit created just before", async () => {
+  const units = await Promise.all(
+    Array.from({ length: 20 }, async () =>
+      findUnit(server.admin, await server.createUnit())
+    )
+  );
+  assert.equal(units.filter(Boolean).length, 20);
 });
 
 test("an admin names and removes a unit's head", async () => {

@@ -174,7 +174,12 @@ test("a new person needs the name, e-mail and unit columns", async () => {
 
 test("a unit path may start at the admin's unit or above, in any case and spacing", async () => {
   const { admin, unit, team } = await createDepartment(server);
-  const paths = ["team", `${unit.name.toUpperCase()} / Team`, `/${team.path}/`];
+  const paths = [
+    "team",
+    "Ｔｅａｍ.",
+    `${unit.name.toUpperCase()} / Team`,
+    `/${team.path}/`
+  ];
   const records = paths.map(path => createRecord({ unit: path }));
   await importStaff(admin, records);
   for (const record of records)

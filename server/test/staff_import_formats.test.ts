@@ -88,6 +88,7 @@ const equivalentFiles = {
   ]),
   "Chinese headers and roles": chineseCsv,
   GBK: iconv.encode(chineseCsv, "gbk"),
+  "a full-width work ID": csv.replace("0042", "００４２"),
   "guarded work IDs": csv.replace("0042", '="0042"').replace("0043", "'0043"),
   "a padded name and invisible characters": csv
     .replace("张伟", "张\u3000伟")

@@ -46,10 +46,10 @@ export const unitOrderInputSchema = z.object({
 const userFieldsSchema = z.object({
   // Without `@`, a login matches either a work ID or an e-mail address, never both.
   workId: createLineSchema(50)
+    .normalize("NFKC")
     .min(1)
     .refine(workId => !workId.includes("@"), "work_id_has_at_sign")
-    .refine(workId => !INVISIBLE_DIFFERENCE.test(workId), "invalid_characters")
-    .normalize("NFC"),
+    .refine(workId => !INVISIBLE_DIFFERENCE.test(workId), "invalid_characters"),
   name: createLineSchema(100).min(1),
   email: createLineSchema(MAX_EMAIL_LENGTH).pipe(z.email()),
   unitId: idSchema,

@@ -19,6 +19,18 @@ function buildPathKey(names: string[]): string {
   return names.join(UNIT_PATH_SEPARATOR).toLowerCase();
 }
 
+/** Also ignores character width, the style of apostrophes, and a full stop after a name. */
+function buildLoosePathKey(names: string[]): string {
+  return buildPathKey(
+    names.map(name =>
+      name
+        .normalize("NFKC")
+        .replace(/[‘’]/g, "'")
+        .replace(/(?<=[^.])[.。]$/, "")
+    )
+  );
+}
+
 /** The units of an admin's scope, by the paths that a staff file uses. */
 export class UnitPathIndex {
   /** Relative to the admin's unit, which itself goes by its name. */
@@ -26,6 +38,7 @@ export class UnitPathIndex {
   /** Parents precede their children. */
   readonly plannedUnits: PlannedUnit[] = [];
   private readonly idsByPathKey = new Map<string, string>();
+  private readonly idsByLoosePathKey = new Map<string, string>();
   /** From the root down to the admin's unit. */
   private readonly ownNames: string[];
 
@@ -36,7 +49,7 @@ export class UnitPathIndex {
     this.ownNames = ownUnit.path.split(UNIT_PATH_SEPARATOR).map(cleanCellText);
     for (const { id, name, path } of subtree) {
       const names = path.split(UNIT_PATH_SEPARATOR).slice(this.ownNames.length);
-      this.idsByPathKey.set(buildPathKey(names.map(cleanCellText)), id);
+      this.addPath(names.map(cleanCellText), id);
       this.pathsById.set(id, names.join(UNIT_PATH_SEPARATOR) || name);
     }
   }
@@ -48,7 +61,7 @@ export class UnitPathIndex {
   ): { unitId: string } | { errorCode: ErrorCode } {
     const readings = this.listReadings(names);
     const knownIds = readings.flatMap(
-      reading => this.idsByPathKey.get(buildPathKey(reading)) ?? []
+      reading => this.findUnitId(reading) ?? []
     );
     const knownId = knownIds.find(id => id === currentUnitId) ?? knownIds[0];
     if (knownId) return { unitId: knownId };
@@ -62,6 +75,18 @@ export class UnitPathIndex {
     if (this.ownNames.length + relativeNames.length > MAX_UNIT_DEPTH)
       return { errorCode: "unit_too_deep" };
     return { unitId: this.planUnit(relativeNames) };
+  }
+
+  private addPath(names: string[], unitId: string): void {
+    this.idsByPathKey.set(buildPathKey(names), unitId);
+    this.idsByLoosePathKey.set(buildLoosePathKey(names), unitId);
+  }
+
+  private findUnitId(names: string[]): string | undefined {
+    return (
+      this.idsByPathKey.get(buildPathKey(names)) ??
+      this.idsByLoosePathKey.get(buildLoosePathKey(names))
+    );
   }
 
   /** The path as written, then without each leading part that ends in the admin's unit. */
@@ -88,7 +113,7 @@ export class UnitPathIndex {
   private planUnit(names: string[]): string {
     const name = names.at(-1);
     if (name === undefined) return this.ownUnit.id;
-    const knownId = this.idsByPathKey.get(buildPathKey(names));
+    const knownId = this.findUnitId(names);
     if (knownId) return knownId;
 
     const parentId = this.planUnit(names.slice(0, -1));
@@ -99,7 +124,7 @@ export class UnitPathIndex {
       path: names.join(UNIT_PATH_SEPARATOR)
     };
     this.plannedUnits.push(unit);
-    this.idsByPathKey.set(buildPathKey(names), unit.id);
+    this.addPath(names, unit.id);
     this.pathsById.set(unit.id, unit.path);
     return unit.id;
   }

@@ -45,7 +45,7 @@ export function EncodingRow({
   return (
     <Row
       title={t("staffImport.readAs", { encoding })}
-      subtitle={sampleNames.join(" · ")}
+      subtitle={sampleNames.join(" · ") || t("staffImport.encodingHint")}
       icon={Languages}
       iconColor="violet"
       trailing={<ChangeLabel />}

@@ -17,6 +17,7 @@ export const staffImport = {
     columnsHint:
       "Headers can be English or Chinese, in any order. A column that you leave out changes nothing, and nobody is removed for being absent from the file.",
     previewSubtitle: "Preview: nothing is saved yet",
+    encodingHint: "Try another if the file is misread",
     readAs: "Read as {{encoding}}",
     chooseEncoding: "If names look wrong, choose another encoding",
     encodings: {

@@ -18,6 +18,7 @@ export const staffImport: typeof english = {
     columnsHint:
       "表头可用中文或英文，顺序不限。缺少的列保持不变，未列入文件的成员不会被移除。",
     previewSubtitle: "预览，尚未保存",
+    encodingHint: "如识别有误，请尝试其他编码",
     readAs: "按 {{encoding}} 读取",
     chooseEncoding: "如姓名显示为乱码，请选择其他编码",
     encodings: {
