@@ -86,21 +86,25 @@ function UploadPanel({
   const discardItem = useDiscardQueuedItem();
   const progress = useStore(
     useSession().sendQueue.store,
-    state => state.uploadProgress[id]
+    ({ items, uploadProgress }) =>
+      items.some(item => item.uploadedFileIds.includes(id))
+        ? 1
+        : uploadProgress[id]
   );
-  if (progress === undefined) return null;
   return (
     <View style={[styles.panel, styles.upload]}>
       <View style={styles.progress}>
         <ProgressBar
           label={t("files.uploading", { name })}
-          progress={progress}
+          progress={progress ?? 0}
         />
         <Text variant="footnote" color="textSecondary">
-          {t("files.uploadProgress", {
-            percent: Math.round(progress * 100),
-            size: formatFileSize(size)
-          })}
+          {progress === undefined
+            ? t("common.queue.waiting")
+            : t("files.uploadProgress", {
+                percent: Math.round(progress * 100),
+                size: formatFileSize(size)
+              })}
         </Text>
       </View>
       <IconButton
