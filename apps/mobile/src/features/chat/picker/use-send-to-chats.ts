@@ -1,4 +1,3 @@
-import type { Attachment } from "@chancery/shared";
 import { useTranslation } from "react-i18next";
 import { useToast } from "../../../components/ui";
 import { useSession } from "../../../hooks";
@@ -26,12 +25,4 @@ export function useSendToChats(): (
     else showToast(t("chatScreens.picker.queued"), { tone: "info" });
     return true;
   };
-}
-
-/** Returns a function that sends an attachment, which the user must be allowed to read, without uploading it again. */
-export function useSendFileToChat(): (file: Attachment) => Promise<boolean> {
-  const { chat } = useSession();
-  const sendToChats = useSendToChats();
-  return file =>
-    sendToChats(id => chat.sendMessage(id, { kind: "file", file }));
 }
