@@ -108,6 +108,20 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
         endSessions(session => session.userId === user.id);
       },
       getAccount: ({ actor }) => actor,
+      checkPassword({ actor, body }) {
+        try {
+          verifyCredentials(actor.workId, body.currentPassword);
+        } catch (error) {
+          if ((error as ApiError).code !== "invalid_credentials") throw error;
+          throw createFieldError("currentPassword", "wrong_password");
+        }
+      },
+      decideEmailChange({ actor, body }) {
+        if (actor.pendingEmail !== body.email)
+          throw new ApiError(409, "concurrent_update", "email is not pending");
+        if (body.accepted) actor.email = body.email;
+        actor.pendingEmail = null;
+      },
       changePassword({ actor, session, body }) {
         if (context.passwordsByUserId.get(actor.id) !== body.currentPassword)
           throw createFieldError("currentPassword", "wrong_password");

@@ -6,6 +6,7 @@ import {
 } from "../service/accounts/email_change";
 import {
   changePassword,
+  checkPassword,
   requestPasswordCode,
   setPassword
 } from "../service/accounts/passwords";
@@ -28,6 +29,8 @@ export const accountsRouter: RouteHandlers<typeof accountsRoutes> = {
   setPassword: ({ context, body }) => setPassword(context, body),
   confirmEmailChange: ({ context, body }) => confirmEmailChange(context, body),
   getAccount: ({ context, actor }) => getAccount(context, actor),
+  checkPassword: ({ context, actor, body }) =>
+    checkPassword(context, actor, body.currentPassword),
   changePassword: ({ context, actor, body }) =>
     changePassword(context, actor, body),
   decideEmailChange: ({ context, actor, body }) =>

@@ -4,6 +4,7 @@ import {
   accountCodeInputSchema,
   accountSchema,
   changePasswordInputSchema,
+  checkPasswordInputSchema,
   deviceSessionSchema,
   emailChangeDecisionSchema,
   requestCodeInputSchema,
@@ -62,6 +63,13 @@ export const accountsRoutes = defineRoutes("accounts", {
     path: "/me",
     access: "staff",
     response: accountSchema
+  },
+  checkPassword: {
+    summary: "Check the caller's password under the lockout rule",
+    method: "POST",
+    path: "/me/password-check",
+    access: "staff",
+    body: checkPasswordInputSchema
   },
   changePassword: {
     summary: "Change the password and end the caller's other sessions",

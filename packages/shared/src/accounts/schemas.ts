@@ -43,8 +43,11 @@ export const setPasswordInputSchema = accountCodeInputSchema.extend({
 });
 export type SetPasswordInput = z.infer<typeof setPasswordInputSchema>;
 
-export const changePasswordInputSchema = z.object({
-  currentPassword: passwordSchema,
+export const checkPasswordInputSchema = z.object({
+  currentPassword: passwordSchema
+});
+
+export const changePasswordInputSchema = checkPasswordInputSchema.extend({
   password: newPasswordSchema
 });
 export type ChangePasswordInput = z.infer<typeof changePasswordInputSchema>;

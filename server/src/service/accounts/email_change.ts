@@ -128,5 +128,8 @@ export function decideEmailChange(
       await clearPendingEmail(transaction, actor.id);
       await deleteCodes(transaction, [actor.id], ["email_change"]);
     }
+    transaction.afterCommit(() =>
+      context.hub.publishChange([actor.id], "accounts")
+    );
   });
 }

@@ -6,7 +6,7 @@ import {
 } from "@chancery/shared";
 import { subSeconds } from "date-fns/subSeconds";
 import type { Actor, ServerContext } from "../../context";
-import { runInTransaction } from "../../db/database";
+import { runInTransaction, type Transaction } from "../../db/database";
 import {
   lockCredentials,
   selectCredentialsByLogin,
@@ -72,29 +72,17 @@ export async function setPassword(
   });
 }
 
-export async function changePassword(
+async function runWithCurrentPassword(
   context: ServerContext,
   actor: Actor,
-  input: ChangePasswordInput
+  password: string,
+  action: (transaction: Transaction, userId: string) => Promise<void>
 ): Promise<void> {
-  const passwordHash = await hashPassword(input.password);
   try {
     await runWithVerifiedPassword(
       context,
-      { login: actor.workId, password: input.currentPassword },
-      async (transaction, userId) => {
-        await updatePasswordHash(transaction, userId, passwordHash);
-        await deleteCodes(transaction, [userId], ["reset"]);
-        await endSessions(context, transaction, {
-          userId,
-          exceptId: actor.sessionId
-        });
-        await insertAuditEvent(transaction, context.clock.now(), {
-          action: "password_changed",
-          actorId: userId,
-          subjectUserId: userId
-        });
-      }
+      { login: actor.workId, password },
+      action
     );
   } catch (error) {
     // Status 401 would make the app treat its session as expired.
@@ -102,4 +90,40 @@ export async function changePassword(
       throw createFieldError("currentPassword", "wrong_password");
     throw error;
   }
+}
+
+export function checkPassword(
+  context: ServerContext,
+  actor: Actor,
+  password: string
+): Promise<void> {
+  return runWithCurrentPassword(context, actor, password, () =>
+    Promise.resolve()
+  );
+}
+
+export async function changePassword(
+  context: ServerContext,
+  actor: Actor,
+  input: ChangePasswordInput
+): Promise<void> {
+  const passwordHash = await hashPassword(input.password);
+  await runWithCurrentPassword(
+    context,
+    actor,
+    input.currentPassword,
+    async (transaction, userId) => {
+      await updatePasswordHash(transaction, userId, passwordHash);
+      await deleteCodes(transaction, [userId], ["reset"]);
+      await endSessions(context, transaction, {
+        userId,
+        exceptId: actor.sessionId
+      });
+      await insertAuditEvent(transaction, context.clock.now(), {
+        action: "password_changed",
+        actorId: userId,
+        subjectUserId: userId
+      });
+    }
+  );
 }
