@@ -16,7 +16,7 @@ const serverPackage = {
 };
 const nativeLibraries = {
   regex:
-    "^(@notifee/|@react-native-(camera-roll|clipboard|community|documents|firebase)/|react-native-(biometrics|blob-util|compressor|create-thumbnail|geolocation-service|haptic-feedback|image-picker|keychain|mmkv|nitro-|permissions|quick-|share|tts|video|view-shot|webview))",
+    "^(@notifee/|@react-native-(camera-roll|clipboard|community|documents|firebase)/|react-native-(biometrics|blob-util|compressor|create-thumbnail|device-info|geolocation-service|haptic-feedback|image-picker|keychain|mmkv|nitro-|permissions|quick-|share|tts|video|view-shot|webview))",
   message: "Native-only libraries belong in platform/native/."
 };
 const barrelModules = {

@@ -5,6 +5,8 @@ import {
 } from "@chancery/mobile/platform/common";
 import { Vibration } from "react-native";
 import { API_PATH } from "../../addresses";
+import { version } from "../../package.json";
+import { createLocalPushService } from "../../push/local-push-service";
 import { ComposerTextInput } from "../components/ComposerTextInput";
 import { DateTimePicker } from "../components/DateTimePicker";
 import { VideoPlayer } from "../components/VideoPlayer";
@@ -38,10 +40,12 @@ function explainSiteSettings(): Promise<void> {
 export async function createBrowserPlatform(): Promise<Platform> {
   const files = new BrowserFiles(await claimTabId());
   return {
+    appVersion: version,
     presetServerUrl: location.origin + API_PATH,
     storage,
     tokenStorage,
     createNetworkMonitor: () => networkMonitor,
+    createPushService: createLocalPushService,
     device: createDeviceInfo("Web browser"),
     files,
     documentPicker: createDocumentPicker(files),

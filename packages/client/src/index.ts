@@ -8,9 +8,14 @@ export * from "./backoff";
 export * from "./chat/chat-client";
 export type { ChatConversation } from "./chat/chat-conversation";
 export type { ChatEvents } from "./chat/chat-events";
-export type { ChatMessage, MessageReference } from "./chat/chat-outbox";
+export {
+  isQueuedMessage,
+  type ChatMessage,
+  type MessageReference
+} from "./chat/chat-outbox";
 export type * from "./chat/chat-timeline";
 export type { OutgoingContent } from "./chat/outgoing-content";
+export * from "./chat/serial-tasks";
 export * from "./drive/drive-uploads";
 export * from "./event-emitter";
 export * from "./files/draft-uploads";
@@ -24,3 +29,4 @@ export * from "./send-queue/send-queue";
 export * from "./session/session-manager";
 export * from "./session/user-session";
 export * from "./storage/json-store";
+export * from "./storage/record-store";

@@ -2,16 +2,21 @@ import type { ComponentType, PropsWithChildren } from "react";
 import { ChatVisibilityProvider } from "../features/chat";
 import { DriveUploadNotices } from "../features/drive/uploads/DriveUploadNotices";
 import { FileCacheMaintenance } from "../features/files/FileCacheMaintenance";
+import { AppLockProvider, LockOffer } from "../features/me";
+import { NotificationHandler } from "../features/notifications";
 import { ScreenshotActionProvider } from "../features/screenshot";
 
 /** Wrap every signed-in screen, sheet and dialog, outermost first. They cannot open a sheet or a dialog themselves. */
 export const sessionProviders: ComponentType<PropsWithChildren>[] = [
   ChatVisibilityProvider,
+  AppLockProvider,
   ScreenshotActionProvider
 ];
 
 /** Mounted beside the screens while a user is signed in, for background work such as reminders. */
 export const sessionComponents: ComponentType[] = [
   DriveUploadNotices,
-  FileCacheMaintenance
+  FileCacheMaintenance,
+  LockOffer,
+  NotificationHandler
 ];

@@ -27,6 +27,7 @@ export interface Platform extends Pick<
   ClientOptions,
   "openSocket" | "httpAdapter"
 > {
+  appVersion: string;
   /** Without it, the app asks the user for the server's address. */
   presetServerUrl?: string;
   storage: KeyValueStorage;

@@ -1,7 +1,9 @@
-import type { Unsubscribe } from "@chancery/client";
+import type { ChatEvents, Unsubscribe } from "@chancery/client";
 import type { NotificationTarget, ServerNotification } from "@chancery/shared";
 
+/** The app applies the user's settings and mute, so a service delivers every message. */
 export type PushMessage =
+  | ({ type: "chatMessage" } & ChatEvents["messageReceived"])
   | { type: "show"; notification: ServerNotification }
   | { type: "dismiss"; target: NotificationTarget };
 

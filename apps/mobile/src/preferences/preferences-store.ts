@@ -1,7 +1,8 @@
 import { JsonStore, type KeyValueStorage } from "@chancery/client";
 import type { Language } from "@chancery/shared";
-import { createStore, type StoreApi } from "zustand";
+import type { StoreApi } from "zustand";
 import type { Theme } from "../styles";
+import { createPersistentStore } from "./persistent-store";
 
 /** Settings of this phone. They survive sign-out, so they hold nothing about a user. */
 export interface Preferences {
@@ -22,12 +23,5 @@ export function createPreferencesStore(
   storage: KeyValueStorage
 ): StoreApi<Preferences> {
   const deviceStore = new JsonStore(storage, "v1/device/");
-  const store = createStore<Preferences>(() => ({
-    ...DEFAULT_PREFERENCES,
-    ...deviceStore.readValue<Partial<Preferences>>(STORAGE_KEY)
-  }));
-  store.subscribe(preferences =>
-    deviceStore.writeValue(STORAGE_KEY, preferences)
-  );
-  return store;
+  return createPersistentStore(deviceStore, STORAGE_KEY, DEFAULT_PREFERENCES);
 }

@@ -1,15 +1,18 @@
 import type { NetworkMonitor, UserSession } from "@chancery/client";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useEffect, useState, type ReactNode } from "react";
+import type { StoreApi } from "zustand";
 import { useRequiredContext } from "../hooks/use-required-context";
 import { DraftStore } from "./draft-store";
 import { createQueryClient, subscribeToInvalidations } from "./query-client";
 import { ResponseCache } from "./response-cache";
+import { createUserSettingsStore, type UserSettings } from "./user-settings";
 
 interface SessionContextValue {
   session: UserSession;
   responseCache: ResponseCache;
   draftStore: DraftStore;
+  settingsStore: StoreApi<UserSettings>;
 }
 
 const SessionContext = createContext<SessionContextValue | null>(null);
@@ -29,7 +32,8 @@ export function SessionProvider({
   const [value] = useState(() => ({
     session,
     responseCache: new ResponseCache(session.stores.cache),
-    draftStore: new DraftStore(session.stores.unsent)
+    draftStore: new DraftStore(session.stores.unsent),
+    settingsStore: createUserSettingsStore(session.stores.unsent)
   }));
   const [queryClient] = useState(() => createQueryClient(value.responseCache));
 

@@ -1,4 +1,8 @@
-import { SessionManager, type NetworkMonitor } from "@chancery/client";
+import {
+  SessionManager,
+  type NetworkMonitor,
+  type SessionState
+} from "@chancery/client";
 import { createContext } from "react";
 import type { Platform } from "../platform";
 
@@ -10,6 +14,22 @@ export interface Connection {
 }
 
 export const ConnectionContext = createContext<Connection | null>(null);
+
+/** Runs for every end of a session: sign-out, expiry, and sign-out from another device. */
+function applySessionState(
+  { crashReporter, notifications }: Platform,
+  state: SessionState
+): void {
+  if (state.status === "signedIn") {
+    crashReporter.setUserId(state.session.userId);
+    return;
+  }
+  crashReporter.setUserId(null);
+  Promise.all([
+    notifications.cancelAllNotifications(),
+    notifications.setBadgeCount(0)
+  ]).catch(error => crashReporter.reportError(error));
+}
 
 export function createConnection(
   platform: Platform,
@@ -28,5 +48,6 @@ export function createConnection(
     openSocket,
     httpAdapter
   });
+  sessionManager.store.subscribe(state => applySessionState(platform, state));
   return { serverUrl, network, sessionManager };
 }

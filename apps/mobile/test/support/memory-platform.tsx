@@ -80,6 +80,7 @@ export function createMemoryPlatform<
   const network = new ManualNetwork();
   const createAsyncMock = () => jest.fn().mockResolvedValue(undefined);
   const platform = {
+    appVersion: "1.2.3",
     presetServerUrl: "https://chancery.example",
     storage: new MemoryStorage(),
     tokenStorage: new MemoryTokenStorage(),

@@ -41,7 +41,9 @@ interface QueuedMessage {
   replyToSeq?: number;
 }
 
-function isQueuedMessage(item: QueueItem): item is QueueItem<QueuedMessage> {
+export function isQueuedMessage(
+  item: QueueItem
+): item is QueueItem<QueuedMessage> {
   return item.kind === "message";
 }
 

@@ -10,7 +10,12 @@ const UNSENT_OWNER_KEY = "ownerId";
 export type SessionState =
   | { status: "restoring" }
   | { status: "signedOut"; hasExpired: boolean }
-  | { status: "signedIn"; session: UserSession };
+  | {
+      status: "signedIn";
+      session: UserSession;
+      /** True if it was opened from stored tokens, without the password. */
+      isRestored: boolean;
+    };
 
 /** Signs in and out, and decides what stays on the phone between sessions. */
 export class SessionManager {
@@ -28,7 +33,7 @@ export class SessionManager {
     const tokens = await this.options.tokenStorage.loadTokens();
     // The iOS keychain survives a reinstall, so tokens without a cached user are not a session.
     const user = this.stores.cache.readValue<User>(CACHED_USER_KEY);
-    if (tokens && user) this.startSession(user, tokens);
+    if (tokens && user) this.startSession(user, tokens, { isRestored: true });
     else this.store.setState({ status: "signedOut", hasExpired: false }, true);
   }
 
@@ -45,7 +50,7 @@ export class SessionManager {
     this.stores.unsent.writeValue(UNSENT_OWNER_KEY, user.id);
     await this.options.tokenStorage.saveTokens(tokens);
     this.stores.cache.writeValue(CACHED_USER_KEY, user);
-    this.startSession(user, tokens);
+    this.startSession(user, tokens, { isRestored: false });
   }
 
   /** Deletes everything, unsent items included. It also works offline. */
@@ -69,12 +74,16 @@ export class SessionManager {
     return state.session;
   }
 
-  private startSession(user: User, tokens: Tokens): void {
+  private startSession(
+    user: User,
+    tokens: Tokens,
+    { isRestored }: { isRestored: boolean }
+  ): void {
     const session = new UserSession(this.options, user, tokens, () =>
       this.expireSession()
     );
     session.start();
-    this.store.setState({ status: "signedIn", session }, true);
+    this.store.setState({ status: "signedIn", session, isRestored }, true);
   }
 
   private expireSession(): void {

@@ -4,7 +4,7 @@ import { JsonStore } from "./json-store";
 export interface UserStores {
   /** Copies of server data. Cleared whenever the session ends. */
   cache: JsonStore;
-  /** Data that exists only on this phone: the send queue and drafts. It survives an expired session. */
+  /** Data that exists only on this phone: the send queue, drafts and settings. It survives an expired session. */
   unsent: JsonStore;
 }
 

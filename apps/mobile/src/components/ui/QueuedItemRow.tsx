@@ -1,6 +1,7 @@
 import type { QueueItem } from "@chancery/client";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
+import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
@@ -8,11 +9,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSession } from "../../hooks";
 import { translateFailure } from "../../i18n";
+import { usePlatform } from "../../platform";
 import { useActionSheet } from "./overlay/ActionSheet";
 import { useConfirm } from "./overlay/use-confirm";
 import { Row, type RowProps } from "./Row";
 import { StatusPill } from "./StatusPill";
-import type { PressHandler } from "./toast-context";
+import { useToast, type PressHandler } from "./toast-context";
 
 export function QueueStatusPill({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
@@ -51,6 +53,8 @@ interface QueuedItemRowProps extends Pick<
   title: string;
   /** Offers Edit. Submitting again under the same id replaces the item. */
   onEdit?: PressHandler;
+  /** Offers Copy, unless it is empty. */
+  copyableText?: string;
 }
 
 /** An unsent item with its status. A press offers Retry, Edit and Discard. */
@@ -58,12 +62,20 @@ export function QueuedItemRow({
   item,
   subtitle,
   onEdit,
+  copyableText = "",
   ...rowProps
 }: QueuedItemRowProps): ReactNode {
   const { t } = useTranslation();
   const { sendQueue } = useSession();
   const showActionSheet = useActionSheet();
   const discardItem = useDiscardQueuedItem();
+  const { clipboard } = usePlatform();
+  const { showToast } = useToast();
+
+  function copyText(): void {
+    clipboard.copyText(copyableText);
+    showToast(t("common.copied"));
+  }
 
   function showActions(): void {
     showActionSheet({
@@ -78,6 +90,11 @@ export function QueuedItemRow({
               : sendQueue.skipBackoff()
         },
         onEdit && { label: t("common.edit"), icon: Pencil, onPress: onEdit },
+        copyableText !== "" && {
+          label: t("common.copy"),
+          icon: Copy,
+          onPress: copyText
+        },
         {
           label: t("common.discard"),
           icon: Trash,

@@ -1,7 +1,12 @@
 export * from "./chat-visibility";
 export * from "./ConversationAvatar";
-export { describeMessage } from "./message-descriptions";
+export {
+  collapseWhitespace,
+  describeContent,
+  describeMessage
+} from "./message-descriptions";
 export * from "./picker/use-conversation-picker";
 export * from "./picker/use-send-to-chats";
 export { useUnreadMessageCount } from "./use-chat-records";
 export { messagePersonAction, useOpenDirectChat } from "./use-start-chat";
+export { useIsAppActive } from "./use-app-state";

@@ -55,7 +55,7 @@ function describeSystemLine(
   });
 }
 
-function describeContent(
+export function describeContent(
   t: TFunction,
   kind: MessageKind | "video",
   text: string

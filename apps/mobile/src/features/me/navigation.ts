@@ -1,5 +1,19 @@
 import type { ScreenMap } from "../../navigation";
+import { ChangePasswordScreen } from "./screens/ChangePasswordScreen";
+import { DevicesScreen } from "./screens/DevicesScreen";
+import { NotificationSettingsScreen } from "./screens/NotificationSettingsScreen";
+import { UnsentItemsScreen } from "./screens/UnsentItemsScreen";
 
-export type MeParamList = Record<never, never>;
+export type MeParamList = {
+  ChangePassword: undefined;
+  Devices: undefined;
+  NotificationSettings: undefined;
+  UnsentItems: undefined;
+};
 
-export const meScreens: ScreenMap<MeParamList> = {};
+export const meScreens: ScreenMap<MeParamList> = {
+  ChangePassword: ChangePasswordScreen,
+  Devices: DevicesScreen,
+  NotificationSettings: NotificationSettingsScreen,
+  UnsentItems: UnsentItemsScreen
+};

@@ -1,5 +1,6 @@
 import Clipboard from "@react-native-clipboard/clipboard";
 import { Linking, Platform as OperatingSystem } from "react-native";
+import { getVersion } from "react-native-device-info";
 import HapticFeedback from "react-native-haptic-feedback";
 import { createDeviceInfo } from "../common/device-info";
 import { createSystemLinks } from "../common/links";
@@ -54,6 +55,7 @@ export async function createNativePlatform(
     )
   ]);
   return {
+    appVersion: getVersion(),
     storage,
     tokenStorage,
     createNetworkMonitor,

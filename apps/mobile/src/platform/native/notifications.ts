@@ -1,3 +1,4 @@
+import { SerialTasks } from "@chancery/client";
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -97,18 +98,22 @@ function callNotifee<Result>(call: () => Promise<Result>): Promise<Result> {
 }
 
 export function createNotifications(taps: TapDispatcher): Notifications {
+  // Showing takes several native calls, and a later cancellation must not overtake them.
+  const changes = new SerialTasks();
+  const queueChange = (change: () => Promise<void>): Promise<void> =>
+    changes.runTask(() => callNotifee(change));
   return {
     hasPermission: () =>
       callNotifee(() => notifee.getNotificationSettings().then(isAuthorized)),
     requestPermission: () => callNotifee(requestPermission),
-    showNotification: content => callNotifee(() => showNotification(content)),
+    showNotification: content => queueChange(() => showNotification(content)),
     scheduleNotification: (content, showAt) =>
-      callNotifee(() => scheduleNotification(content, showAt)),
+      queueChange(() => scheduleNotification(content, showAt)),
     listScheduledIds: () =>
       callNotifee(() => notifee.getTriggerNotificationIds()),
-    cancelNotification: id => callNotifee(() => notifee.cancelNotification(id)),
+    cancelNotification: id => queueChange(() => notifee.cancelNotification(id)),
     cancelAllNotifications: () =>
-      callNotifee(() => notifee.cancelAllNotifications()),
+      queueChange(() => notifee.cancelAllNotifications()),
     subscribeToTaps: listener => taps.subscribe(listener),
     setBadgeCount: count => callNotifee(() => notifee.setBadgeCount(count))
   };

@@ -1,6 +1,5 @@
 import { ApiError, signInInputSchema } from "@chancery/shared";
 import { useIsFocused } from "@react-navigation/native";
-import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,12 +7,12 @@ import { StyleSheet, View } from "react-native";
 import { PasswordField, useSchemaForm } from "../../../components/form";
 import { Banner, Button } from "../../../components/ui";
 import { useConnection } from "../../../hooks";
-import { translateError, useFormatters } from "../../../i18n";
 import { usePlatform } from "../../../platform";
 import { radius, spacing } from "../../../styles";
 import { LoginField } from "../AccountFields";
 import { ChangeServerButton } from "../ChangeServerButton";
 import type { SignedOutScreenProps } from "../navigation";
+import { PasswordErrorBanner } from "../PasswordErrorBanner";
 import { WelcomeLayout } from "../WelcomeLayout";
 
 export function SignInScreen({
@@ -67,7 +66,7 @@ export function SignInScreen({
         </>
       }
     >
-      {signInError && <SignInErrorBanner error={signInError} />}
+      {signInError && <PasswordErrorBanner error={signInError} />}
       {!signInError && route.params.hasExpired && (
         <Banner message={t("accounts.sessionExpired")} />
       )}
@@ -102,21 +101,6 @@ export function SignInScreen({
       </View>
     </WelcomeLayout>
   );
-}
-
-function SignInErrorBanner({ error }: { error: ApiError }): ReactNode {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const { unlockAt } = error.details;
-  // Rounded up, so that the account is open by the time shown.
-  const message = unlockAt
-    ? t("accounts.lockedUntil", {
-        time: formatTime(
-          roundToNearestMinutes(unlockAt, { roundingMethod: "ceil" })
-        )
-      })
-    : translateError(t, error);
-  return <Banner tone="danger" message={message} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,2 @@
+export * from "./PasswordErrorBanner";
+export * from "./WelcomeLayout";

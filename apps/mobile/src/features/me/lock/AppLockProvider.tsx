@@ -1,0 +1,76 @@
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode
+} from "react";
+import { AppState, Keyboard, StyleSheet, View } from "react-native";
+import { LaunchScreen } from "../../../app/LaunchScreen";
+import { OverlayProvider, ToastProvider } from "../../../components/ui";
+import {
+  AppLockedContext,
+  useConnection,
+  useUserSetting
+} from "../../../hooks";
+import { useChatVisibility, useIsAppActive } from "../../chat";
+import { LockScreen } from "./LockScreen";
+
+/** Covers `children` at launch and after backgrounding. They stay mounted, so screens and typed text are kept. */
+export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
+  const { sessionManager } = useConnection();
+  const [isLockEnabled] = useUserSetting("isLockEnabled");
+  const chatVisibility = useChatVisibility();
+  const isAppActive = useIsAppActive();
+  const [isLocked, setIsLocked] = useState(() => {
+    const state = sessionManager.store.getState();
+    // A session that was not restored has just been opened with the password.
+    return isLockEnabled && state.status === "signedIn" && state.isRestored;
+  });
+
+  useLayoutEffect(
+    () => chatVisibility.setState({ isAppLocked: isLocked }),
+    [chatVisibility, isLocked]
+  );
+  useEffect(() => {
+    if (!isLockEnabled) return;
+    const subscription = AppState.addEventListener("change", appState => {
+      // Locking on "inactive" would loop, because iOS's biometric prompt causes that state.
+      if (appState !== "background") return;
+      Keyboard.dismiss();
+      setIsLocked(true);
+    });
+    return () => subscription.remove();
+  }, [isLockEnabled]);
+
+  return (
+    <AppLockedContext value={isLocked}>
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.content, isLocked && styles.inert]}
+      >
+        {/* The root provider would draw these screens' toasts above the lock. */}
+        <ToastProvider>{children}</ToastProvider>
+      </View>
+      {isLockEnabled && !isLocked && !isAppActive && (
+        // Keeps the content out of iOS's app switcher.
+        <View style={StyleSheet.absoluteFill}>
+          <LaunchScreen />
+        </View>
+      )}
+      {isLocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <OverlayProvider>
+            <LockScreen onUnlock={() => setIsLocked(false)} />
+          </OverlayProvider>
+        </View>
+      )}
+    </AppLockedContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  inert: { opacity: 0, pointerEvents: "none" }
+});

@@ -1,0 +1,126 @@
+import {
+  isDriveUpload,
+  isQueuedMessage,
+  type ChatClient,
+  type QueuedRequest,
+  type QueueItem
+} from "@chancery/client";
+import {
+  getConversationTitle,
+  getMessageText,
+  routes,
+  type Topic
+} from "@chancery/shared";
+import type { TFunction } from "i18next";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Mail from "lucide-react-native/icons/mail";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Send from "lucide-react-native/icons/send";
+import Stamp from "lucide-react-native/icons/stamp";
+import type { IconComponent } from "../../components/ui";
+import type { TranslationKey } from "../../i18n";
+import type { TileColor } from "../../styles";
+import { collapseWhitespace, describeContent } from "../chat";
+
+interface ItemKind {
+  labelKey: TranslationKey;
+  icon: IconComponent;
+  color: TileColor;
+}
+
+const KINDS_BY_TOPIC: Partial<Record<Topic, ItemKind>> = {
+  approvals: {
+    labelKey: "profile.unsent.kinds.approvals",
+    icon: Stamp,
+    color: "amber"
+  },
+  chat: {
+    labelKey: "profile.unsent.kinds.message",
+    icon: MessageCircle,
+    color: "green"
+  },
+  checkIns: {
+    labelKey: "profile.unsent.kinds.checkIns",
+    icon: MapPin,
+    color: "coral"
+  },
+  drive: {
+    labelKey: "profile.unsent.kinds.drive",
+    icon: CloudUpload,
+    color: "sky"
+  },
+  mail: { labelKey: "profile.unsent.kinds.mail", icon: Mail, color: "blue" }
+};
+
+const OTHER_KIND: ItemKind = {
+  labelKey: "profile.unsent.kinds.other",
+  icon: Send,
+  color: "green"
+};
+
+/** The request fields, at any depth, that hold text typed by the user. */
+const TEXT_FIELDS = new Set([
+  "address",
+  "body",
+  "category",
+  "description",
+  "destination",
+  "done",
+  "issues",
+  "note",
+  "planned",
+  "purpose",
+  "reason",
+  "subject",
+  "title"
+]);
+
+function listTypedTexts(input: unknown): string[] {
+  if (typeof input !== "object" || input === null) return [];
+  return Object.entries(input).flatMap(([field, value]) =>
+    typeof value === "string" && value !== "" && TEXT_FIELDS.has(field)
+      ? [value]
+      : listTypedTexts(value)
+  );
+}
+
+function getItemTopic({ kind, payload }: QueueItem): Topic {
+  if (kind === "message") return "chat";
+  if (kind === "driveUpload") return "drive";
+  return routes[(payload as QueuedRequest).route].topic;
+}
+
+export function getItemKind(item: QueueItem): ItemKind {
+  return KINDS_BY_TOPIC[getItemTopic(item)] ?? OTHER_KIND;
+}
+
+/** What the user typed, or a file's name. It is empty for an item such as a voice clip. */
+export function getItemText(item: QueueItem): string {
+  if (isQueuedMessage(item)) return getMessageText(item.payload.content);
+  if (isDriveUpload(item)) return item.payload.file.name;
+  return listTypedTexts(item.payload).join("\n\n");
+}
+
+/** A message is labelled with its chat, unless the user is no longer a member. */
+export function getItemLabel(
+  t: TFunction,
+  chat: ChatClient,
+  item: QueueItem
+): string {
+  const conversation =
+    isQueuedMessage(item) &&
+    chat.conversationStore.getState()[item.payload.input.conversationId];
+  if (!conversation) return t(getItemKind(item).labelKey);
+  return t("profile.unsent.messageTo", {
+    name: getConversationTitle(conversation, chat.peopleStore.getState())
+  });
+}
+
+/** The item's content on one line. */
+export function getItemPreview(t: TFunction, item: QueueItem): string {
+  const text = collapseWhitespace(getItemText(item));
+  return isQueuedMessage(item)
+    ? describeContent(t, item.payload.content.kind, text)
+    : text;
+}

@@ -1,0 +1,15 @@
+import { useStore } from "zustand";
+import { useApiQuery, useSession } from "../../hooks";
+
+export function useFailedItemCount(): number {
+  return useStore(
+    useSession().sendQueue.store,
+    ({ items }) => items.filter(item => item.failure).length
+  );
+}
+
+/** The Me tab's badge: the items that failed to send, and a pending e-mail change. */
+export function useAttentionCount(): number {
+  const pendingEmail = useApiQuery("getAccount").data?.pendingEmail;
+  return useFailedItemCount() + (pendingEmail ? 1 : 0);
+}

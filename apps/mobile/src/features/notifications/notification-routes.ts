@@ -1,0 +1,13 @@
+import type { NotificationCategory } from "@chancery/shared";
+import type { RootParamList } from "../../navigation";
+
+type AppRoute = {
+  [Name in keyof RootParamList]: [name: Name, params: RootParamList[Name]];
+}[keyof RootParamList];
+
+/** The screen that a tap opens, from the notification's `recordId`. */
+export const notificationRoutes: Partial<
+  Record<NotificationCategory, (recordId: string) => AppRoute>
+> = {
+  chat: conversationId => ["Chat", { conversationId }]
+};
