@@ -1,5 +1,6 @@
 import { generatePdf } from "@chancery/dev/sample/documents/pdf";
 import { generatePicture } from "@chancery/dev/sample/documents/picture";
+import { uploadToDrive } from "@chancery/dev/server/drive_caller";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { createTestChat } from "../support/test_chat";
@@ -22,7 +23,7 @@ async function openChatPair(server, openApp, senderOptions = {}) {
   ]);
   await openChat(senderPage, bo.name);
   await openChat(recipientPage, ann.name);
-  return { id, recipient: bo, senderPage, recipientPage };
+  return { id, sender: ann, recipient: bo, senderPage, recipientPage };
 }
 
 async function attachFile(page: Page, tileLabel: string, file) {
@@ -103,6 +104,23 @@ test("a sent file opens in its recipient's previewer", async ({
     recipientPage.frameLocator("iframe").getByAltText("Page 1 of 1")
   ).toBeVisible();
   await expectAccessible(senderPage);
+});
+
+test("a file from the drive reaches its recipient", async ({
+  server,
+  openApp
+}) => {
+  const { sender, senderPage, recipientPage } = await openChatPair(
+    server,
+    openApp
+  );
+  await uploadToDrive(sender, { name: "notes.txt" }, Buffer.from("Notes"));
+
+  await pressButton(senderPage, "Attach");
+  await pressButton(senderPage, "From drive");
+  await pressButton(senderPage, /^notes\.txt/);
+
+  await expect(getHistoryText(recipientPage, "notes.txt")).toBeVisible();
 });
 
 test("a recorded clip plays for its recipient", async ({ server, openApp }) => {
