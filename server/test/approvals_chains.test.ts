@@ -2,13 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { testInServerTimeZones } from "@chancery/test/support/server_time_zones";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import { updateUnit } from "@chancery/test/support/test_admin";
 import {
   buildExpenseForm,
   createApprovalOffice,
   listApproverIds,
   listInboxIds,
   nameDeputy,
-  setUnitHead,
   submitRequest
 } from "@chancery/test/support/test_approvals";
 
@@ -27,8 +27,8 @@ async function createHeadedOffice() {
     unitId: team.id,
     role: "approver"
   });
-  await setUnitHead(server, office.unit.id, office.first.id);
-  await setUnitHead(server, team.id, teamHead.id);
+  await updateUnit(server.admin, office.unit, { headId: office.first.id });
+  await updateUnit(server.admin, team, { headId: teamHead.id });
   return {
     ...office,
     team,

@@ -154,6 +154,15 @@ test("a late save cannot change a submitted request", async () => {
   );
 });
 
+test("an edit that is no retry is refused once the request is submitted", async () => {
+  const { applicant } = await createApprovalOffice(server);
+  const { id } = await submitRequest(applicant);
+  await assert.rejects(
+    submitRequest(applicant, "trip", EXAMPLE_TRIP, { id, mayBeRetry: false }),
+    { status: 409, code: "request_already_submitted" }
+  );
+});
+
 test("someone else's id answers 409", async () => {
   const { applicant, second } = await createApprovalOffice(server);
   const { id } = await submitRequest(applicant);

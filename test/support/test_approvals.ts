@@ -39,17 +39,6 @@ export async function createApprovalOffice(
   return { unit, applicant, first, second, createApprover, setChain };
 }
 
-export async function setUnitHead(
-  server: TestServer,
-  unitId: string,
-  headId: string
-) {
-  await server.context.database.none(
-    "UPDATE units SET head_id = $(headId) WHERE id = $(unitId)",
-    { unitId, headId }
-  );
-}
-
 export function submitRequest(
   user: TestUser,
   type: RequestType = "trip",

@@ -3,6 +3,8 @@ import { createTextSchema } from "../core";
 import { attachmentUrlSchema } from "../files";
 import { MAX_EXPENSE_ITEMS, MAX_REQUEST_TEXT_LENGTH } from "./limits";
 
+// A draft may hold text that is still too long to submit.
+const MAX_DRAFT_TEXT_LENGTH = 10 * MAX_REQUEST_TEXT_LENGTH;
 const MAX_FIELD_COUNT = 30;
 const FILE_FIELD_SUFFIX = "Url";
 
@@ -20,7 +22,7 @@ function createFieldsSchema(
 }
 
 const scalarSchema = z.union([
-  createTextSchema(MAX_REQUEST_TEXT_LENGTH),
+  createTextSchema(MAX_DRAFT_TEXT_LENGTH),
   z.number(),
   z.boolean(),
   z.null()
@@ -39,7 +41,7 @@ export const requestFormDataSchema = createFieldsSchema(
 /** A file field is one whose name ends in `Url` and that holds an attachment's URL. */
 export function mapFormFileUrls(
   formData: RequestFormData,
-  mapUrl: (url: string) => string
+  mapUrl: (url: string) => unknown
 ): RequestFormData {
   const json = JSON.stringify(formData, (key, value: unknown) => {
     if (!key.endsWith(FILE_FIELD_SUFFIX)) return value;

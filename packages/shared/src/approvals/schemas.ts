@@ -40,7 +40,9 @@ export const saveRequestInputSchema = z.object({
   attachments: z
     .array(attachmentUrlSchema)
     .max(MAX_REQUEST_ATTACHMENTS)
-    .default([])
+    .default([]),
+  /** False makes a request that is already submitted answer 409, so that edits are not dropped unnoticed. */
+  mayBeRetry: z.boolean().default(true)
 });
 export type SaveRequestInput = z.infer<typeof saveRequestInputSchema>;
 
@@ -103,7 +105,9 @@ export type ApprovalRequest = z.infer<typeof approvalRequestSchema>;
 export const inboxEntrySchema = requestFieldsSchema.extend({
   /** When the request entered the listed tab. */
   listedAt: instantSchema,
-  waitingFor: userSummarySchema.nullable()
+  waitingFor: userSummarySchema.nullable(),
+  /** Filled only for a draft, so that it opens from a cached list. */
+  files: z.array(attachmentSchema)
 });
 export type InboxEntry = z.infer<typeof inboxEntrySchema>;
 

@@ -20,6 +20,9 @@ CREATE INDEX approval_requests_applicant ON approval_requests (applicant_id, sav
 CREATE TABLE approval_steps (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   request_id uuid NOT NULL REFERENCES approval_requests,
+  -- Copies of two columns that never change after submission, so that the inbox filters without a join.
+  type text NOT NULL,
+  applicant_id uuid NOT NULL,
   -- Counts from 1.
   step_order integer NOT NULL,
   approver_id uuid NOT NULL REFERENCES users,
@@ -37,9 +40,9 @@ CREATE TABLE approval_steps (
   CHECK ((decision = 'pending') = (decided_by_id IS NULL))
 );
 CREATE INDEX approval_steps_open ON approval_steps (approver_id, reached_at, request_id)
-  WHERE closed_at IS NULL;
+  INCLUDE (type, applicant_id) WHERE closed_at IS NULL;
 CREATE INDEX approval_steps_decided ON approval_steps (decided_by_id, closed_at, request_id)
-  WHERE decided_by_id IS NOT NULL;
+  INCLUDE (type, step_order) WHERE decided_by_id IS NOT NULL;
 
 CREATE TABLE approval_chain_steps (
   unit_id uuid NOT NULL REFERENCES units ON DELETE CASCADE,

@@ -1,6 +1,7 @@
 import type { InboxEntry, InboxTab, RequestType } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
 import { buildUserSummarySql } from "../directory/users";
+import { buildAttachmentListSql } from "../files/attachments";
 import { REQUEST_COLUMNS } from "./requests";
 
 export interface InboxFilter {
@@ -18,11 +19,8 @@ const REPRESENTED_APPROVERS = `(
   SELECT approver_id FROM approval_delegations WHERE deputy_id = $(userId) AND period @> $(now)::timestamptz
 ) represented`;
 
-const STEPS_WITH_REQUESTS =
-  "approval_steps step JOIN approval_requests request ON request.id = step.request_id";
-
 const IS_DECIDABLE = `step.approver_id = represented.id AND step.closed_at IS NULL
-  AND step.reached_at IS NOT NULL AND request.applicant_id <> $(userId)`;
+  AND step.reached_at IS NOT NULL AND step.applicant_id <> $(userId)`;
 
 function buildPageSql(
   sortKey: [string, string],
@@ -30,7 +28,7 @@ function buildPageSql(
 ): string {
   const [timeColumn, idColumn] = sortKey;
   const operator = order === "ASC" ? ">" : "<";
-  return `AND request.type = ANY($(types))
+  return `AND type = ANY($(types))
     AND ($(afterId) IS NULL OR (${timeColumn}, ${idColumn}) ${operator} ($(afterTime), $(afterId)))
     ORDER BY ${timeColumn} ${order}, ${idColumn} ${order} LIMIT $(limit)`;
 }
@@ -38,10 +36,10 @@ function buildPageSql(
 /** Each query yields one page of `request_id` and `listed_at`, read in index order. */
 const PAGE_QUERIES: Record<InboxTab, string> = {
   pending: `SELECT waiting.* FROM ${REPRESENTED_APPROVERS}, LATERAL (
-      SELECT step.request_id, step.reached_at AS listed_at FROM ${STEPS_WITH_REQUESTS}
+      SELECT step.request_id, step.reached_at AS listed_at FROM approval_steps step
       WHERE ${IS_DECIDABLE} ${buildPageSql(["step.reached_at", "step.request_id"], "ASC")}
     ) waiting ORDER BY listed_at, request_id LIMIT $(limit)`,
-  processed: `SELECT step.request_id, step.closed_at AS listed_at FROM ${STEPS_WITH_REQUESTS}
+  processed: `SELECT step.request_id, step.closed_at AS listed_at FROM approval_steps step
     WHERE step.decided_by_id = $(userId) AND NOT EXISTS (
       SELECT FROM approval_steps later
       WHERE later.request_id = step.request_id AND later.step_order > step.step_order
@@ -62,6 +60,8 @@ export function selectInboxEntries(
   const order = tab === "pending" ? "ASC" : "DESC";
   return database.any(
     `SELECT ${REQUEST_COLUMNS}, page.listed_at,
+       CASE WHEN request.status = 'draft' THEN ${buildAttachmentListSql("approval_request", "request.id")}
+         ELSE '[]' END AS files,
        (SELECT ${buildUserSummarySql("step.approver_id")} FROM approval_steps step
         WHERE step.request_id = request.id AND step.step_order = request.current_step
           AND request.status = 'pending') AS waiting_for
@@ -77,7 +77,8 @@ export function countDecidableRequests(
   now: Date
 ): Promise<{ count: number }> {
   return database.one(
-    `SELECT count(*) FROM ${REPRESENTED_APPROVERS}, ${STEPS_WITH_REQUESTS} WHERE ${IS_DECIDABLE}`,
+    `SELECT sum(count)::integer AS count
+     FROM ${REPRESENTED_APPROVERS}, LATERAL (SELECT count(*) FROM approval_steps step WHERE ${IS_DECIDABLE}) waiting`,
     { userId, now }
   );
 }

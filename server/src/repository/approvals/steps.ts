@@ -7,8 +7,9 @@ export async function insertSteps(
   approverIds: string[]
 ): Promise<void> {
   await transaction.none(
-    `INSERT INTO approval_steps (request_id, approver_id, step_order)
-     SELECT $(requestId), * FROM unnest($(approverIds)::uuid[]) WITH ORDINALITY`,
+    `INSERT INTO approval_steps (request_id, type, applicant_id, approver_id, step_order)
+     SELECT id, type, applicant_id, route.*
+     FROM approval_requests, unnest($(approverIds)::uuid[]) WITH ORDINALITY route WHERE id = $(requestId)`,
     { requestId, approverIds }
   );
 }

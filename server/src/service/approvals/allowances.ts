@@ -132,7 +132,7 @@ export function setUnitAllowance(
       details: { ...allowance, memberCount: userIds.length }
     });
     transaction.afterCommit(() =>
-      context.hub.publishChange([actor.id, ...userIds], "approvals")
+      context.hub.publishChange([actor.id], "approvals")
     );
   });
 }

@@ -3,6 +3,7 @@ import {
   hasRequestMeasure,
   requestTypeSchema,
   type ApprovalChain,
+  type ChainStep,
   type ChainStepInput,
   type List,
   type RequestType
@@ -16,7 +17,6 @@ import {
 } from "../../repository/approvals/chains";
 import { insertAuditEvent } from "../../repository/audit/events";
 import { lockOrganization, selectUnit } from "../../repository/directory/units";
-import { selectUserIdsWithinUnits } from "../../repository/directory/users";
 import { requireAdministeredUnit } from "../admin/scope";
 import { requireApprovers } from "./approvers";
 
@@ -69,16 +69,17 @@ async function validateStep(
     throw createFieldError(`${path}.headOfUnitId`, "unknown_unit");
 }
 
-function describeChain({ steps }: ApprovalChain): string {
-  return steps
-    .map(({ approver, headOfUnitName, headLevel, aboveAmount, aboveDays }) =>
-      [
-        approver?.name ?? `head(${headOfUnitName ?? headLevel})`,
-        aboveAmount === null ? "" : ` amount>${aboveAmount}`,
-        aboveDays === null ? "" : ` days>${aboveDays}`
-      ].join("")
-    )
-    .join(" → ");
+/** For the audit log, which stores plain values. */
+function describeStep(step: ChainStep): string {
+  const { approver, headOfUnitName, headLevel, aboveAmount, aboveDays } = step;
+  const head = headOfUnitName
+    ? `Head of ${headOfUnitName}`
+    : `Head, level ${headLevel}`;
+  return [
+    approver?.name ?? head,
+    aboveAmount === null ? "" : ` (> ${aboveAmount})`,
+    aboveDays === null ? "" : ` (> ${aboveDays} days)`
+  ].join("");
 }
 
 export function setChain(
@@ -102,11 +103,14 @@ export function setChain(
       action: "approval_chain_changed",
       actorId: actor.id,
       unitId,
-      details: { type, steps: steps.length > 0 ? describeChain(chain) : null }
+      details: {
+        type,
+        steps:
+          steps.length > 0 ? chain.steps.map(describeStep).join("; ") : null
+      }
     });
-    const memberIds = await selectUserIdsWithinUnits(transaction, [unitId]);
     transaction.afterCommit(() =>
-      context.hub.publishChange([actor.id, ...memberIds], "approvals")
+      context.hub.publishChange([actor.id], "approvals")
     );
     return chain;
   });

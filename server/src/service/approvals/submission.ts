@@ -104,6 +104,15 @@ async function submitRequest(
   await advanceToNextStep(transaction, id, context.clock.now());
 }
 
+function assertIsDraft({ id, status }: ApprovalRequest): void {
+  if (status !== "draft")
+    throw new ApiError(
+      409,
+      "request_already_submitted",
+      `Request ${id} is ${status}; only a draft can be changed`
+    );
+}
+
 /** Once a request is submitted, repeating the call changes nothing and returns the request. */
 export function saveRequest(
   context: ServerContext,
@@ -121,7 +130,8 @@ export function saveRequest(
     await lockRequest(transaction, id);
     const previous = await requireRequest(context, transaction, id);
     if (previous.applicantId !== actor.id) throw createIdConflictError(id);
-    if (previous.status !== "draft") return previous;
+    if (previous.status !== "draft" && input.mayBeRetry) return previous;
+    assertIsDraft(previous);
 
     const scope = { context, transaction, actor };
     if (input.status === "draft") await saveDraft(scope, input);
@@ -140,12 +150,7 @@ export function deleteDraft(
     await lockRequest(transaction, id);
     const request = await selectRequest(transaction, id, context.clock.now());
     if (request?.applicantId !== actor.id) return;
-    if (request.status !== "draft")
-      throw new ApiError(
-        409,
-        "request_already_submitted",
-        `Request ${id} is ${request.status}; only a draft can be deleted`
-      );
+    assertIsDraft(request);
     await deleteAttachments(context, transaction, "approval_request", [id]);
     await deleteRequest(transaction, id);
     transaction.afterCommit(() =>

@@ -8,6 +8,7 @@ import {
   recordApprovedCorrection,
   recordApprovedTrip
 } from "../../attendance/approved_requests";
+import { documentHooks } from "./document";
 import { leaveHooks } from "./leave";
 import type { RequestHooks } from "./types";
 
@@ -31,6 +32,7 @@ const correctionHooks: RequestHooks<PunchCorrection> = {
 const HOOKS: Partial<Record<RequestType, RequestHooks>> = {
   leave: leaveHooks,
   trip: tripHooks,
+  document: documentHooks,
   correction: correctionHooks
 };
 
