@@ -1,4 +1,5 @@
 import { loadSampleAdministration } from "./admin";
+import { loadSampleApprovals } from "./approvals";
 import { loadSampleAttendance, loadSampleWorkCalendar } from "./attendance";
 import { loadSampleChats } from "./chats";
 import { loadSampleCheckIns } from "./check_ins";
@@ -12,6 +13,7 @@ export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
   loadSampleContacts,
   loadSampleDrive,
   loadSampleChats,
+  loadSampleApprovals,
   // After any approved leave, trip or correction.
   loadSampleAttendance,
   loadSampleCheckIns,

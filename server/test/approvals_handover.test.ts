@@ -2,12 +2,23 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
 import { updateMember, updateUnit } from "@chancery/test/support/test_admin";
-import { createApprovalOffice, decideRequest, getRequest, listApproverIds, listInboxIds, nameDeputy, submitRequest } from "@chancery/test/support/test_approvals";
+import {
+  createApprovalOffice,
+  decideRequest,
+  getRequest,
+  listApproverIds,
+  listInboxIds,
+  nameDeputy,
+  submitRequest
+} from "@chancery/test/support/test_approvals";
 
 const server = await startSuiteServer();
 
 function disableUser(user, successor?, admin = server.admin) {
-  return updateMember(admin, user, { status: "disabled", successorId: successor?.id });
+  return updateMember(admin, user, {
+    status: "disabled",
+    successorId: successor?.id
+  });
 }
 
 async function getRoute(request) {
@@ -38,7 +49,8 @@ test("a successor who has a later step stands once, and must still decide", asyn
 });
 
 test("the steps after a merged step keep their order", async () => {
-  const { applicant, first, second, createApprover, setChain } = await createApprovalOffice(server);
+  const { applicant, first, second, createApprover, setChain } =
+    await createApprovalOffice(server);
   const third = await createApprover();
   await setChain([first, second, third].map(({ id }) => ({ approverId: id })));
   const request = await submitRequest(applicant);
@@ -64,14 +76,19 @@ test("a decided step keeps its approver", async () => {
 });
 
 test("the successor replaces the person in chains", async () => {
-  const { applicant, first, second, createApprover } = await createApprovalOffice(server);
+  const { applicant, first, second, createApprover } =
+    await createApprovalOffice(server);
   const successor = await createApprover();
   await disableUser(first, successor);
-  assert.deepEqual(await getRoute(await submitRequest(applicant)), [successor.id, second.id]);
+  assert.deepEqual(await getRoute(await submitRequest(applicant)), [
+    successor.id,
+    second.id
+  ]);
 });
 
 test("in a chain outside the admin's scope, the head of its unit replaces the person", async () => {
-  const { applicant, first, unit, setChain } = await createApprovalOffice(server);
+  const { applicant, first, unit, setChain } =
+    await createApprovalOffice(server);
   const { id: unitId } = await server.createUnit();
   const otherAdmin = await server.createUser({ unitId, role: "admin" });
   const auditor = await server.createUser({ unitId, role: "approver" });
@@ -92,8 +109,14 @@ test("the successor takes over a deputy role", async () => {
 
 test("submissions that race a disabling leave no step with the disabled person", async () => {
   const { applicant, first, second } = await createApprovalOffice(server);
-  const submitRequests = () => Array.from({ length: 4 }, () => submitRequest(applicant));
+  const submitRequests = () =>
+    Array.from({ length: 4 }, () => submitRequest(applicant));
   const earlierSubmissions = submitRequests();
-  const [, ...requests] = await Promise.all([disableUser(first), ...earlierSubmissions, ...submitRequests()]);
-  for (const request of requests) assert.deepEqual(await getRoute(request), [server.admin.id, second.id]);
+  const [, ...requests] = await Promise.all([
+    disableUser(first),
+    ...earlierSubmissions,
+    ...submitRequests()
+  ]);
+  for (const request of requests)
+    assert.deepEqual(await getRoute(request), [server.admin.id, second.id]);
 });

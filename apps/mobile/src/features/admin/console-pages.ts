@@ -6,6 +6,7 @@ import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
 import type { TileColor } from "../../styles";
+import { approvalMemberPages, approvalUnitPages } from "../approvals";
 
 export interface ConsolePage {
   labelKey: TranslationKey;
@@ -44,8 +45,9 @@ export const unitPages: ConsolePage[] = [
     color: "amber",
     onPress: (navigation, unitId) =>
       navigation.navigate("DriveRoles", { unitId })
-  }
+  },
+  ...approvalUnitPages
 ];
 
 /** Other features' pages for one member, in display order. */
-export const memberPages: ConsolePage[] = [];
+export const memberPages: ConsolePage[] = [...approvalMemberPages];

@@ -8,6 +8,7 @@ import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
 import type { TileColor } from "../../styles";
+import { approvalTiles } from "../approvals";
 
 export const WORKBENCH_SECTIONS = [
   "workday",
@@ -28,6 +29,7 @@ export interface WorkbenchTile {
 
 /** In display order within each section. */
 export const workbenchTiles: WorkbenchTile[] = [
+  ...approvalTiles,
   {
     section: "workday",
     labelKey: "attendance.title",

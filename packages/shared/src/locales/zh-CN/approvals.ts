@@ -8,7 +8,225 @@ export const approvals: typeof english = {
       trip: "出差申请",
       document: "公文审批",
       correction: "补卡申请"
-    }
+    },
+    title: "审批",
+    typeGroups: {
+      all: "全部",
+      leave: "请假",
+      expense: "报销",
+      trip: "出差",
+      document: "公文",
+      correction: "补卡"
+    },
+    statuses: {
+      draft: "草稿",
+      pending: "审批中",
+      approved: "已通过",
+      rejected: "已驳回",
+      withdrawn: "已撤回"
+    },
+    newRequest: "发起申请",
+    attachments: "附件",
+    reason: "事由",
+    date: "日期",
+    firstDay: "开始日期",
+    lastDay: "结束日期",
+    days_one: "1 天",
+    days_other: "{{count}} 天",
+    stepNumber: "第 {{number}} 环节",
+    inbox: {
+      tabs: { pending: "待处理", processed: "已处理", submitted: "我发起的" },
+      empty: {
+        pending: "没有待你审批的申请。",
+        processed: "你处理过的申请会显示在这里。",
+        submitted: "还没有申请，发起一个吧。",
+        ofType: "这里没有此类申请。"
+      },
+      emptyAction: { pending: "查看已处理", processed: "查看待处理" }
+    },
+    list: { incomplete: "尚未填完", waitingFor: "待{{name}}审批" },
+    form: {
+      optional: "选填",
+      route: "审批流程",
+      routeUnavailable: "审批人将在申请发出时确定。",
+      saveDraft: "存草稿",
+      draftSaved: "草稿已保存",
+      deleteDraft: "删除草稿",
+      deleteDraftTitle: "删除这份草稿？",
+      restored: "已恢复上次填写的内容。",
+      sent: "申请已提交",
+      queued: "已保存在本机，联网后自动提交。",
+      refused: "申请未能发出。{{reason}}",
+      view: "查看"
+    },
+    leave: {
+      kind: "请假类型",
+      kinds: {
+        annual: "年假",
+        sick: "病假",
+        personal: "事假",
+        compensatory: "调休",
+        marriage: "婚假",
+        maternity: "产假",
+        paternity: "陪产假",
+        bereavement: "丧假",
+        other: "其他假"
+      },
+      from: "开始时段",
+      through: "结束时段",
+      halves: { morning: "上午", afternoon: "下午" },
+      dateWithHalf: { morning: "{{date}} 上午", afternoon: "{{date}} 下午" },
+      workingDays: "请假时长",
+      balance: {
+        current: "{{year}} 年剩余 {{days}}",
+        afterRequest: "本次请假后，{{year}} 年剩余 {{days}}",
+        exceeded: "超出 {{year}} 年余额 {{days}}"
+      },
+      balanceTitle: "{{year}} 年假期余额",
+      daysLeft_one: "剩余 1 天",
+      daysLeft_other: "剩余 {{count}} 天",
+      allowed: "额度 {{days}} 天",
+      taken: "已批 {{days}} 天",
+      pending: "审批中 {{days}} 天"
+    },
+    expense: {
+      headline: "报销 {{amount}}",
+      itemNumber: "明细 {{number}}",
+      category: "费用类别",
+      categories: {
+        transport: "交通费",
+        lodging: "住宿费",
+        meals: "伙食费",
+        supplies: "办公用品",
+        training: "培训费",
+        other: "其他"
+      },
+      amount: "金额",
+      description: "说明",
+      receipt: "票据",
+      addItem: "添加明细",
+      itemRemoved: "已删除明细",
+      total: "合计"
+    },
+    trip: {
+      destination: "目的地",
+      duration: "出差时长",
+      purpose: "出差事由",
+      estimatedCost: "预计费用"
+    },
+    document: {
+      title: "标题",
+      file: "公文",
+      chooseFile: "从云盘选择",
+      chosenFile: "云盘中的文件",
+      fileHint: "审批人看到的是提交时的版本。",
+      version: "提交时的第 {{number}} 版",
+      note: "呈批说明",
+      approvers: "自选审批人",
+      approversHint: "选填，按选择的先后顺序审批。"
+    },
+    correction: {
+      punch: "补卡类型",
+      punches: { in: "上班卡", out: "下班卡" },
+      headline: { in: "补上班卡 {{time}}", out: "补下班卡 {{time}}" },
+      time: "实际时间",
+      footnote: "通过后计入当天考勤，原打卡记录保留。"
+    },
+    detail: {
+      readAloud: "朗读",
+      stopReading: "停止朗读",
+      withdraw: "撤回",
+      withdrawQuestion: "撤回此申请？",
+      withdrawMessage: "撤回后可复制为新草稿。",
+      copyToDraft: "复制为新草稿"
+    },
+    speech: {
+      introduction: "{{name}}的{{type}}",
+      approved: "{{name}}已同意",
+      rejected: "{{name}}已驳回",
+      sentenceSeparator: "。\n"
+    },
+    history: {
+      title: "审批记录",
+      submitted: "{{time}} 提交",
+      waitingSince: "{{time}} 送达",
+      deputy: "代理人：{{name}}",
+      actedFor: "代{{name}}审批",
+      upcoming: "后续审批",
+      notReached: "未送达"
+    },
+    decision: {
+      comment: "审批意见",
+      commentPlaceholder: "输入意见，或按住说话",
+      needsConnection: "审批需要联网。",
+      actingFor: "你正在代{{name}}审批。",
+      withVoice: "附语音意见（{{duration}}）。",
+      approved: {
+        action: "同意",
+        question: "同意此申请？",
+        done: "你已同意此申请",
+        doneWithNext: "已同意，这是下一条申请。"
+      },
+      rejected: {
+        action: "驳回",
+        question: "驳回此申请？",
+        done: "你已驳回此申请",
+        doneWithNext: "已驳回，这是下一条申请。"
+      }
+    },
+    deputy: {
+      title: "审批代理",
+      person: "代理人",
+      explanation:
+        "在此期间，代理人可以处理你现有的和新收到的申请，你本人也仍可处理。审批记录会注明由其代办。",
+      received: "你代理的审批人",
+      saved: "已设置代理人",
+      removed: "已取消代理",
+      actingBanner: "你代{{name}}审批至{{date}}。",
+      grantedBanner: "{{name}}代你审批至{{date}}。"
+    },
+    chains: {
+      title: "审批流程",
+      footnote: "未单独设置的下级部门沿用此流程。已提交的申请不受影响。",
+      none: "未设置，由最近的部门负责人审批",
+      inherited: "沿用上级",
+      inheritedFrom: "此流程沿用自{{unit}}，保存后本部门将使用自己的流程。",
+      noSteps:
+        "没有环节时沿用上级部门的流程；上级也未设置时，由最近的部门负责人审批。",
+      decidedBy: "由谁审批",
+      sources: {
+        firstHead: "直属负责人",
+        secondHead: "第二级负责人",
+        thirdHead: "第三级负责人",
+        unit: "指定部门的负责人",
+        person: "指定人员"
+      },
+      person: "审批人",
+      unit: "部门",
+      headOf: "{{unit}}负责人",
+      conditionalStep: "{{approver}}（超过 {{threshold}}）",
+      aboveAmount: "仅当金额超过",
+      aboveDays: "仅当天数超过",
+      eitherThreshold: "同时设置两项时，超过任一项即需审批。",
+      addStep: "添加环节",
+      moveUp: "上移{{name}}",
+      saved: "流程已保存"
+    },
+    allowances: {
+      title: "假期额度",
+      previousYear: "上一年",
+      nextYear: "下一年",
+      noLimit: "不限",
+      varies: "因人而异",
+      tally_one: "1 人 {{allowance}}",
+      tally_other: "{{count}} 人 {{allowance}}",
+      daysFrom: "{{year}} 年起每年天数",
+      hint: "留空表示不限。",
+      memberFootnote: "额度每年沿用，直到重新设置。未休天数不结转。",
+      unitFootnote: "包含本部门及下级部门。之后加入的成员需另行设置额度。",
+      unitWarning: "这将替换本部门及下级部门所有现有成员的额度。"
+    },
+    memberRequests: { title: "申请记录", empty: "此成员没有你可以查看的申请。" }
   },
   errors: {
     amount_not_positive: "金额须大于 0。",

@@ -1,0 +1,129 @@
+import type { ApprovalRequest, ApprovalStep } from "@chancery/shared";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "../../../components/ui";
+import { createStyles, radius, spacing } from "../../../styles";
+import { VoiceClipPlayer } from "../../files";
+import { findRequestFile } from "../form/form-values";
+import { RequestStatusPill } from "../RequestStatusPill";
+import { Timeline, TimelineItem } from "../Timeline";
+import { joinParts, useLocalizer } from "../types/request-type-view";
+
+interface StepProps {
+  request: ApprovalRequest;
+  step: ApprovalStep;
+  isLast: boolean;
+}
+
+function DecidedStep({ request, step, isLast }: StepProps): ReactNode {
+  const styles = useStyles();
+  const { t, formatDateTime } = useLocalizer();
+  const { approver, deputy, decidedAt, comment, voiceUrl } = step;
+  return (
+    <TimelineItem
+      person={deputy ?? approver}
+      caption={joinParts(
+        deputy !== null &&
+          t("approvals.history.actedFor", { name: approver.name }),
+        decidedAt !== null && formatDateTime(decidedAt)
+      )}
+      trailing={<RequestStatusPill status={step.decision} />}
+      isLast={isLast}
+    >
+      {comment || voiceUrl ? (
+        <View style={styles.opinion}>
+          {comment ? <Text selectable>{comment}</Text> : null}
+          {voiceUrl ? (
+            <VoiceClipPlayer
+              source={findRequestFile(request, voiceUrl)}
+              durationMs={step.voiceDurationMs}
+              levels={step.voiceLevels}
+            />
+          ) : null}
+        </View>
+      ) : null}
+    </TimelineItem>
+  );
+}
+
+function UndecidedStep({ request, step, isLast }: StepProps): ReactNode {
+  const { t, formatDateTime } = useLocalizer();
+  const { approver, deputy, reachedAt } = step;
+  if (request.status !== "pending" || !reachedAt)
+    return (
+      <TimelineItem
+        person={approver}
+        caption={t(
+          request.status === "pending"
+            ? "approvals.history.upcoming"
+            : "approvals.history.notReached"
+        )}
+        isLast={isLast}
+      />
+    );
+  return (
+    <TimelineItem
+      person={approver}
+      caption={joinParts(
+        t("approvals.history.waitingSince", {
+          time: formatDateTime(reachedAt)
+        }),
+        deputy !== null && t("approvals.history.deputy", { name: deputy.name })
+      )}
+      trailing={<RequestStatusPill status="pending" />}
+      isLast={isLast}
+    />
+  );
+}
+
+export function RequestHistory({
+  request
+}: {
+  request: ApprovalRequest;
+}): ReactNode {
+  const { t, formatDateTime } = useLocalizer();
+  const { applicant, status, steps, createdAt, submittedAt, closedAt } =
+    request;
+  return (
+    <Timeline title={t("approvals.history.title")}>
+      <TimelineItem
+        person={applicant}
+        caption={t("approvals.history.submitted", {
+          time: formatDateTime(submittedAt ?? createdAt)
+        })}
+        isLast={false}
+      />
+      {status === "withdrawn" && closedAt ? (
+        <TimelineItem
+          person={applicant}
+          caption={formatDateTime(closedAt)}
+          trailing={<RequestStatusPill status="withdrawn" />}
+          isLast
+        />
+      ) : (
+        steps.map(step => {
+          const Step =
+            step.decision === "pending" ? UndecidedStep : DecidedStep;
+          return (
+            <Step
+              key={step.id}
+              request={request}
+              step={step}
+              isLast={step.order === steps.length}
+            />
+          );
+        })
+      )}
+    </Timeline>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  opinion: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.fill
+  }
+}));

@@ -1,0 +1,70 @@
+import type { AllowanceTally } from "@chancery/shared";
+import type { TFunction } from "i18next";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryView, Screen } from "../../../components/ui";
+import { useApiMutation, useApiQuery } from "../../../hooks";
+import type { StackScreenProps } from "../../../navigation";
+import {
+  AllowanceEditor,
+  formatAllowance,
+  YearSwitcher,
+  type AllowanceRow
+} from "../admin/AllowanceEditor";
+import { useUnitName } from "../admin/use-unit-name";
+import { joinParts } from "../types/request-type-view";
+
+function buildRow(t: TFunction, tallies: AllowanceTally[]): AllowanceRow {
+  const days = tallies[0]?.days ?? null;
+  if (tallies.length <= 1) return { days };
+  return {
+    days,
+    value: t("approvals.allowances.varies"),
+    subtitle: joinParts(
+      ...tallies.map(tally =>
+        t("approvals.allowances.tally", {
+          allowance: formatAllowance(t, tally.days),
+          count: tally.memberCount
+        })
+      )
+    )
+  };
+}
+
+export function UnitAllowancesScreen({
+  route
+}: StackScreenProps<"UnitAllowances">): ReactNode {
+  const { t } = useTranslation();
+  const params = { id: route.params.unitId };
+  const [year, setYear] = useState(new Date().getFullYear());
+  const query = useApiQuery("listUnitLeaveAllowances", {
+    params,
+    query: { year }
+  });
+  const setAllowance = useApiMutation("setUnitLeaveAllowance");
+  return (
+    <Screen
+      isScrollable
+      title={t("approvals.allowances.title")}
+      subtitle={useUnitName(params.id)}
+    >
+      <YearSwitcher year={year} onChange={setYear} />
+      <QueryView query={query}>
+        {({ items }) => (
+          <AllowanceEditor
+            year={year}
+            footnote={t("approvals.allowances.unitFootnote")}
+            warning={t("approvals.allowances.unitWarning")}
+            getRow={kind =>
+              buildRow(
+                t,
+                items.filter(tally => tally.kind === kind)
+              )
+            }
+            onSave={body => setAllowance.mutateAsync({ params, body })}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { useApiQuery, useCurrentUser, type ApiQuery } from "../../hooks";
+
+export function useOwnLeaveLedger(): ApiQuery<"getLeaveLedger"> {
+  const { id } = useCurrentUser();
+  return useApiQuery("getLeaveLedger", { params: { id } });
+}
