@@ -30,7 +30,10 @@ const ORDERS: Record<
   }
 };
 
-/** Sorts the rows that meet `candidateSql` first, so that access is evaluated only until the page is full. */
+/**
+ * Sorts the rows that meet `candidateSql` first, so that access is evaluated only until the page is full.
+ * The inner LIMIT is unbounded but unknown to the planner, which then prefers the index that is in order.
+ */
 function buildListingSql(
   { sort, afterKey }: ListingPage,
   candidateSql: string,
@@ -44,7 +47,7 @@ function buildListingSql(
   return `SELECT ${ITEM_COLUMNS} FROM (
       SELECT * FROM drive_items item
       WHERE ${candidateSql} AND trash_root_id IS NULL AND ${afterKeySql}
-      ORDER BY ${order} OFFSET 0
+      ORDER BY ${order} LIMIT (SELECT NULL::bigint)
     ) item ${ACCESS_JOIN}
     WHERE ${accessSql} ORDER BY ${order} LIMIT $(limit)`;
 }

@@ -32,11 +32,16 @@ interface SearchPage {
   limit: number;
 }
 
-// IS TRUE keeps the subquery a hashed filter, which the planner cannot turn into a join.
-const IS_SEARCHABLE = `item.trash_root_id IS NULL AND item.parent_id IS NOT NULL
-  AND (item.space_id IN (${REACHABLE_SPACE_IDS})) IS TRUE`;
+const SEARCHED_COLUMNS =
+  "id, scope_id, sha256, updated_at, path_ids, kind, tags, attributes, search_vector";
+const SEARCHABLE_ITEMS = `SELECT ${SEARCHED_COLUMNS} FROM drive_items item
+  WHERE trash_root_id IS NULL AND parent_id IS NOT NULL`;
+const REACHABLE_ITEMS = `${SEARCHABLE_ITEMS} AND space_id = ANY(ARRAY(SELECT DISTINCT id FROM (${REACHABLE_SPACE_IDS}) space))`;
 
-/** The rows of the CTE `matches` that the actor can view. Access is evaluated once for each scope. */
+/**
+ * The rows of the CTE `matches` that the actor can view. Access is evaluated once for each scope.
+ * IS TRUE keeps the subquery a hashed filter, which the planner cannot turn into a join.
+ */
 const VIEWABLE_MATCHES = `SELECT * FROM matches WHERE (scope_id IN (
   SELECT scope_id FROM (SELECT DISTINCT scope_id FROM matches OFFSET 0) scope
   WHERE ${buildCanViewSql("scope.scope_id")}
@@ -65,15 +70,17 @@ function buildLabelMatchSql({ labelQuery }: SearchTerm): string {
   return `(item.search_vector @@ ${pgp.as.text(labelQuery)}::tsquery)`;
 }
 
-/** The items to test against every term. Only one branch of the union runs. */
+/** The items to test against every term: all reachable ones if the first term is common, or else its own matches. */
 function buildCandidateItemsSql([firstTerm]: SearchTerm[]): string {
-  if (!firstTerm) return "drive_items";
-  const isRareSql = `(SELECT count(*) <= ${MAX_INDEX_LOOKUP_COUNT} FROM documents_0)`;
-  return `(
-    SELECT * FROM drive_items item WHERE ${isRareSql}
-      AND (sha256 = ANY(ARRAY(TABLE documents_0)) OR ${buildLabelMatchSql(firstTerm)})
+  if (!firstTerm) return REACHABLE_ITEMS;
+  const isCommonSql = `EXISTS (TABLE documents_0 OFFSET ${MAX_INDEX_LOOKUP_COUNT})`;
+  const rareTermItemsSql = `${SEARCHABLE_ITEMS} AND NOT ${isCommonSql}
+    AND (space_id IN (${REACHABLE_SPACE_IDS})) IS TRUE`;
+  return `${REACHABLE_ITEMS} AND ${isCommonSql}
     UNION ALL
-    SELECT * FROM drive_items WHERE NOT ${isRareSql})`;
+    ${rareTermItemsSql} AND sha256 = ANY(ARRAY(TABLE documents_0))
+    UNION ALL
+    ${rareTermItemsSql} AND ${buildLabelMatchSql(firstTerm)} AND (sha256 IN (TABLE documents_0)) IS NOT TRUE`;
 }
 
 /** Viewable items in which each term matches the labels or the content: by rank, then newest first. */
@@ -100,8 +107,8 @@ export function selectSearchMatches(
     `WITH ${documentCtes.join(" ")} matches AS MATERIALIZED (
        SELECT id, scope_id, sha256, updated_at,
          ARRAY[${terms.map(buildLabelMatchSql).join(", ")}]::boolean[] AS label_matches
-       FROM ${buildCandidateItemsSql(terms)} item
-       WHERE ${joinConditions([IS_SEARCHABLE, buildFilterSql(filters), ...termConditions])}
+       FROM (${buildCandidateItemsSql(terms)}) item
+       WHERE ${joinConditions([buildFilterSql(filters), ...termConditions])}
      )
      SELECT id, rank, updated_at FROM (
        SELECT * FROM (${VIEWABLE_MATCHES}) viewable,
@@ -121,8 +128,8 @@ export function selectFilterOptions(
 ): Promise<DriveFilterOptions> {
   return database.one(
     `WITH matches AS MATERIALIZED (
-       SELECT scope_id, tags, attributes FROM drive_items item
-       WHERE (tags <> '{}' OR attributes <> '{}') AND ${IS_SEARCHABLE}
+       SELECT scope_id, tags, attributes FROM (${REACHABLE_ITEMS}) item
+       WHERE tags <> '{}' OR attributes <> '{}'
      ), viewable AS (${VIEWABLE_MATCHES})
      SELECT
        ARRAY(
