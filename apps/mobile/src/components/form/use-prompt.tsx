@@ -1,3 +1,4 @@
+import { ApiError } from "@chancery/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -32,6 +33,17 @@ interface PromptDialogProps extends PromptOptions {
   onClose: (text: string | null) => void;
 }
 
+/** The server names the field as its request does, and the dialog's only field is `text`. */
+function retargetFieldError(error: unknown): unknown {
+  if (!(error instanceof ApiError)) return error;
+  const [fieldError] = Object.values(error.details.fields ?? {});
+  if (!fieldError) return error;
+  return new ApiError(error.status, error.code, error.message, {
+    ...error.details,
+    fields: { text: fieldError }
+  });
+}
+
 function PromptDialog({
   title,
   message,
@@ -48,7 +60,11 @@ function PromptDialog({
     schema: z.object({ text: schema }),
     defaultValues: { text: initialValue },
     onSubmit: async ({ text }) => {
-      await onSubmit?.(text);
+      try {
+        await onSubmit?.(text);
+      } catch (error) {
+        throw retargetFieldError(error);
+      }
       onClose(text);
     }
   });
