@@ -1,6 +1,7 @@
 import {
   fileNameSchema,
   getFileExtension,
+  getFileKind,
   type DriveItem
 } from "@chancery/shared";
 import { useTranslation } from "react-i18next";
@@ -14,12 +15,13 @@ import { useDriveFolderPicker } from "./picker/use-drive-pickers";
 type CommandName = "renameItem" | "moveItem" | "trashItem" | "sendToChat";
 type ItemCommands = Record<CommandName, (item: DriveItem) => Promise<void>>;
 
-/** A file's extension decides how it opens, so a new name without one keeps the old one. */
+/** A file's extension decides how it opens, so a new name without a known one keeps the old one. */
 function keepExtension({ name, isFolder }: DriveItem, newName: string): string {
-  const extension = getFileExtension(name);
-  return isFolder || !extension || getFileExtension(newName)
-    ? newName
-    : `${newName}.${extension}`;
+  const losesType =
+    !isFolder &&
+    getFileKind(name) !== "other" &&
+    getFileKind(newName) === "other";
+  return losesType ? `${newName}.${getFileExtension(name)}` : newName;
 }
 
 export function useItemCommands(): ItemCommands {

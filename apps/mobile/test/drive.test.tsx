@@ -1,0 +1,100 @@
+import { randomUUID } from "node:crypto";
+import {
+  createDriveFlags,
+  createFieldError,
+  createForbiddenError,
+  DRIVE_FLAGS
+} from "@chancery/shared";
+import { screen, waitFor } from "@testing-library/react-native";
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderSignedInApp
+} from "./support/render-app";
+
+/** My files, holding one file on which the user has `fileFlags`. */
+async function renderDrive(fileFlags = DRIVE_FLAGS) {
+  const { server, user, platform } = await renderSignedInApp();
+  const root = {
+    id: randomUUID(),
+    parentId: null,
+    spaceType: "personal",
+    ownerId: user.id,
+    isFolder: true,
+    updatedAt: "2027-03-01T09:00:00Z",
+    permissions: createDriveFlags(DRIVE_FLAGS)
+  };
+  const file = {
+    ...root,
+    id: randomUUID(),
+    parentId: root.id,
+    name: "plan.pdf",
+    isFolder: false,
+    size: 100,
+    permissions: createDriveFlags(fileFlags)
+  };
+  server.setRouteHandlers({
+    listDriveSpaces: () => ({ items: [root] }),
+    getDriveItem: () => root,
+    listDriveChildren: () => ({ items: [file], nextCursor: null })
+  });
+  await openTab("Workbench");
+  await pressButton("Drive");
+  return { server, platform, file };
+}
+
+async function renameFile(name: string) {
+  await pressButton("Actions for plan.pdf");
+  await pressButton("Rename");
+  await fillField("Name", name);
+  await pressButton("Save");
+}
+
+test("the menu of a view-only file offers no download, forward or change", async () => {
+  await renderDrive(["view"]);
+  await pressButton("Actions for plan.pdf");
+  await screen.findByText("Details and history");
+  expect(
+    screen.queryByText(/^(Download|Send to a chat|Share|Rename|Move|Delete)$/)
+  ).toBeNull();
+});
+
+test("a rename keeps the extension if the new name has no known one", async () => {
+  const { server, file } = await renderDrive();
+  server.setRouteHandlers({
+    updateDriveItem: ({ body }) => Object.assign(file, body)
+  });
+  await renameFile("Plan v1.2");
+  expect(await screen.findByText("Plan v1.2.pdf")).toBeOnTheScreen();
+});
+
+test("a name that is taken is refused under the field until it is edited", async () => {
+  const { server } = await renderDrive();
+  server.setRouteHandlers({
+    updateDriveItem: () =>
+      Promise.reject(createFieldError("name", "drive_name_taken", 409))
+  });
+  await renameFile("other.pdf");
+  await screen.findByText(/already has an item/);
+  await fillField("Name", "third.pdf");
+  await waitFor(() =>
+    expect(screen.queryByText(/already has an item/)).toBeNull()
+  );
+});
+
+test("a refused upload can be retried", async () => {
+  const { server, platform, file } = await renderDrive();
+  server.setRouteHandlers({
+    initDriveUpload: jest
+      .fn()
+      .mockRejectedValueOnce(createForbiddenError("No upload flag"))
+      .mockResolvedValue({ item: file })
+  });
+  platform.documentPicker.pickDocuments.mockResolvedValue([
+    platform.files.addFile("plan.pdf", "application/pdf")
+  ]);
+  await pressButton("Upload");
+  await pressButton("Retry uploading plan.pdf");
+  expect(await screen.findByText("Instant")).toBeOnTheScreen();
+});
