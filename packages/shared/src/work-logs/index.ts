@@ -1,1 +1,3 @@
+export * from "./periods";
 export * from "./routes";
+export * from "./schemas";
