@@ -6,6 +6,7 @@ import {
   type AttachmentOwnerType,
   type AttachmentRecord
 } from "../../repository/files/attachments";
+import { canReadAnnouncement } from "../announcements/access";
 import { canReadApprovalRequest } from "../approvals/access";
 import { canReadMessage } from "../chat/access";
 import { canReadMail } from "../mail/access";
@@ -22,6 +23,7 @@ const allowAllStaff: OwnerReadCheck = () => Promise.resolve(true);
 /** Whoever may read the owner may read its attachments. An owner type without a check is unreadable. */
 const OWNER_READ_CHECKS: Partial<Record<AttachmentOwnerType, OwnerReadCheck>> =
   {
+    announcement: canReadAnnouncement,
     approval_request: canReadApprovalRequest,
     avatar: allowAllStaff,
     check_in: canReadCheckIn,

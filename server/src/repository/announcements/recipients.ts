@@ -1,0 +1,94 @@
+import type {
+  AnnouncementReceipts,
+  AnnouncementRecipient,
+  AnnouncementRecipientQuery
+} from "@chancery/shared";
+import type { Queryable } from "../../db/database";
+
+const RECIPIENTS_WITH_USERS =
+  "announcement_recipients JOIN users ON users.id = user_id";
+
+/** A disabled account cannot read, so it does not count as unread. */
+const CONDITIONS_BY_STATUS: Record<
+  AnnouncementRecipientQuery["status"],
+  string
+> = {
+  read: "read_at IS NOT NULL",
+  unread: "read_at IS NULL AND users.status = 'active'"
+};
+
+/** Returns the ids of the recipients. */
+export function insertRecipients(
+  transaction: Queryable,
+  announcementId: string
+): Promise<string[]> {
+  return transaction.map(
+    `INSERT INTO announcement_recipients (announcement_id, user_id)
+     SELECT announcements.id, users.id
+     FROM announcements JOIN units ON units.path_ids && target_unit_ids JOIN users ON users.unit_id = units.id
+     WHERE announcements.id = $(announcementId) AND users.status = 'active' AND users.id <> author_id
+     RETURNING user_id`,
+    { announcementId },
+    (row: { userId: string }) => row.userId
+  );
+}
+
+/** Returns false if `userId` is not a recipient or has read it before. */
+export async function updateReadTime(
+  database: Queryable,
+  announcementId: string,
+  userId: string,
+  now: Date
+): Promise<boolean> {
+  const { rowCount } = await database.result(
+    `UPDATE announcement_recipients SET read_at = $(now)
+     WHERE announcement_id = $(announcementId) AND user_id = $(userId) AND read_at IS NULL`,
+    { announcementId, userId, now }
+  );
+  return rowCount > 0;
+}
+
+export function selectUnreadUserIds(
+  database: Queryable,
+  announcementId: string
+): Promise<string[]> {
+  return database.map(
+    `SELECT users.id FROM ${RECIPIENTS_WITH_USERS} WHERE announcement_id = $(announcementId) AND ${CONDITIONS_BY_STATUS.unread}`,
+    { announcementId },
+    (row: { id: string }) => row.id
+  );
+}
+
+export function selectRecipientCounts(
+  database: Queryable,
+  announcementId: string
+): Promise<Pick<AnnouncementReceipts, "readCount" | "unreadCount">> {
+  return database.one(
+    `SELECT count(*) FILTER (WHERE ${CONDITIONS_BY_STATUS.read}) AS read_count,
+       count(*) FILTER (WHERE ${CONDITIONS_BY_STATUS.unread}) AS unread_count
+     FROM ${RECIPIENTS_WITH_USERS} WHERE announcement_id = $(announcementId)`,
+    { announcementId }
+  );
+}
+
+interface RecipientFilter extends Pick<
+  AnnouncementRecipientQuery,
+  "status" | "limit"
+> {
+  announcementId: string;
+  afterUserId: string | null;
+}
+
+export function selectRecipients(
+  database: Queryable,
+  filter: RecipientFilter
+): Promise<AnnouncementRecipient[]> {
+  return database.any(
+    `SELECT users.id, users.name, users.avatar_url, users.title, units.name AS unit_name, read_at
+     FROM ${RECIPIENTS_WITH_USERS} JOIN units ON units.id = users.unit_id
+     WHERE announcement_id = $(announcementId) AND ${CONDITIONS_BY_STATUS[filter.status]}
+       AND ($(afterUserId) IS NULL OR (users.sort_name, users.id) > (SELECT sort_name, id FROM users WHERE id = $(afterUserId)))
+     ORDER BY users.sort_name, users.id LIMIT $(limit)`,
+    filter
+  );
+}
