@@ -175,3 +175,23 @@ test("a check-in made offline arrives with its photo", async ({
     { address: "North Bridge", photoUrls: [expect.any(String)] }
   ]);
 });
+
+test("a day without a clock-out opens a prefilled correction request", async ({
+  server,
+  openApp
+}) => {
+  const { sendPunch, setTime, createHead } = createAttendanceDriver(server);
+  const { user, unit } = await createExampleOffice(server);
+  await createHead(unit.id);
+  await sendPunch(user, "in", "2027-03-01T08:55");
+  setTime("2027-03-02T08:00");
+  const page = await openApp(user, locateNorthOfOffice(0));
+  await openTile(page, "Attendance");
+  await openTab(page, "Month");
+  await page.getByRole("radio", { name: /^Mon 1 Mar.*No clock-out$/ }).click();
+  await expectAccessible(page);
+  await pressButton(page, "Request a correction");
+
+  await expect(page.getByRole("button", { name: /: Mon 1 Mar/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /: 18:00$/ })).toBeVisible();
+});

@@ -1,9 +1,11 @@
 import {
   findCountedPunches,
   type AttendanceDay,
-  type AttendanceRecord
+  type AttendanceRecord,
+  type PunchType
 } from "@chancery/shared";
 import type { TFunction } from "i18next";
+import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactNode } from "react";
@@ -12,11 +14,13 @@ import { StyleSheet, View } from "react-native";
 import {
   Divider,
   IconTile,
+  Row,
   RowGroup,
   StatusPill,
   Text
 } from "../../components/ui";
 import { useFormatters } from "../../i18n";
+import { useAppNavigation } from "../../navigation";
 import { spacing } from "../../styles";
 import { describeShift, listDayStatuses } from "./day-statuses";
 import { formatCoordinates, formatDistance } from "./location/location-text";
@@ -91,16 +95,31 @@ function PunchRow({
   );
 }
 
+function findCorrectableType({ figures }: AttendanceDay): PunchType | null {
+  if (figures.missing || figures.late) return "in";
+  return figures.noClockOut || figures.early ? "out" : null;
+}
+
 interface DayCardProps {
   day: AttendanceDay;
   /** Offers a correction where one would help. */
   isOwn: boolean;
 }
 
-export function DayCard({ day }: DayCardProps): ReactNode {
+export function DayCard({ day, isOwn }: DayCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateWithWeekday } = useFormatters();
+  const navigation = useAppNavigation();
   const countedPunches = findCountedPunches(day.punches);
+  const correctableType = isOwn ? findCorrectableType(day) : null;
+
+  function requestCorrection(type: PunchType): void {
+    const time = type === "in" ? day.shift?.shiftStart : day.shift?.shiftEnd;
+    navigation.navigate("RequestForm", {
+      type: "correction",
+      initialValues: { date: day.date, type, time }
+    });
+  }
 
   return (
     <RowGroup>
@@ -125,6 +144,14 @@ export function DayCard({ day }: DayCardProps): ReactNode {
           isCounted={punch === countedPunches[punch.type]}
         />
       ))}
+      {correctableType && (
+        <Row
+          icon={FilePenLine}
+          iconColor="amber"
+          title={t("attendance.requestCorrection")}
+          onPress={() => requestCorrection(correctableType)}
+        />
+      )}
     </RowGroup>
   );
 }
