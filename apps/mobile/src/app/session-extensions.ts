@@ -1,4 +1,5 @@
 import type { ComponentType, PropsWithChildren } from "react";
+import { EventReminders } from "../features/calendar";
 import { ChatVisibilityProvider } from "../features/chat";
 import { DriveUploadNotices } from "../features/drive/uploads/DriveUploadNotices";
 import { FileCacheMaintenance } from "../features/files/FileCacheMaintenance";
@@ -18,5 +19,6 @@ export const sessionComponents: ComponentType[] = [
   DriveUploadNotices,
   FileCacheMaintenance,
   LockOffer,
-  NotificationHandler
+  NotificationHandler,
+  EventReminders
 ];

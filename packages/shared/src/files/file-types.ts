@@ -50,7 +50,8 @@ const FILE_TYPES = new Map<string, [kind: FileKind, mime: string]>([
   ["weba", ["audio", "audio/webm"]],
   ["zip", ["archive", "application/zip"]],
   ["rar", ["archive", "application/vnd.rar"]],
-  ["7z", ["archive", "application/x-7z-compressed"]]
+  ["7z", ["archive", "application/x-7z-compressed"]],
+  ["ics", ["other", "text/calendar"]]
 ]);
 
 /** Lower case and without the dot; empty if `fileName` has no extension. */

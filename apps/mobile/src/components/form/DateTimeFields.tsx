@@ -115,6 +115,8 @@ interface DateTimeFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, DateLimits {
   /** "local" is `yyyy-MM-ddTHH:mm` without a zone. "instant" is ISO 8601 in UTC, edited in the phone's zone. */
   valueFormat: "local" | "instant";
+  /** Sets the value in place of the field, for a change that affects other fields too. */
+  onChange?: (value: string) => void;
 }
 
 export function DateTimeField<Values extends FieldValues, Output>({
@@ -123,13 +125,16 @@ export function DateTimeField<Values extends FieldValues, Output>({
   label,
   hint,
   valueFormat,
+  onChange,
   ...limits
 }: DateTimeFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { value, error, onChange } = useField<string, Values, Output>({
+  const field = useField<string, Values, Output>({
     control,
     name
   });
+  const { value, error } = field;
+  const setValue = onChange ?? field.onChange;
   const isInstant = valueFormat === "instant";
   const [date, time] =
     value && isInstant
@@ -138,7 +143,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
 
   function setDateTime(newDate?: string, newTime?: string): void {
     const localValue = `${newDate || toLocalDate(new Date())}T${newTime || DEFAULT_TIME}`;
-    onChange(isInstant ? parseISO(localValue).toISOString() : localValue);
+    setValue(isInstant ? parseISO(localValue).toISOString() : localValue);
   }
 
   return (

@@ -30,6 +30,8 @@ interface MonthGridProps {
   describeDay: (date: string) => string | undefined;
 }
 
+type DayProps = Omit<MonthGridProps, "month">;
+
 function listWeeks(month: string): string[][] {
   const start = parseISO(month);
   return eachWeekOfInterval(
@@ -44,24 +46,10 @@ function listWeeks(month: string): string[][] {
 
 export function MonthGrid({ month, ...dayProps }: MonthGridProps): ReactNode {
   const styles = useStyles();
-  const { formatWeekday } = useFormatters();
   const weeks = listWeeks(month);
   return (
     <View>
-      <View aria-hidden style={styles.week}>
-        {weeks[0]?.map(date => (
-          <Text
-            key={date}
-            variant="label"
-            color="textSecondary"
-            align="center"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.weekday}
-          >
-            {formatWeekday(date)}
-          </Text>
-        ))}
-      </View>
+      <WeekdayNames dates={weeks[0] ?? []} />
       {weeks.map(dates => (
         <View key={dates[0]} style={styles.week}>
           {dates.map(date =>
@@ -77,6 +65,45 @@ export function MonthGrid({ month, ...dayProps }: MonthGridProps): ReactNode {
   );
 }
 
+/** One row of a `MonthGrid`, which may span two months. */
+export function WeekStrip({
+  dates,
+  ...dayProps
+}: DayProps & { dates: string[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      <WeekdayNames dates={dates} />
+      <View style={styles.week}>
+        {dates.map(date => (
+          <DayCell key={date} date={date} {...dayProps} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function WeekdayNames({ dates }: { dates: string[] }): ReactNode {
+  const styles = useStyles();
+  const { formatWeekday } = useFormatters();
+  return (
+    <View aria-hidden style={styles.week}>
+      {dates.map(date => (
+        <Text
+          key={date}
+          variant="label"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.weekday}
+        >
+          {formatWeekday(date)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 function DayCell({
   date,
   selectedDate,
@@ -84,7 +111,7 @@ function DayCell({
   onSelectDate,
   renderDay,
   describeDay
-}: Omit<MonthGridProps, "month"> & { date: string }): ReactNode {
+}: DayProps & { date: string }): ReactNode {
   const styles = useStyles();
   const { formatDateWithWeekday } = useFormatters();
   const isSelected = date === selectedDate;

@@ -1,6 +1,7 @@
 import type { User } from "@chancery/shared";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
+import { meetPersonAction, viewCalendarAction } from "../calendar";
 import { messagePersonAction } from "../chat";
 
 export interface PersonAction {
@@ -11,4 +12,8 @@ export interface PersonAction {
 }
 
 /** From left to right, on the page of any other active person. */
-export const personActions: PersonAction[] = [messagePersonAction];
+export const personActions: PersonAction[] = [
+  messagePersonAction,
+  meetPersonAction,
+  viewCalendarAction
+];

@@ -1,4 +1,7 @@
-import type { NotificationCategory } from "@chancery/shared";
+import {
+  parseEventRecordId,
+  type NotificationCategory
+} from "@chancery/shared";
 import type { RootParamList } from "../../navigation";
 
 type AppRoute = {
@@ -9,5 +12,6 @@ type AppRoute = {
 export const notificationRoutes: Partial<
   Record<NotificationCategory, (recordId: string) => AppRoute>
 > = {
+  calendar: recordId => ["EventDetail", parseEventRecordId(recordId)],
   chat: conversationId => ["Chat", { conversationId }]
 };

@@ -1,4 +1,5 @@
 import type { Role } from "@chancery/shared";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ClockCheck from "lucide-react-native/icons/clock-check";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -43,6 +44,13 @@ export const workbenchTiles: WorkbenchTile[] = [
     icon: MapPin,
     color: "coral",
     onPress: navigation => navigation.navigate("CheckIns")
+  },
+  {
+    section: "office",
+    labelKey: "calendar.title",
+    icon: CalendarDays,
+    color: "coral",
+    onPress: navigation => navigation.navigate("Calendar")
   },
   {
     section: "office",

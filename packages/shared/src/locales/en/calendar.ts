@@ -69,7 +69,7 @@ export const calendar = {
       allFree: "Everyone is free at this time.",
       conflicts_one: "{{count}} person is busy at this time.",
       conflicts_other: "{{count}} people are busy at this time.",
-      freeSlot: "Next free for all: {{time}}",
+      freeSlot: "Next free for all:\n{{time}}",
       useSlot: "Use",
       noSlot: "No time in working hours is free for all within two weeks.",
       failed: "Could not check who is free."

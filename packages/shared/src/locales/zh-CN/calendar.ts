@@ -67,7 +67,7 @@ export const calendar: typeof english = {
       allFree: "这个时间所有人都有空。",
       conflicts_one: "{{count}} 人在这个时间已有安排。",
       conflicts_other: "{{count}} 人在这个时间已有安排。",
-      freeSlot: "最近的共同空闲时间：{{time}}",
+      freeSlot: "最近的共同空闲时间：\n{{time}}",
       useSlot: "采用",
       noSlot: "两周内的工作时间里没有共同空闲时间。",
       failed: "无法查询忙闲情况。"

@@ -1,3 +1,4 @@
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import type { IconComponent } from "../../../components/ui";
 import type { TranslationKey } from "../../../i18n";
 import type { AppNavigation } from "../../../navigation";
@@ -18,4 +19,16 @@ interface ChatAction {
 }
 
 /** From top to bottom, on the details screen of every chat. */
-export const chatActions: ChatAction[] = [];
+export const chatActions: ChatAction[] = [
+  {
+    labelKey: "calendar.scheduleMeeting",
+    icon: CalendarPlus,
+    color: "coral",
+    onPress: (navigation, { title, memberIds }) =>
+      navigation.navigate("NewEvent", {
+        // The title of a direct chat is the other person's name.
+        title: memberIds.length > 1 ? title : "",
+        attendeeIds: memberIds
+      })
+  }
+];

@@ -1,0 +1,2 @@
+export * from "./calendar-actions";
+export * from "./reminders/EventReminders";
