@@ -5,6 +5,7 @@ import { loadSampleChats } from "./chats";
 import { loadSampleCheckIns } from "./check_ins";
 import { loadSampleContacts } from "./contacts";
 import { loadSampleDrive } from "./drive";
+import { loadSampleEvents } from "./events";
 import type { SampleOffice } from "./sample_office";
 
 /** In dependency order. Each loader starts with the clock at the system time. */
@@ -17,5 +18,6 @@ export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
   // After any approved leave, trip or correction.
   loadSampleAttendance,
   loadSampleCheckIns,
-  loadSampleAdministration
+  loadSampleAdministration,
+  loadSampleEvents
 ];
