@@ -14,6 +14,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  submitSignIn,
   test
 } from "./support";
 
@@ -229,4 +230,29 @@ test("an admin reorders a chain and gives a step a threshold", async ({
   await expect(
     getVisibleText(page, `${second.name} → ${first.name} (above 5,000)`)
   ).toBeVisible();
+});
+
+test("a tap on the notification of a new request opens it", async ({
+  server,
+  openApp
+}) => {
+  const { applicant, first } = await createApprovalOffice(server);
+  const page = await openApp(null);
+  const sessionReady = page
+    .waitForEvent("websocket")
+    .then(socket =>
+      socket.waitForEvent("framereceived", ({ payload }) =>
+        payload.includes("session.ready")
+      )
+    );
+  await submitSignIn(page, first);
+  await sessionReady;
+  await openTab(page, "Workbench");
+  await submitRequest(applicant);
+
+  await pressButton(
+    page.getByRole("region", { name: "System notifications" }),
+    /Business trip.*is waiting for your decision/
+  );
+  await expect(getVisibleText(page, "Hangzhou · 3 days")).toBeVisible();
 });

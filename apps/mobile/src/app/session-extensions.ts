@@ -1,4 +1,5 @@
 import type { ComponentType, PropsWithChildren } from "react";
+import { OfflineRequestSupport } from "../features/approvals";
 import { EventReminders } from "../features/calendar";
 import { ChatVisibilityProvider } from "../features/chat";
 import { DriveUploadNotices } from "../features/drive/uploads/DriveUploadNotices";
@@ -20,5 +21,6 @@ export const sessionComponents: ComponentType[] = [
   FileCacheMaintenance,
   LockOffer,
   NotificationHandler,
-  EventReminders
+  EventReminders,
+  OfflineRequestSupport
 ];

@@ -1,1 +1,2 @@
 export * from "./entry-points";
+export { OfflineRequestSupport } from "./OfflineRequestSupport";

@@ -12,6 +12,7 @@ type AppRoute = {
 export const notificationRoutes: Partial<
   Record<NotificationCategory, (recordId: string) => AppRoute>
 > = {
+  approval: requestId => ["RequestDetail", { requestId }],
   calendar: recordId => ["EventDetail", parseEventRecordId(recordId)],
   chat: conversationId => ["Chat", { conversationId }]
 };
