@@ -66,7 +66,7 @@ export const profile: typeof english = {
       },
       offerTitle: "开启生物识别锁？",
       offerMessage:
-        "每次打开 Chancery 时需验证面容或指纹，也可以使用密码。您可以随时在“我的”中更改。",
+        "每次打开 Chancery 时需验证面容或指纹，也可以使用密码。您可以随时在“我”页面中更改。",
       turnOn: "开启",
       notNow: "暂不开启",
       prompt: "请验证身份",
@@ -120,7 +120,7 @@ export const profile: typeof english = {
       title: "出现问题",
       description: "Chancery 遇到了问题。未发送的内容和草稿仍保存在本机。",
       retry: "重试",
-      hint: "如果问题反复出现，请联系管理员。当前版本：{{version}}。"
+      hint: "如果问题反复出现，请联系管理员，并告知当前版本号 {{version}}。"
     }
   },
   errors: { avatar_unreadable: "无法读取这张图片，请另选一张。" }

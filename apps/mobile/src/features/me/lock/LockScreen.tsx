@@ -2,7 +2,7 @@ import { ApiError, checkPasswordInputSchema } from "@chancery/shared";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { AppState, Keyboard } from "react-native";
 import { PasswordField, useSchemaForm } from "../../../components/form";
 import { Button, Divider } from "../../../components/ui";
 import { useAndroidBack, useApiCall, useCurrentUser } from "../../../hooks";
@@ -65,7 +65,8 @@ function PasswordUnlockForm({
       setPasswordError(null);
       try {
         await callApi("checkPassword", { body });
-        onUnlock();
+        // A response that arrives after the user has left must not leave the app unlocked.
+        if (AppState.currentState !== "background") onUnlock();
       } catch (error) {
         if (!(error instanceof ApiError) || error.details.fields) throw error;
         setPasswordError(error);
