@@ -1,10 +1,10 @@
 import { SEND_TIMEOUT_MS } from "@chancery/client";
 import { MAX_MESSAGE_LENGTH } from "@chancery/shared";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { sessionComponents } from "../src/app/session-extensions";
 import { useChatVisibility } from "../src/features/chat";
 import { useAppNavigation } from "../src/navigation";
+import { setAppState } from "./support/app-state";
 import { fillField, pressButton, restartApp } from "./support/render-app";
 import {
   findHistoryText,
@@ -25,8 +25,6 @@ sessionComponents.push(function CaptureHooks() {
   return null;
 });
 
-beforeEach(() => AppState.addEventListener.mockClear());
-
 /** Runs `action`, renders its result, and fires the timers that this starts. */
 async function runAndFlushTimers(action) {
   jest.useFakeTimers({
@@ -38,15 +36,6 @@ async function runAndFlushTimers(action) {
   });
   await act(async () => jest.advanceTimersByTime(1000));
   jest.useRealTimers();
-}
-
-function setAppState(state) {
-  AppState.currentState = state;
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(state)
-    )
-  );
 }
 
 function setAppLocked(isAppLocked) {
@@ -190,7 +179,7 @@ describe("the composer", () => {
     const { platform } = await renderOpenChat();
     await selectMessageAction("Good morning", "Reply");
     await fillField("Message", "Half a thought");
-    setAppState("background");
+    await setAppState("background");
     restartApp(platform);
     await pressButton(/Draft: +Half a thought/);
     expect(await screen.findByLabelText("Message")).toHaveDisplayValue(

@@ -15,6 +15,14 @@ import { submitSignIn, type Credentials } from "./app_actions";
 interface OpenAppOptions extends BrowserContextOptions {
   /** Another server than the worker's. */
   serverUrl?: string;
+  /** Off by default, because banners cover the header and repeat the screen's text. */
+  hasNotificationBanners?: boolean;
+}
+
+function hideNotificationBanners() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(".notification-tray { display: none }");
+  document.adoptedStyleSheets.push(styleSheet);
 }
 
 interface TestFixtures {
@@ -59,7 +67,14 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     const apps: RunningBrowserApp[] = [];
 
     await use(
-      async (user, { serverUrl = server.url, ...contextOptions } = {}) => {
+      async (
+        user,
+        {
+          serverUrl = server.url,
+          hasNotificationBanners,
+          ...contextOptions
+        } = {}
+      ) => {
         const app = await serveBrowserApp({
           outputDirectory: process.env.BROWSER_APP_DIRECTORY!,
           serverUrl
@@ -67,6 +82,8 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
         apps.push(app);
         const context = await browser.newContext(contextOptions);
         contexts.push(context);
+        if (!hasNotificationBanners)
+          await context.addInitScript(hideNotificationBanners);
         context.on("weberror", event =>
           errorLog.messages.push(String(event.error().stack))
         );

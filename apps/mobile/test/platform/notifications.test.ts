@@ -9,6 +9,7 @@ import { listenForNotificationTaps } from "../../src/platform/native/notificatio
 import { createNotifications } from "../../src/platform/native/notifications";
 
 jest.mock("@notifee/react-native", () => ({
+  cancelNotification: jest.fn(),
   createChannel: jest.fn(),
   createTriggerNotification: jest.fn(),
   displayNotification: jest.fn(),
@@ -61,6 +62,17 @@ test("a refused permission is denied", async () => {
   await expect(launchApp().requestPermission()).rejects.toMatchObject({
     reason: "denied"
   });
+});
+
+test("a cancellation does not overtake the notification that it removes", async () => {
+  const notifications = launchApp();
+  await Promise.all([
+    notifications.showNotification(notification),
+    notifications.cancelNotification(notification.id)
+  ]);
+  const [displayOrder] = library.displayNotification.mock.invocationCallOrder;
+  const [cancelOrder] = library.cancelNotification.mock.invocationCallOrder;
+  expect(cancelOrder).toBeGreaterThan(displayOrder);
 });
 
 test("markup in a message stays text", async () => {
