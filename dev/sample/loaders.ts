@@ -6,6 +6,7 @@ import { loadSampleCheckIns } from "./check_ins";
 import { loadSampleContacts } from "./contacts";
 import { loadSampleDrive } from "./drive";
 import { loadSampleEvents } from "./events";
+import { loadSampleMail } from "./mail";
 import type { SampleOffice } from "./sample_office";
 
 /** In dependency order. Each loader starts with the clock at the system time. */
@@ -14,6 +15,7 @@ export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
   loadSampleContacts,
   loadSampleDrive,
   loadSampleChats,
+  loadSampleMail,
   loadSampleApprovals,
   // After any approved leave, trip or correction.
   loadSampleAttendance,

@@ -152,10 +152,10 @@ function listExpectedThreads({ copies }, folder) {
 async function listActualThreads(user, folder) {
   const { items } = await user.call("listMailThreads", { query: { folder } });
   return Promise.all(
-    items.map(async ({ id, unreadCount, mailIds: summaryIds }) => {
+    items.map(async ({ id, unreadIds, mailIds: summaryIds }) => {
       const mailIds = listIds((await getThread(user, { id })).items);
       assert.deepEqual(new Set(summaryIds), new Set(mailIds));
-      return { id, mailIds, unreadCount };
+      return { id, mailIds, unreadCount: unreadIds.length };
     })
   );
 }

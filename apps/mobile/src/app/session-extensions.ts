@@ -4,6 +4,7 @@ import { EventReminders } from "../features/calendar";
 import { ChatVisibilityProvider } from "../features/chat";
 import { DriveUploadNotices } from "../features/drive/uploads/DriveUploadNotices";
 import { FileCacheMaintenance } from "../features/files/FileCacheMaintenance";
+import { MailDraftSync } from "../features/mail";
 import { AppLockProvider, LockOffer } from "../features/me";
 import { NotificationHandler } from "../features/notifications";
 import { ScreenshotActionProvider } from "../features/screenshot";
@@ -19,6 +20,7 @@ export const sessionProviders: ComponentType<PropsWithChildren>[] = [
 export const sessionComponents: ComponentType[] = [
   DriveUploadNotices,
   FileCacheMaintenance,
+  MailDraftSync,
   LockOffer,
   NotificationHandler,
   EventReminders,

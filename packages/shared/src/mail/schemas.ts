@@ -55,7 +55,7 @@ export type Mail = z.infer<typeof mailSchema>;
 /** A thread's newest mail in one folder. The added fields cover the mails that `getMailThread` shows. */
 export const mailThreadSummarySchema = mailSummarySchema.extend({
   mailIds: z.array(idSchema),
-  unreadCount: z.int(),
+  unreadIds: z.array(idSchema),
   hasAttachments: z.boolean()
 });
 export type MailThreadSummary = z.infer<typeof mailThreadSummarySchema>;

@@ -36,10 +36,12 @@ CREATE TABLE mail_copies (
   seq bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (mail_id, user_id)
 );
-CREATE INDEX mail_copies_folder ON mail_copies (user_id, folder, listed_at, seq) INCLUDE (mail_id);
-CREATE INDEX mail_copies_sent ON mail_copies (user_id, listed_at, seq)
+CREATE INDEX mail_copies_folder ON mail_copies (user_id, folder, listed_at, seq) INCLUDE (mail_id, thread_id);
+CREATE INDEX mail_copies_sent ON mail_copies (user_id, listed_at, seq) INCLUDE (mail_id, thread_id)
   WHERE is_author AND folder IN ('inbox', 'sent');
-CREATE INDEX mail_copies_thread ON mail_copies (thread_id, user_id, listed_at, seq);
+-- Unless this index also covers its queries, the planner looks a thread up by scanning a whole folder.
+CREATE INDEX mail_copies_thread ON mail_copies (thread_id, user_id, listed_at, seq)
+  INCLUDE (mail_id, folder, is_author, is_read);
 CREATE INDEX mail_copies_unread ON mail_copies (user_id) WHERE folder = 'inbox' AND NOT is_read;
 
 -- There is no GIN index: a search reads the caller's own mails only, so its cost depends on one

@@ -42,25 +42,34 @@ export const MAIL_COLUMNS = `${SUMMARY_COLUMNS}, mails.to_ids, mails.cc_ids, mai
 
 export const NEWEST_FIRST = "ORDER BY copy.listed_at DESC, copy.seq DESC";
 
-/** A condition on `copy` that takes the parameters of a `CopyRange`. */
-export function buildRangeSql({ before }: CopyRange): string {
-  const ownerSql = "copy.user_id = $(userId)";
-  return before
-    ? `${ownerSql} AND (copy.listed_at, copy.seq) < ($(before:list))`
-    : ownerSql;
-}
-
 function buildFolderSql(alias: string, folder: MailFolder): string {
   return folder === "sent"
     ? `${alias}.is_author AND ${alias}.folder IN ('inbox', 'sent')`
     : `${alias}.folder = $(folder)`;
 }
 
-/** `copy` and `mails` for one page. The limit applies before the join, so that only the page's mails are read. */
-function buildPageSourceSql(range: CopyRange, conditionSql: string): string {
-  return `(SELECT * FROM mail_copies copy WHERE ${buildRangeSql(range)} AND ${conditionSql}
-      ${NEWEST_FIRST} LIMIT $(limit)) copy
-    JOIN mails ON mails.id = copy.mail_id`;
+/**
+ * `copy` and `mails` for one page of `range`. `indexedSql` is a condition on `copy` that an index answers.
+ * `lazySql` is a costlier one on `candidate`: OFFSET 0 keeps it outside the sort, so it runs only until the page is full.
+ */
+export function buildPageSourceSql(
+  range: CopyRange,
+  indexedSql: string,
+  lazySql = "true"
+): string {
+  const cursorSql = range.before
+    ? "(copy.listed_at, copy.seq) < ($(before:list))"
+    : "true";
+  return `(
+      SELECT mail_id FROM (
+        SELECT mail_id, thread_id FROM mail_copies copy
+        WHERE copy.user_id = $(userId) AND ${cursorSql} AND ${indexedSql}
+        ${NEWEST_FIRST} OFFSET 0
+      ) candidate
+      WHERE ${lazySql} LIMIT $(limit)
+    ) page
+    JOIN mail_copies copy ON copy.mail_id = page.mail_id AND copy.user_id = $(userId)
+    JOIN mails ON mails.id = page.mail_id`;
 }
 
 /** A thread shows either its trashed copies or the others, depending on the folder from which it is opened. */
@@ -109,15 +118,16 @@ export function selectFolderThreads(
   range: CopyRange,
   folder: MailFolder
 ): Promise<(MailThreadSummary & CopySortKey)[]> {
-  const isNewestOfThreadSql = `${buildFolderSql("copy", folder)} AND copy.seq = (
-    SELECT newest.seq FROM mail_copies newest
-    WHERE newest.thread_id = copy.thread_id AND newest.user_id = copy.user_id
+  const isNewestOfThreadSql = `candidate.mail_id = (
+    SELECT newest.mail_id FROM mail_copies newest
+    WHERE newest.thread_id = candidate.thread_id AND newest.user_id = $(userId)
       AND ${buildFolderSql("newest", folder)}
     ORDER BY newest.listed_at DESC, newest.seq DESC LIMIT 1)`;
   return database.any(
-    `SELECT ${SUMMARY_COLUMNS}, thread.* FROM ${buildPageSourceSql(range, isNewestOfThreadSql)}, LATERAL (
+    `SELECT ${SUMMARY_COLUMNS}, thread.*
+     FROM ${buildPageSourceSql(range, buildFolderSql("copy", folder), isNewestOfThreadSql)}, LATERAL (
        SELECT array_agg(member.mail_id) AS mail_ids,
-         count(*) FILTER (WHERE NOT member.is_read) AS unread_count,
+         coalesce(array_agg(member.mail_id) FILTER (WHERE NOT member.is_read), '{}') AS unread_ids,
          bool_or((SELECT count(*) > 0 FROM attachments WHERE owner_id = member.mail_id AND owner_type = 'mail'))
            AS has_attachments
        FROM mail_copies member

@@ -1,6 +1,6 @@
 import { pgp, type Queryable } from "../../db/database";
 import {
-  buildRangeSql,
+  buildPageSourceSql,
   MAIL_COLUMNS,
   NEWEST_FIRST,
   type CopyRange,
@@ -39,21 +39,14 @@ export function selectMatchingMails(
   );
   const matchCountSql = matches.map(match => `${match}::integer`).join(" + ");
   const hasEveryTermSql = matches.map(match => `bool_or${match}`).join(" AND ");
-  // OFFSET 0 keeps the match outside the sort, so that chunks are read only until the page is full.
+  const isMatchSql =
+    "(SELECT $(hasEveryTermSql:raw) FROM mail_search_chunks WHERE mail_id = candidate.mail_id)";
   return database.any(
     `SELECT ${MAIL_COLUMNS},
        (SELECT text FROM mail_search_chunks
         WHERE mail_id = mails.id AND text IS NOT NULL AND $(matchCountSql:raw) > 0
         ORDER BY $(matchCountSql:raw) DESC, chunk_index LIMIT 1) AS matching_text
-     FROM (
-       SELECT mail_id FROM (
-         SELECT mail_id FROM mail_copies copy WHERE ${buildRangeSql(range)} ${NEWEST_FIRST} OFFSET 0
-       ) candidate
-       WHERE (SELECT $(hasEveryTermSql:raw) FROM mail_search_chunks WHERE mail_id = candidate.mail_id)
-       LIMIT $(limit)
-     ) hit
-     JOIN mail_copies copy ON copy.mail_id = hit.mail_id AND copy.user_id = $(userId)
-     JOIN mails ON mails.id = hit.mail_id
+     FROM ${buildPageSourceSql(range, "true", isMatchSql)}
      ${NEWEST_FIRST}`,
     { ...range, matchCountSql, hasEveryTermSql }
   );

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   ApiError,
+  buildMailPreview,
   createFieldError,
   getAttachmentUrl,
   listMailRecipientIds,
@@ -22,14 +23,8 @@ import {
   replaceAttachments
 } from "../files/attachment_owners";
 
-const PREVIEW_PATTERN = /^.{0,140}/u;
-
 export function createAlreadySentError(id: string): ApiError {
   return new ApiError(409, "mail_already_sent", `Mail ${id} was already sent`);
-}
-
-function buildPreview(body: string): string {
-  return PREVIEW_PATTERN.exec(body.replace(/\s+/g, " ").trim())?.[0] ?? "";
 }
 
 /** A thread in which `actor` has no part is refused exactly as an unknown one is. */
@@ -61,7 +56,7 @@ export async function writeMailContent(
     ccIds: [...new Set(input.ccIds)],
     recipientIds: listMailRecipientIds(input),
     subject,
-    preview: buildPreview(body),
+    preview: buildMailPreview(body),
     body,
     writerId: version?.writerId ?? null,
     revision: version?.revision ?? 0

@@ -12,6 +12,7 @@ import {
   selectPendingRecipients,
   type SmtpBatch
 } from "../../repository/mail/smtp_recipients";
+import { splitIntoBatches } from "../../split_into_batches";
 import {
   buildContentWithFileNames,
   buildContentWithFiles,
@@ -32,15 +33,9 @@ export async function queueSmtpCopies(
   transaction: Transaction,
   { mailId, recipientIds }: SmtpBatch
 ): Promise<void> {
-  const batches: SmtpBatch[] = [];
-  for (
-    let start = 0;
-    start < recipientIds.length;
-    start += RECIPIENTS_PER_BATCH
-  ) {
-    const batchIds = recipientIds.slice(start, start + RECIPIENTS_PER_BATCH);
-    batches.push({ mailId, recipientIds: batchIds });
-  }
+  const batches = splitIntoBatches(recipientIds, RECIPIENTS_PER_BATCH).map(
+    batchIds => ({ mailId, recipientIds: batchIds })
+  );
   await insertPendingRecipients(transaction, { mailId, recipientIds });
   await jobs.enqueueMany(transaction, sendSmtpCopyJob, batches);
 }

@@ -154,6 +154,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: ACTION_WIDTH,
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.xs
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs
   }
 }));

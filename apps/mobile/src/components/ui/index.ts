@@ -8,6 +8,7 @@ export * from "./ButtonRow";
 export * from "./Card";
 export * from "./Chip";
 export * from "./ChoiceRows";
+export * from "./ComposerField";
 export * from "./DetailRow";
 export * from "./Divider";
 export * from "./EmptyState";

@@ -1,3 +1,4 @@
+export { splitIntoSegments } from "./bubbles/text-segments";
 export * from "./chat-visibility";
 export * from "./ConversationAvatar";
 export {
@@ -7,6 +8,7 @@ export {
 } from "./message-descriptions";
 export * from "./picker/use-conversation-picker";
 export * from "./picker/use-send-to-chats";
+export { useIsScreenVisible } from "./timeline/use-viewport-tracking";
 export { useUnreadMessageCount } from "./use-chat-records";
 export { messagePersonAction, useOpenDirectChat } from "./use-start-chat";
 export { useIsAppActive } from "./use-app-state";

@@ -3,6 +3,7 @@ import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
 import { meetPersonAction, viewCalendarAction } from "../calendar";
 import { messagePersonAction } from "../chat";
+import { mailPersonAction } from "../mail";
 
 export interface PersonAction {
   labelKey: TranslationKey;
@@ -14,6 +15,7 @@ export interface PersonAction {
 /** From left to right, on the page of any other active person. */
 export const personActions: PersonAction[] = [
   messagePersonAction,
+  mailPersonAction,
   meetPersonAction,
   viewCalendarAction
 ];

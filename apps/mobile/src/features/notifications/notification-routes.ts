@@ -14,5 +14,6 @@ export const notificationRoutes: Partial<
 > = {
   approval: requestId => ["RequestDetail", { requestId }],
   calendar: recordId => ["EventDetail", parseEventRecordId(recordId)],
-  chat: conversationId => ["Chat", { conversationId }]
+  chat: conversationId => ["Chat", { conversationId }],
+  mail: mailId => ["MailThread", { mailId }]
 };

@@ -2,6 +2,7 @@ import type { Role } from "@chancery/shared";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ClockCheck from "lucide-react-native/icons/clock-check";
 import HardDrive from "lucide-react-native/icons/hard-drive";
+import Mail from "lucide-react-native/icons/mail";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ComponentType } from "react";
@@ -10,6 +11,7 @@ import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
 import type { TileColor } from "../../styles";
 import { approvalTiles } from "../approvals";
+import { useUnreadMailCount } from "../mail";
 
 export const WORKBENCH_SECTIONS = [
   "workday",
@@ -44,6 +46,14 @@ export const workbenchTiles: WorkbenchTile[] = [
     icon: MapPin,
     color: "coral",
     onPress: navigation => navigation.navigate("CheckIns")
+  },
+  {
+    section: "office",
+    labelKey: "mail.title",
+    icon: Mail,
+    color: "blue",
+    useBadgeCount: useUnreadMailCount,
+    onPress: navigation => navigation.navigate("Mail")
   },
   {
     section: "office",

@@ -6,20 +6,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import {
+  ComposerField,
   IconButton,
   Text,
-  useHandlerRunner,
   useOverlay
 } from "../../../components/ui";
-import { usePlatform } from "../../../platform";
-import {
-  createStyles,
-  radius,
-  sizes,
-  spacing,
-  typography,
-  useTheme
-} from "../../../styles";
+import { createStyles, radius, spacing } from "../../../styles";
 import {
   HoldToTalkButton,
   RecordingPill,
@@ -146,30 +138,21 @@ function MessageField({
   onSelectionEndChange
 }: MessageFieldProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
-  const { ComposerTextInput } = usePlatform().components;
   const { composerStore, inputRef } = useChatScreen();
-  const runHandler = useHandlerRunner();
   return (
-    <View style={styles.field}>
-      <ComposerTextInput
-        ref={inputRef}
-        aria-label={t("chatScreens.composer.label")}
-        placeholder={t("chatScreens.composer.label")}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
-        keyboardAppearance={scheme}
-        value={text}
-        onChangeText={newText => composerStore.setState({ text: newText })}
-        onSelectionChange={event =>
-          onSelectionEndChange(event.nativeEvent.selection.end)
-        }
-        onSend={() => void runHandler(onSend)}
-        style={styles.input}
-      />
+    <ComposerField
+      ref={inputRef}
+      label={t("chatScreens.composer.label")}
+      background="surface"
+      value={text}
+      onChangeText={newText => composerStore.setState({ text: newText })}
+      onSelectionChange={event =>
+        onSelectionEndChange(event.nativeEvent.selection.end)
+      }
+      onSend={onSend}
+    >
       <FieldButtons />
-    </View>
+    </ComposerField>
   );
 }
 
@@ -215,26 +198,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   controls: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
   fill: { flex: 1 },
-  invisible: { opacity: 0 },
-  field: {
-    flexDirection: "row",
-    alignItems: "flex-end",
-    borderRadius: radius.xl,
-    backgroundColor: colors.surface
-  },
-  input: {
-    ...typography.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    maxHeight: 3 * sizes.touchTarget,
-    lineHeight: 22,
-    paddingLeft: spacing.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
-    color: colors.text,
-    // The caret shows the focus.
-    outlineStyle: "solid",
-    outlineWidth: 0
-  }
+  invisible: { opacity: 0 }
 }));

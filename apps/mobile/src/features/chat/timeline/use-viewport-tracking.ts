@@ -8,7 +8,7 @@ import { useIsAppActive } from "../use-app-state";
 
 const SAMPLE_INTERVAL_MS = 150;
 
-function useIsScreenVisible(): boolean {
+export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isAppLocked = useStore(useChatVisibility(), state => state.isAppLocked);

@@ -1,8 +1,8 @@
 import type { User } from "@chancery/shared";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useDirectoryPicker } from "../picker/use-directory-picker";
-import { useUsers } from "../use-users";
+import { useCacheUsers, useUsers } from "../use-users";
 import { SelectionInput } from "./SelectionInput";
 import { useIdField, type DirectoryFieldProps } from "./use-id-field";
 
@@ -16,15 +16,11 @@ export function PeopleField<Values extends FieldValues, Output>({
   const { label, isMultiple } = inputProps;
   const field = useIdField({ control, name }, isMultiple);
   const openPicker = useDirectoryPicker();
-  // Remembering the people already seen keeps their names on screen after each change, also offline.
-  const [knownUsers, setKnownUsers] = useState<User[]>([]);
-  const usersById = new Map([
-    ...knownUsers.map(user => [user.id, user] as const),
-    ...useUsers(field.ids)
-  ]);
+  const cacheUsers = useCacheUsers();
+  const usersById = useUsers(field.ids);
 
   function setIds(ids: string[], pickedUsers: User[] = []): void {
-    setKnownUsers([...usersById.values(), ...pickedUsers]);
+    cacheUsers([...usersById.values(), ...pickedUsers]);
     field.onChange(ids);
   }
 
