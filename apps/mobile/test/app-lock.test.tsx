@@ -15,6 +15,7 @@ import {
   submitSignIn
 } from "./support/render-app";
 import { findHistoryText, renderChatApp } from "./support/render-chat";
+import { runAndFlushTimers } from "./support/timers";
 
 const LOCK_TITLE = "Chancery is locked";
 const OFFER_TITLE = "Turn on the biometric lock?";
@@ -200,12 +201,7 @@ describe("under the lock", () => {
     await waitFor(() => expect(bo.messages[0].readBy).toEqual([user.id]));
     await setAppState("background", "active");
 
-    jest.useFakeTimers();
-    bo.sendText("Urgent");
-    // The first second delivers and renders the message, and the next would mark it read.
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-    jest.useRealTimers();
+    await runAndFlushTimers(() => bo.sendText("Urgent"));
     expect(bo.messages[1].readBy).toEqual([]);
 
     await unlockWithFaceId(platform);

@@ -13,6 +13,7 @@ import {
   selectMessageAction,
   sendText
 } from "./support/render-chat";
+import { runAndFlushTimers } from "./support/timers";
 
 /** What other features use to drive chat, captured from the rendered app. */
 const app = {};
@@ -24,19 +25,6 @@ sessionComponents.push(function CaptureHooks() {
   });
   return null;
 });
-
-/** Runs `action`, renders its result, and fires the timers that this starts. */
-async function runAndFlushTimers(action) {
-  jest.useFakeTimers({
-    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"]
-  });
-  await act(async () => {
-    action();
-    await new Promise(setImmediate);
-  });
-  await act(async () => jest.advanceTimersByTime(1000));
-  jest.useRealTimers();
-}
 
 function setAppLocked(isAppLocked) {
   act(() => app.visibility.setState({ isAppLocked }));

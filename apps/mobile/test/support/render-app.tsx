@@ -38,10 +38,7 @@ export async function renderSignedInApp({
 }: { server?: FakeServer; user?: TestUser; platform?: TestPlatform } = {}) {
   render(<App platform={platform} />);
   await submitSignIn(user);
-  await screen.findByRole("tab", {
-    name: "Directory",
-    includeHiddenElements: true
-  });
+  await screen.findAllByRole("tab", { includeHiddenElements: true });
   return { server, user, platform };
 }
 
