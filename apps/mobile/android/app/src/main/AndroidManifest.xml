@@ -39,7 +39,9 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         android:supportsRtl="false"
         tools:replace="android:allowBackup,android:supportsRtl">
+        <!-- Both would contact Google. The web view opens only the origins that an admin allows. -->
         <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
+        <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
         <activity
             android:name=".MainActivity"
             android:theme="@style/LaunchTheme"
