@@ -14,7 +14,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
-  submitSignIn,
+  signInAndWaitForSocket,
   test
 } from "./support";
 
@@ -238,15 +238,7 @@ test("a tap on the notification of a new request opens it", async ({
 }) => {
   const { applicant, first } = await createApprovalOffice(server);
   const page = await openApp(null);
-  const sessionReady = page
-    .waitForEvent("websocket")
-    .then(socket =>
-      socket.waitForEvent("framereceived", ({ payload }) =>
-        payload.includes("session.ready")
-      )
-    );
-  await submitSignIn(page, first);
-  await sessionReady;
+  await signInAndWaitForSocket(page, first);
   await openTab(page, "Workbench");
   await submitRequest(applicant);
 

@@ -13,6 +13,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  signInAndWaitForSocket,
   test
 } from "./support";
 
@@ -183,4 +184,17 @@ test("a mail found by search is forwarded with its attachment", async ({
   await expect
     .poll(() => listAttachmentNames(cy, "inbox"))
     .toEqual(["预算.bin"]);
+});
+
+test("a notification opens its mail, which becomes read", async ({
+  server,
+  openApp
+}) => {
+  const [ann, bo] = await createMailUsers(server, 2);
+  const page = await openApp(null, { hasNotificationBanners: true });
+  await signInAndWaitForSocket(page, bo);
+  const { body } = await sendTestMail(ann, [bo]);
+  await pressButton(page, new RegExp(`Mail from ${ann.name}`));
+  await expect(getVisibleText(page, body)).toBeVisible();
+  await expect.poll(() => bo.call("countUnreadMail")).toEqual({ count: 0 });
 });

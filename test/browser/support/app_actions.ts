@@ -17,6 +17,19 @@ export async function submitSignIn(
   await pressButton(page, text.signIn);
 }
 
+/** A notification that is sent before the socket is ready is never shown. */
+export async function signInAndWaitForSocket(page: Page, user: Credentials) {
+  const sessionReady = page
+    .waitForEvent("websocket")
+    .then(socket =>
+      socket.waitForEvent("framereceived", ({ payload }) =>
+        payload.includes("session.ready")
+      )
+    );
+  await submitSignIn(page, user);
+  await sessionReady;
+}
+
 /** A string `name` must match the whole accessible name. */
 export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole("button", { name, exact: true }).click();
