@@ -237,7 +237,7 @@ test("a tap on the notification of a new request opens it", async ({
   openApp
 }) => {
   const { applicant, first } = await createApprovalOffice(server);
-  const page = await openApp(null);
+  const page = await openApp(null, { hasNotificationBanners: true });
   await signInAndWaitForSocket(page, first);
   await openTab(page, "Workbench");
   await submitRequest(applicant);
