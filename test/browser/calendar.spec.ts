@@ -23,8 +23,8 @@ const NOW = "2027-03-01T08:00:00+08:00";
 const test = base.extend({
   openApp: ({ openApp, server }, use) => {
     server.clock.setTime(NOW);
-    return use(async user => {
-      const page = await openApp(user);
+    return use(async (user, options) => {
+      const page = await openApp(user, options);
       await page.clock.setSystemTime(NOW);
       return page;
     });
@@ -173,7 +173,7 @@ test("a reminder appears before the event and opens it", async ({
   openApp
 }) => {
   const user = await server.createUser();
-  const page = await openApp(user);
+  const page = await openApp(user, { hasNotificationBanners: true });
   const reminders = page.waitForResponse(
     async response =>
       response.url().endsWith("/reminders") &&
