@@ -1,6 +1,6 @@
-export { splitIntoSegments } from "./bubbles/text-segments";
 export * from "./chat-visibility";
 export * from "./ConversationAvatar";
+export * from "./LinkedText";
 export {
   collapseWhitespace,
   describeContent,

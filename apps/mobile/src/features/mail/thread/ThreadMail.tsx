@@ -14,9 +14,9 @@ import {
 } from "../../../components/ui";
 import { useFormatters } from "../../../i18n";
 import { sizes, spacing } from "../../../styles";
+import { LinkedText } from "../../chat";
 import { AttachmentList } from "../../files";
 import { useFormatNames } from "../use-format-names";
-import { MailBody } from "./MailBody";
 import { MailDetails } from "./MailDetails";
 import { ReplyButtons } from "./ReplyButtons";
 
@@ -62,7 +62,7 @@ export const ThreadMail = memo(function ThreadMail({
       {isExpanded && (
         <View style={styles.content}>
           {showsDetails && <MailDetails mail={mail} />}
-          {mail.body !== "" && <MailBody body={mail.body} />}
+          {mail.body !== "" && <LinkedText text={mail.body} />}
           <AttachmentList files={mail.attachments} />
           <ReplyButtons mail={mail} />
         </View>

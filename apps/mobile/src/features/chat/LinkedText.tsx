@@ -1,20 +1,20 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Text, useHandlerRunner } from "../../../components/ui";
-import { usePlatform } from "../../../platform";
-import { splitIntoSegments } from "../../chat";
+import { Text, useHandlerRunner } from "../../components/ui";
+import { usePlatform } from "../../platform";
+import { splitIntoSegments } from "./bubbles/text-segments";
 
 /** Plain, selectable text whose web addresses are links. */
-export const MailBody = memo(function MailBody({
-  body
+export const LinkedText = memo(function LinkedText({
+  text
 }: {
-  body: string;
+  text: string;
 }): ReactNode {
   const { links } = usePlatform();
   const runHandler = useHandlerRunner();
   return (
-    <Text selectable style={styles.body}>
-      {splitIntoSegments(body, []).map((segment, index) =>
+    <Text selectable style={styles.text}>
+      {splitIntoSegments(text, []).map((segment, index) =>
         segment.type === "link" ? (
           <Text
             key={index}
@@ -23,7 +23,7 @@ export const MailBody = memo(function MailBody({
             onPress={() =>
               void runHandler(() => links.openWebPage(segment.url))
             }
-            style={[styles.body, styles.link]}
+            style={[styles.text, styles.link]}
           >
             {segment.text}
           </Text>
@@ -36,6 +36,6 @@ export const MailBody = memo(function MailBody({
 });
 
 const styles = StyleSheet.create({
-  body: { lineHeight: 23 },
+  text: { lineHeight: 23 },
   link: { textDecorationLine: "underline" }
 });
