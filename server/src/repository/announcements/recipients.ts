@@ -5,16 +5,14 @@ import type {
 } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
 
-const RECIPIENTS_WITH_USERS =
-  "announcement_recipients JOIN users ON users.id = user_id";
-
 /** A disabled account cannot read, so it does not count as unread. */
 const CONDITIONS_BY_STATUS: Record<
   AnnouncementRecipientQuery["status"],
   string
 > = {
   read: "read_at IS NOT NULL",
-  unread: "read_at IS NULL AND users.status = 'active'"
+  unread:
+    "read_at IS NULL AND user_id NOT IN (SELECT id FROM users WHERE status = 'disabled')"
 };
 
 /** Returns the ids of the recipients. */
@@ -53,7 +51,7 @@ export function selectUnreadUserIds(
   announcementId: string
 ): Promise<string[]> {
   return database.map(
-    `SELECT users.id FROM ${RECIPIENTS_WITH_USERS} WHERE announcement_id = $(announcementId) AND ${CONDITIONS_BY_STATUS.unread}`,
+    `SELECT user_id AS id FROM announcement_recipients WHERE announcement_id = $(announcementId) AND ${CONDITIONS_BY_STATUS.unread}`,
     { announcementId },
     (row: { id: string }) => row.id
   );
@@ -66,7 +64,7 @@ export function selectRecipientCounts(
   return database.one(
     `SELECT count(*) FILTER (WHERE ${CONDITIONS_BY_STATUS.read}) AS read_count,
        count(*) FILTER (WHERE ${CONDITIONS_BY_STATUS.unread}) AS unread_count
-     FROM ${RECIPIENTS_WITH_USERS} WHERE announcement_id = $(announcementId)`,
+     FROM announcement_recipients WHERE announcement_id = $(announcementId)`,
     { announcementId }
   );
 }
@@ -84,8 +82,9 @@ export function selectRecipients(
   filter: RecipientFilter
 ): Promise<AnnouncementRecipient[]> {
   return database.any(
-    `SELECT users.id, users.name, users.avatar_url, users.title, units.name AS unit_name, read_at
-     FROM ${RECIPIENTS_WITH_USERS} JOIN units ON units.id = users.unit_id
+    `SELECT users.id, users.name, users.avatar_url, users.title, read_at,
+       (SELECT name FROM units WHERE units.id = users.unit_id) AS unit_name
+     FROM announcement_recipients JOIN users ON users.id = user_id
      WHERE announcement_id = $(announcementId) AND ${CONDITIONS_BY_STATUS[filter.status]}
        AND ($(afterUserId) IS NULL OR (users.sort_name, users.id) > (SELECT sort_name, id FROM users WHERE id = $(afterUserId)))
      ORDER BY users.sort_name, users.id LIMIT $(limit)`,
