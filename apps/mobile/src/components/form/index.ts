@@ -8,6 +8,7 @@ export * from "./SelectField";
 export * from "./SwitchField";
 export * from "./TextField";
 export * from "./use-date-time-picker";
+export * from "./use-discard-draft-action";
 export * from "./use-discard-guard";
 export * from "./use-draft-form";
 export * from "./use-field";

@@ -16,6 +16,7 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Mail from "lucide-react-native/icons/mail";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Send from "lucide-react-native/icons/send";
 import Stamp from "lucide-react-native/icons/stamp";
 import type { IconComponent } from "../../components/ui";
@@ -50,7 +51,12 @@ const KINDS_BY_TOPIC: Partial<Record<Topic, ItemKind>> = {
     icon: CloudUpload,
     color: "sky"
   },
-  mail: { labelKey: "profile.unsent.kinds.mail", icon: Mail, color: "blue" }
+  mail: { labelKey: "profile.unsent.kinds.mail", icon: Mail, color: "blue" },
+  workLogs: {
+    labelKey: "workLogs.detailTitle",
+    icon: NotebookPen,
+    color: "green"
+  }
 };
 
 const OTHER_KIND: ItemKind = {

@@ -9,11 +9,14 @@ type AppRoute = {
 }[keyof RootParamList];
 
 /** The screen that a tap opens, from the notification's `recordId`. */
-export const notificationRoutes: Partial<
-  Record<NotificationCategory, (recordId: string) => AppRoute>
+export const notificationRoutes: Record<
+  NotificationCategory,
+  (recordId: string) => AppRoute
 > = {
+  announcement: announcementId => ["Announcement", { announcementId }],
   approval: requestId => ["RequestDetail", { requestId }],
   calendar: recordId => ["EventDetail", parseEventRecordId(recordId)],
   chat: conversationId => ["Chat", { conversationId }],
-  mail: mailId => ["MailThread", { mailId }]
+  mail: mailId => ["MailThread", { mailId }],
+  workLog: workLogId => ["WorkLog", { workLogId }]
 };

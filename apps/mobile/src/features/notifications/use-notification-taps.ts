@@ -15,9 +15,7 @@ function openTarget(
   navigation: NavigationContainerRef<ParamListBase>,
   { category, recordId }: NotificationTarget
 ): void {
-  const route = notificationRoutes[category]?.(recordId);
-  if (!route) return;
-  const [name, params] = route;
+  const [name, params] = notificationRoutes[category](recordId);
   const currentRoute = navigation.getCurrentRoute();
   if (currentRoute?.name === name && shallow(currentRoute.params, params))
     return;

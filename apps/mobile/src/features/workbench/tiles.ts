@@ -4,14 +4,18 @@ import ClockCheck from "lucide-react-native/icons/clock-check";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import Mail from "lucide-react-native/icons/mail";
 import MapPin from "lucide-react-native/icons/map-pin";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ComponentType } from "react";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
 import type { TileColor } from "../../styles";
+import { useUnreadAnnouncementCount } from "../announcements";
 import { approvalTiles } from "../approvals";
 import { useUnreadMailCount } from "../mail";
+import { useUnreadWorkLogCount } from "../work-logs";
 
 export const WORKBENCH_SECTIONS = [
   "workday",
@@ -46,6 +50,22 @@ export const workbenchTiles: WorkbenchTile[] = [
     icon: MapPin,
     color: "coral",
     onPress: navigation => navigation.navigate("CheckIns")
+  },
+  {
+    section: "workday",
+    labelKey: "workLogs.title",
+    icon: NotebookPen,
+    color: "green",
+    useBadgeCount: useUnreadWorkLogCount,
+    onPress: navigation => navigation.navigate("WorkLogs")
+  },
+  {
+    section: "workday",
+    labelKey: "announcements.title",
+    icon: Megaphone,
+    color: "amber",
+    useBadgeCount: useUnreadAnnouncementCount,
+    onPress: navigation => navigation.navigate("Announcements")
   },
   {
     section: "office",

@@ -20,7 +20,6 @@ export const announcements = {
     unitsHint: "A unit includes every unit below it.",
     draftHint: "Your draft is kept on this phone until you publish it.",
     continueDraft: "Continue draft",
-    discardDraft: "Discard draft",
     publish: "Publish",
     publishTitle: "Publish this announcement?",
     publishMessage:
@@ -36,7 +35,7 @@ export const announcements = {
     receiptsTitle: "Readers",
     readCount: "Read by {{readCount, number}} of {{recipientCount, number}}",
     statusTab: "{{label}} ({{count, number}})",
-    seeReaders: "See who has not read it",
+    receiptsVisibility: "Only you can see who has read it",
     noRecipients: {
       read: "Nobody has read it yet.",
       unread: "Everyone has read it."

@@ -36,7 +36,6 @@ export const workLogs = {
     submittedAt: "Submitted {{time}}",
     editedAt: "Edited {{time}}",
     draft: "Draft",
-    discardDraft: "Discard draft",
     queued: "Saved. It will be sent when you are back online.",
     unsentEdit: "Your latest changes have not been sent yet.",
     deleteTitle: "Delete this log?",

@@ -22,7 +22,6 @@ export const announcements: typeof english = {
     unitsHint: "所选部门包含其全部下级部门。",
     draftHint: "发布之前，草稿会保存在这部手机上。",
     continueDraft: "继续编辑草稿",
-    discardDraft: "放弃草稿",
     publish: "发布",
     publishTitle: "发布这条公告？",
     publishMessage:
@@ -37,7 +36,7 @@ export const announcements: typeof english = {
     receiptsTitle: "阅读情况",
     readCount: "{{readCount, number}}/{{recipientCount, number}} 人已读",
     statusTab: "{{label}}（{{count, number}}）",
-    seeReaders: "查看未读人员",
+    receiptsVisibility: "阅读情况仅你本人可见",
     noRecipients: {
       read: "还没有人阅读。",
       unread: "所有人都已阅读。"

@@ -33,7 +33,6 @@ export const workLogs: typeof english = {
     submittedAt: "{{time}} 提交",
     editedAt: "{{time}} 修改",
     draft: "草稿",
-    discardDraft: "放弃草稿",
     queued: "已保存，联网后将自动发送。",
     unsentEdit: "你的最新修改尚未发送。",
     deleteTitle: "删除这篇日志？",
