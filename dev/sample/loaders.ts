@@ -1,4 +1,5 @@
 import { loadSampleAdministration } from "./admin";
+import { loadSampleAnnouncements } from "./announcements";
 import { loadSampleApprovals } from "./approvals";
 import { loadSampleAttendance, loadSampleWorkCalendar } from "./attendance";
 import { loadSampleChats } from "./chats";
@@ -8,6 +9,7 @@ import { loadSampleDrive } from "./drive";
 import { loadSampleEvents } from "./events";
 import { loadSampleMail } from "./mail";
 import type { SampleOffice } from "./sample_office";
+import { loadSampleWorkLogs } from "./work_logs";
 
 /** In dependency order. Each loader starts with the clock at the system time. */
 export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
@@ -20,6 +22,8 @@ export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
   // After any approved leave, trip or correction.
   loadSampleAttendance,
   loadSampleCheckIns,
+  loadSampleWorkLogs,
+  loadSampleAnnouncements,
   loadSampleAdministration,
   loadSampleEvents
 ];
