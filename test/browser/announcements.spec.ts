@@ -11,6 +11,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  signInAndWaitForSocket,
   test
 } from "./support";
 
@@ -97,7 +98,8 @@ test("a reminder's notification opens the announcement and marks it as read", as
 }) => {
   const { admin, member } = await createDepartment(server);
   await publishAnnouncement(admin);
-  const page = await openApp(member, { hasNotificationBanners: true });
+  const page = await openApp(null, { hasNotificationBanners: true });
+  await signInAndWaitForSocket(page, member);
   const adminPage = await openApp(admin);
   await openAnnouncements(adminPage);
   await pressButton(adminPage, /^Fire drill/);
