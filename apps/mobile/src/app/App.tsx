@@ -1,19 +1,25 @@
 import type { ReactNode } from "react";
-import type { Platform } from "../platform";
+import type { PressHandler } from "../components/ui";
+import type { AppProps } from "../platform";
 import { AppContent } from "./AppContent";
 import { AppProviders } from "./AppProviders";
 import { CrashScreen } from "./CrashScreen";
 import { ErrorBoundary } from "./ErrorBoundary";
 
-export function App({ platform }: { platform: Platform }): ReactNode {
+export function App({ platform, onRetryLaunch }: AppProps): ReactNode {
+  function renderCrashScreen(onRetry: PressHandler): ReactNode {
+    return (
+      <AppProviders platform={platform}>
+        <CrashScreen onRetry={onRetry} />
+      </AppProviders>
+    );
+  }
+
+  if (onRetryLaunch) return renderCrashScreen(onRetryLaunch);
   return (
     <ErrorBoundary
       crashReporter={platform.crashReporter}
-      renderFallback={retry => (
-        <AppProviders platform={platform}>
-          <CrashScreen onRetry={retry} />
-        </AppProviders>
-      )}
+      renderFallback={renderCrashScreen}
     >
       <AppProviders platform={platform}>
         <AppContent />

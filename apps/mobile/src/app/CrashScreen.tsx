@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Text } from "../components/ui";
+import { Button, Text, type PressHandler } from "../components/ui";
 import { WelcomeLayout } from "../features/accounts";
 import { usePlatform } from "../platform";
 
-export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+export function CrashScreen({ onRetry }: { onRetry: PressHandler }): ReactNode {
   const { t } = useTranslation();
   const { appVersion } = usePlatform();
   return (

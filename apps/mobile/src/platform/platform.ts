@@ -36,6 +36,10 @@ export interface Platform extends Pick<
   createNetworkMonitor: (serverUrl: string) => NetworkMonitor;
   createPushService?: (session: UserSession) => PushService;
   device: DeviceInfo;
+  /** Whether a picker, the camera or a permission dialog that the app opened has put it in the background. */
+  hasOpenSystemActivity?: () => boolean;
+  /** Applies the theme to what the system draws in the app, such as dialogs and scroll indicators. */
+  setColorScheme?: (scheme: "light" | "dark" | "system") => void;
   files: PrivateFiles;
   documentPicker: DocumentPicker;
   mediaPicker: MediaPicker;
@@ -53,4 +57,10 @@ export interface Platform extends Pick<
   links: SystemLinks;
   crashReporter: CrashReporter;
   components: PlatformComponents;
+}
+
+export interface AppProps {
+  platform: Platform;
+  /** Set if the encrypted storage could not be opened. The app then offers only a retry. */
+  onRetryLaunch?: () => Promise<void>;
 }

@@ -1,5 +1,5 @@
 import Clipboard from "@react-native-clipboard/clipboard";
-import { Linking, Platform as OperatingSystem } from "react-native";
+import { Appearance, Linking, Platform as OperatingSystem } from "react-native";
 import { getVersion } from "react-native-device-info";
 import HapticFeedback from "react-native-haptic-feedback";
 import { createDeviceInfo } from "../common/device-info";
@@ -22,9 +22,10 @@ import { createNetworkMonitor } from "./network-monitor";
 import { createNotifications } from "./notifications";
 import { privateFiles } from "./private-files";
 import { screenCapture } from "./screen-capture";
-import { openEncryptedStorage, tokenStorage } from "./secure-storage";
+import { tokenStorage } from "./secure-storage";
 import { shareSheet } from "./share-sheet";
 import { speech } from "./speech";
+import { hasOpenSystemActivity } from "./system-activity";
 import { voiceRecorder } from "./voice-recorder";
 
 const HAPTIC_TYPES = {
@@ -44,22 +45,22 @@ function getDeviceName(): string {
     : "iPhone";
 }
 
+/** The storage is opened separately, because that can fail and be retried. */
 export async function createNativePlatform(
   taps: TapDispatcher
-): Promise<Platform> {
+): Promise<Omit<Platform, "storage">> {
   const crashReporter = await loadCrashReporter();
-  const [storage] = await Promise.all([
-    openEncryptedStorage(),
-    deletePath(TEMPORARY_DIRECTORY).catch(error =>
-      crashReporter.reportError(error)
-    )
-  ]);
+  await deletePath(TEMPORARY_DIRECTORY).catch(error =>
+    crashReporter.reportError(error)
+  );
   return {
     appVersion: getVersion(),
-    storage,
     tokenStorage,
     createNetworkMonitor,
     device: createDeviceInfo(getDeviceName()),
+    hasOpenSystemActivity,
+    setColorScheme: scheme =>
+      Appearance.setColorScheme(scheme === "system" ? "unspecified" : scheme),
     files: privateFiles,
     documentPicker,
     mediaPicker,
