@@ -2,6 +2,7 @@ import type { LocalFile } from "@chancery/client";
 
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 export const PHOTO_QUALITY = 0.8;
+export const MAX_VIDEO_EDGE_PIXELS = 1280;
 
 /** `width` and `height` are pixels, as displayed. */
 export interface LocalImage {
@@ -23,7 +24,12 @@ export interface LocalVideo {
 
 export type LocalMedia = LocalImage | LocalVideo;
 
-export interface MediaLibraryOptions {
+export interface VideoOptions {
+  /** Receives a fraction from 0 to 1 while a video is re-encoded, which takes seconds. */
+  onVideoProgress?: (progress: number) => void;
+}
+
+export interface MediaLibraryOptions extends VideoOptions {
   maxCount: number;
   includeVideos?: boolean;
 }
@@ -31,10 +37,11 @@ export interface MediaLibraryOptions {
 /**
  * Results are already in private storage; the caller deletes those that it does not use.
  * A photo is upright, has no location data, and its longer edge is at most MAX_PHOTO_EDGE_PIXELS.
+ * On a phone, a video is also re-encoded without location data.
  */
 export interface MediaPicker {
   takePhoto(): Promise<LocalImage>;
-  recordVideo(): Promise<LocalVideo>;
+  recordVideo(options?: VideoOptions): Promise<LocalVideo>;
   /** Resolves with 1 to `maxCount` items. */
   pickFromLibrary(options: MediaLibraryOptions): Promise<LocalMedia[]>;
 }

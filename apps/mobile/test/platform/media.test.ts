@@ -8,7 +8,10 @@ import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import ImageEditor from "@react-native-community/image-editor";
 import { Image } from "react-native";
-import { Image as ImageCompressor } from "react-native-compressor";
+import {
+  Image as ImageCompressor,
+  Video as VideoCompressor
+} from "react-native-compressor";
 import { createThumbnail } from "react-native-create-thumbnail";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import { captureScreen } from "react-native-view-shot";
@@ -19,7 +22,8 @@ jest.mock("@react-native-community/image-editor", () => ({
   cropImage: jest.fn()
 }));
 jest.mock("react-native-compressor", () => ({
-  Image: { compress: jest.fn(async () => btoa("compressed")) }
+  Image: { compress: jest.fn(async () => btoa("compressed")) },
+  Video: { compress: jest.fn() }
 }));
 jest.mock("react-native-create-thumbnail", () => ({
   createThumbnail: jest.fn()
@@ -36,8 +40,7 @@ function createPhotoAsset() {
   return { uri: createLibraryOutput("photo.jpg"), type: "image/jpg" };
 }
 
-function recordLandscapeVideo() {
-  const uri = createLibraryOutput("clip.MOV");
+function recordLandscapeVideo(uri = createLibraryOutput("clip.MOV")) {
   jest.mocked(launchCamera).mockResolvedValue({
     assets: [
       { uri, type: "video/quicktime", duration: 2.5, width: 1920, height: 1080 }
@@ -47,6 +50,12 @@ function recordLandscapeVideo() {
 }
 
 beforeEach(() => {
+  jest
+    .mocked(VideoCompressor.compress)
+    .mockResolvedValue(createLibraryOutput("encoded.mp4"));
+  jest
+    .mocked(createThumbnail)
+    .mockResolvedValue({ path: createLibraryOutput("frame.jpg") });
   jest.spyOn(Image, "getSize").mockResolvedValue(portraitSize);
   jest.mocked(launchCamera).mockResolvedValue({ assets: [createPhotoAsset()] });
 });
@@ -102,10 +111,26 @@ test("only iOS needs the camera permission", async () => {
   );
 });
 
+test("a video is stored as the compressor's MP4", async () => {
+  const { file } = await recordLandscapeVideo();
+  expect(file.mime).toBe("video/mp4");
+  expect(readPrivateFile(file)).toBe("encoded.mp4");
+});
+
+test("the picker's copy of a video is deleted", async () => {
+  const uri = createLibraryOutput("clip.MOV");
+  await recordLandscapeVideo(uri);
+  expect(existsSync(fileURLToPath(uri))).toBe(false);
+});
+
+test("a video that the compressor returns unchanged is refused", async () => {
+  jest.mocked(VideoCompressor.compress).mockImplementation(async uri => uri);
+  await expect(recordLandscapeVideo()).rejects.toMatchObject({
+    reason: "unavailable"
+  });
+});
+
 test("a video's size follows its thumbnail's orientation", async () => {
-  jest
-    .mocked(createThumbnail)
-    .mockResolvedValue({ path: createLibraryOutput("frame.jpg") });
   expect(await recordLandscapeVideo()).toMatchObject({
     width: 1080,
     height: 1920,
@@ -113,7 +138,7 @@ test("a video's size follows its thumbnail's orientation", async () => {
   });
 });
 
-test("a video that cannot be decoded is kept without a thumbnail", async () => {
+test("a video is kept if its thumbnail fails", async () => {
   jest.mocked(createThumbnail).mockRejectedValue(new Error());
   expect(await recordLandscapeVideo()).toMatchObject({
     durationMs: 2500,

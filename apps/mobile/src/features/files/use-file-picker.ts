@@ -54,11 +54,20 @@ export function useFilePicker(maxBytes = MAX_ATTACHMENT_BYTES): FilePicker {
     }
   }
 
+  function showVideoProgress(progress: number): void {
+    const percent = Math.round(progress * 100);
+    showToast(t("files.preparingVideo", { percent }), { tone: "info" });
+  }
+
+  const videoOptions = { onVideoProgress: showVideoProgress };
   return {
     takePhoto: () => runPicker(async () => [await mediaPicker.takePhoto()]),
-    recordVideo: () => runPicker(async () => [await mediaPicker.recordVideo()]),
+    recordVideo: () =>
+      runPicker(async () => [await mediaPicker.recordVideo(videoOptions)]),
     pickFromLibrary: options =>
-      runPicker(() => mediaPicker.pickFromLibrary(options)),
+      runPicker(() =>
+        mediaPicker.pickFromLibrary({ ...options, ...videoOptions })
+      ),
     pickDocuments: options =>
       runPicker(() => documentPicker.pickDocuments(options))
   };

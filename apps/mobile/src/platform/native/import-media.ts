@@ -1,14 +1,19 @@
 import { Image, Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
-import { Image as ImageCompressor } from "react-native-compressor";
+import {
+  Image as ImageCompressor,
+  Video as VideoCompressor
+} from "react-native-compressor";
 import { createThumbnail } from "react-native-create-thumbnail";
 import type { Asset } from "react-native-image-picker";
 import { createTimestampedName } from "../common/file-names";
 import {
   MAX_PHOTO_EDGE_PIXELS,
+  MAX_VIDEO_EDGE_PIXELS,
   PHOTO_QUALITY,
   type LocalImage,
-  type LocalVideo
+  type LocalVideo,
+  type VideoOptions
 } from "../media";
 import {
   convertPathToUri,
@@ -20,6 +25,8 @@ import {
 } from "./file-system";
 
 type ImageFormat = "jpg" | "png";
+
+const VIDEO_PROGRESS_STEP_PERCENT = 5;
 
 const { fs } = BlobUtil;
 
@@ -79,17 +86,39 @@ export function importPhoto(asset: Asset): Promise<LocalImage> {
   }).finally(() => deletePath(originalPath));
 }
 
-export async function importVideo(asset: Asset): Promise<LocalVideo> {
-  const {
-    type: mime = "video/mp4",
-    duration = 0,
-    width = 0,
-    height = 0
-  } = asset;
+/** Returns the URI of an MP4 copy. The encoder copies no metadata, so the copy has no location. */
+async function compressVideo(
+  path: string,
+  { onVideoProgress }: VideoOptions
+): Promise<string> {
+  onVideoProgress?.(0);
+  const uri = await VideoCompressor.compress(
+    convertPathToUri(path),
+    {
+      maxSize: MAX_VIDEO_EDGE_PIXELS,
+      progressDivider: VIDEO_PROGRESS_STEP_PERCENT
+    },
+    onVideoProgress
+  );
+  // On iOS a failed export resolves with the original.
+  if (convertUriToPath(uri) === path)
+    throw new Error("The video could not be re-encoded");
+  return uri;
+}
+
+export async function importVideo(
+  asset: Asset,
+  options: VideoOptions = {}
+): Promise<LocalVideo> {
+  const { duration = 0, width = 0, height = 0 } = asset;
   const originalPath = getAssetPath(asset);
-  const [, extension = "mp4"] = /\.(\w+)$/.exec(originalPath) ?? [];
-  const name = createTimestampedName("video", extension.toLowerCase());
-  const file = await importFile(originalPath, { name, mime });
+  const uri = await compressVideo(originalPath, options).finally(() =>
+    deletePath(originalPath)
+  );
+  const file = await importFile(uri, {
+    name: createTimestampedName("video", "mp4"),
+    mime: "video/mp4"
+  });
   const thumbnail = await createThumbnail({
     url: convertPathToUri(getFilePath(file))
   })

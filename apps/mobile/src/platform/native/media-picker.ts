@@ -16,6 +16,7 @@ import {
 import { importPhoto, importVideo } from "./import-media";
 import { requirePermission } from "./permissions";
 import { privateFiles } from "./private-files";
+import { trackSystemActivity } from "./system-activity";
 
 // On iOS a photo passes through JavaScript, so the picker shrinks it first. "compatible" converts HEIC and HEVC.
 const PLATFORM_OPTIONS = Platform.select({
@@ -39,35 +40,40 @@ function getAssets(
 
 async function openCamera(mediaType: "photo" | "video"): Promise<Asset> {
   await requirePermission("camera");
-  const response = await launchCamera({ ...PLATFORM_OPTIONS, mediaType });
+  const response = await trackSystemActivity(() =>
+    launchCamera({ ...PLATFORM_OPTIONS, mediaType })
+  );
   return getAssets("camera", response)[0];
-}
-
-function importAsset(asset: Asset): Promise<LocalMedia> {
-  return asset.type?.startsWith("video/")
-    ? importVideo(asset)
-    : importPhoto(asset);
 }
 
 async function pickFromLibrary({
   maxCount,
-  includeVideos
+  includeVideos,
+  ...videoOptions
 }: MediaLibraryOptions): Promise<LocalMedia[]> {
-  const response = await launchImageLibrary({
-    ...PLATFORM_OPTIONS,
-    mediaType: includeVideos ? "mixed" : "photo",
-    selectionLimit: maxCount
-  });
+  const response = await trackSystemActivity(() =>
+    launchImageLibrary({
+      ...PLATFORM_OPTIONS,
+      mediaType: includeVideos ? "mixed" : "photo",
+      selectionLimit: maxCount
+    })
+  );
   // Android's picker ignores `selectionLimit` before Android 13.
   const assets = getAssets("photos", response).slice(0, maxCount);
-  return importAll(privateFiles, assets, importAsset);
+  return importAll(privateFiles, assets, (asset): Promise<LocalMedia> =>
+    asset.type?.startsWith("video/")
+      ? importVideo(asset, videoOptions)
+      : importPhoto(asset)
+  );
 }
 
 export const mediaPicker: MediaPicker = {
   takePhoto: () =>
     runDeviceCall("camera", () => openCamera("photo").then(importPhoto)),
-  recordVideo: () =>
-    runDeviceCall("camera", () => openCamera("video").then(importVideo)),
+  recordVideo: options =>
+    runDeviceCall("camera", async () =>
+      importVideo(await openCamera("video"), options)
+    ),
   pickFromLibrary: options =>
     runDeviceCall("photos", () => pickFromLibrary(options))
 };

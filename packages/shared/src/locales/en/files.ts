@@ -5,6 +5,7 @@ export const files = {
     takePhoto: "Take a photo",
     choosePhoto: "Choose from photos",
     chooseFile: "Choose a file",
+    preparingVideo: "Preparing the video: {{percent}}%",
     tooLarge: "Not added: {{names}}. A file can be at most {{limit}}.",
     tooMany_one: "The limit is reached, so one file was not added.",
     tooMany_other: "The limit is reached, so {{count}} files were not added.",

@@ -7,6 +7,7 @@ export const files: typeof english = {
     takePhoto: "拍照",
     choosePhoto: "从相册选择",
     chooseFile: "选择文件",
+    preparingVideo: "正在处理视频：{{percent}}%",
     tooLarge: "未添加：{{names}}。单个文件不能超过 {{limit}}。",
     tooMany_one: "已达数量上限，有 1 个文件未添加。",
     tooMany_other: "已达数量上限，有 {{count}} 个文件未添加。",
