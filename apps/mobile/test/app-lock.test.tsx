@@ -3,6 +3,7 @@ import { MAX_LOGIN_FAILURES } from "@chancery/shared";
 import { FakeServer } from "@chancery/test/fake/fake_server";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
+import { SYSTEM_ACTIVITY_TIMEOUT_MS } from "../src/features/me/lock/use-background-lock";
 import { DeviceError } from "../src/platform";
 import { setAppState } from "./support/app-state";
 import {
@@ -31,6 +32,7 @@ async function acceptLockOffer({ biometrics }) {
 function renderAppWithBiometrics() {
   const server = new FakeServer();
   const platform = createTestPlatform(server);
+  platform.hasOpenSystemActivity = jest.fn(() => false);
   platform.biometrics.getBiometryType.mockResolvedValue("faceId");
   return renderSignedInApp({ server, platform });
 }
@@ -95,6 +97,32 @@ describe("the offer", () => {
     await setAppState("background", "active");
     await expectUnlocked();
   });
+});
+
+describe("a picker that puts the app in the background", () => {
+  async function returnFromPickerAfter(elapsedMs: number) {
+    const { platform } = await renderAppWithLock();
+    platform.hasOpenSystemActivity.mockReturnValue(true);
+    const startTime = Date.now();
+    const getTime = jest.spyOn(Date, "now").mockReturnValue(startTime);
+    await setAppState("background");
+    getTime.mockReturnValue(startTime + elapsedMs);
+    await setAppState("active");
+    getTime.mockRestore();
+  }
+
+  it("does not lock it within the timeout", async () => {
+    await returnFromPickerAfter(SYSTEM_ACTIVITY_TIMEOUT_MS);
+    await expectUnlocked();
+  });
+
+  it.each([SYSTEM_ACTIVITY_TIMEOUT_MS + 1, -1])(
+    "locks it after %i ms",
+    async elapsedMs => {
+      await returnFromPickerAfter(elapsedMs);
+      expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
+    }
+  );
 });
 
 describe("the lock", () => {

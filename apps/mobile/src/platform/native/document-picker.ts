@@ -16,6 +16,7 @@ import {
 import { importFile } from "./file-system";
 import { getErrorField } from "./native-errors";
 import { privateFiles } from "./private-files";
+import { trackSystemActivity } from "./system-activity";
 
 const DEFAULT_NAME = "document";
 
@@ -40,13 +41,15 @@ async function pickDocuments({
   allowMultiple = false,
   kind
 }: DocumentPickerOptions = {}): Promise<LocalFile[]> {
-  const documents = await pick({
-    allowMultiSelection: allowMultiple,
-    type:
-      kind === "spreadsheet"
-        ? [types.csv, types.plainText, types.xlsx].flat()
-        : [types.allFiles]
-  });
+  const documents = await trackSystemActivity(() =>
+    pick({
+      allowMultiSelection: allowMultiple,
+      type:
+        kind === "spreadsheet"
+          ? [types.csv, types.plainText, types.xlsx].flat()
+          : [types.allFiles]
+    })
+  );
   return importAll(privateFiles, documents, importDocument);
 }
 

@@ -13,6 +13,7 @@ import { Platform } from "react-native";
 import type { TapDispatcher } from "../common/tap-dispatcher";
 import { DeviceError, runDeviceCall } from "../device-error";
 import type { LocalNotification, Notifications } from "../notifications";
+import { trackSystemActivity } from "./system-activity";
 
 /** Notifee throws if a trigger's time has passed by the time that it validates it. */
 const MIN_SCHEDULE_DELAY_MS = 1000;
@@ -89,8 +90,8 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
 }
 
 async function requestPermission(): Promise<void> {
-  if (!isAuthorized(await notifee.requestPermission()))
-    throw new DeviceError("notifications", "denied");
+  const settings = await trackSystemActivity(() => notifee.requestPermission());
+  if (!isAuthorized(settings)) throw new DeviceError("notifications", "denied");
 }
 
 function callNotifee<Result>(call: () => Promise<Result>): Promise<Result> {

@@ -6,6 +6,7 @@ import {
   type Permission
 } from "react-native-permissions";
 import { DeviceError } from "../device-error";
+import { trackSystemActivity } from "./system-activity";
 
 type GuardedAbility = "camera" | "location" | "microphone" | "photos";
 
@@ -38,7 +39,9 @@ export async function requirePermission(
 ): Promise<void> {
   const permissions = getPermissionsByAbility()[ability];
   if (permissions.length === 0) return;
-  const statuses = Object.values(await requestMultiple(permissions));
+  const statuses = Object.values(
+    await trackSystemActivity(() => requestMultiple(permissions))
+  );
   if (statuses.includes(RESULTS.UNAVAILABLE))
     throw new DeviceError(ability, "unavailable");
   if (statuses.includes(RESULTS.DENIED) || statuses.includes(RESULTS.BLOCKED))

@@ -1,11 +1,10 @@
 import {
-  useEffect,
   useLayoutEffect,
   useState,
   type PropsWithChildren,
   type ReactNode
 } from "react";
-import { AppState, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { LaunchScreen } from "../../../app/LaunchScreen";
 import { OverlayProvider, ToastProvider } from "../../../components/ui";
 import {
@@ -15,6 +14,7 @@ import {
 } from "../../../hooks";
 import { useChatVisibility, useIsAppActive } from "../../chat";
 import { LockScreen } from "./LockScreen";
+import { useBackgroundLock } from "./use-background-lock";
 
 /** Covers `children` at launch and after backgrounding. They stay mounted, so screens and typed text are kept. */
 export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
@@ -32,16 +32,10 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
     () => chatVisibility.setState({ isAppLocked: isLocked }),
     [chatVisibility, isLocked]
   );
-  useEffect(() => {
-    if (!isLockEnabled) return;
-    const subscription = AppState.addEventListener("change", appState => {
-      // Locking on "inactive" would loop, because iOS's biometric prompt causes that state.
-      if (appState !== "background") return;
-      Keyboard.dismiss();
-      setIsLocked(true);
-    });
-    return () => subscription.remove();
-  }, [isLockEnabled]);
+  useBackgroundLock(isLockEnabled, () => {
+    Keyboard.dismiss();
+    setIsLocked(true);
+  });
 
   return (
     <AppLockedContext value={isLocked}>
