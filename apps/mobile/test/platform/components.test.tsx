@@ -83,6 +83,18 @@ describe("DateTimePicker", () => {
     expect(onChange).toHaveBeenCalledWith(value);
   });
 
+  test("unmounting after a choice does not dismiss the next dialog", () => {
+    const systemPicker = renderPicker({
+      mode: "date",
+      value: "2028-02-29",
+      onChange: jest.fn()
+    });
+    jest.mocked(DateTimePickerAndroid.dismiss).mockClear();
+    systemPicker.onValueChange({}, systemPicker.value);
+    screen.unmount();
+    expect(DateTimePickerAndroid.dismiss).not.toHaveBeenCalled();
+  });
+
   test("the bounds include their own days", () => {
     const day = "2028-02-29";
     const { minimumDate, value, maximumDate } = renderPicker({

@@ -54,19 +54,31 @@ function DialogPicker(props: DateTimePickerProps): ReactNode {
     props.onChange(formatValue(props, date))
   );
   const handleDismiss = useEffectEvent(props.onDismiss);
-  const openDialog = useEffectEvent(() =>
+  const openDialog = useEffectEvent((onClose: () => void) =>
     DateTimePickerAndroid.open({
       mode,
       value: parseValue(props),
       ...parseBounds(props),
-      onValueChange: (_event, date) => handleChange(date),
-      onDismiss: () => handleDismiss()
+      onValueChange: (_event, date) => {
+        onClose();
+        handleChange(date);
+      },
+      onDismiss: () => {
+        onClose();
+        handleDismiss();
+      }
     })
   );
 
   useEffect(() => {
-    openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    let isOpen = true;
+    openDialog(() => {
+      isOpen = false;
+    });
+    return () => {
+      // `dismiss` closes any dialog of this mode, including one that has been opened since.
+      if (isOpen) void DateTimePickerAndroid.dismiss(mode);
+    };
   }, [mode]);
   return null;
 }
