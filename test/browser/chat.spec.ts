@@ -233,3 +233,22 @@ test("a quote jumps to a source that is not loaded", async ({
     page.getByTestId("highlighted-message").getByText("Note 40")
   ).toBeInViewport();
 });
+
+test("the newest message stays in view when the list shrinks, as it does for a keyboard", async ({
+  server,
+  openApp
+}) => {
+  const [id, ann, bo] = await createTestChat(server);
+  await sendNumberedMessages(ann, id, 30);
+  const page = await openApp(ann);
+  await openChat(page, bo.name);
+  await expect(getHistoryText(page, "Note 30")).toBeInViewport();
+  const ack = await bo.chat.sendMessage(id, "Newest");
+  await expect
+    .poll(() => bo.getMessage(ack))
+    .toMatchObject({ readBy: [ann.id] });
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getHistoryText(page, "Newest")).toBeInViewport();
+});

@@ -93,8 +93,9 @@ export const Composer = memo(function Composer(): ReactNode {
       )}
       <View style={styles.controls}>
         <View style={styles.fill}>
-          {/* The field stays mounted: closing the keyboard would move the button from under the finger. */}
+          {/* The field stays mounted in one native parent: closing the keyboard would move the button from under the finger. */}
           <View
+            collapsable={false}
             aria-hidden={isRecording}
             style={isRecording && styles.invisible}
           >

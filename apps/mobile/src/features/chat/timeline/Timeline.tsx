@@ -66,16 +66,23 @@ export const Timeline = memo(function Timeline(): ReactNode {
     controller.timeline.store,
     state => state.messages.length > 0
   );
-  if (!anchor || !hasMessages)
-    return (
-      <View style={styles.placeholder}>
-        {anchor ? <EmptyTimeline /> : <Spinner />}
-      </View>
-    );
   return (
-    <View style={styles.fill}>
-      <MessageList key={anchor.key} anchor={anchor} />
-      <JumpButtons />
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent }) =>
+        controller.handleListResize(nativeEvent.layout.height)
+      }
+    >
+      {anchor && hasMessages ? (
+        <>
+          <MessageList key={anchor.key} anchor={anchor} />
+          <JumpButtons />
+        </>
+      ) : (
+        <View style={styles.placeholder}>
+          {anchor ? <EmptyTimeline /> : <Spinner />}
+        </View>
+      )}
     </View>
   );
 });

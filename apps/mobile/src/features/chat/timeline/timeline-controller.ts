@@ -38,6 +38,7 @@ export class TimelineController {
     firstVisibleSeq: null,
     isAtEnd: true
   }));
+  private listHeight = 0;
 
   constructor(
     private readonly chat: ChatClient,
@@ -71,6 +72,13 @@ export class TimelineController {
       this.remountList(null);
     } else if (list) list.scrollToEnd({ animated: false });
     else this.remountList(null);
+  }
+
+  /** FlashList stops following its end when its height drops by more than AUTOSCROLL_DISTANCE at once, as under a keyboard. */
+  handleListResize(height: number): void {
+    if (height < this.listHeight && this.store.getState().isAtEnd)
+      this.listRef.current?.scrollToEnd({ animated: false });
+    this.listHeight = height;
   }
 
   /** Call it only while the user can see the list, and after its first layout. */
