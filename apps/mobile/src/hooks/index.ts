@@ -12,5 +12,6 @@ export * from "./use-debounced-value";
 export * from "./use-draft";
 export * from "./use-queued-requests";
 export * from "./use-required-context";
+export * from "./use-screen-reader-alert";
 export * from "./use-session";
 export * from "./use-user-setting";

@@ -10,6 +10,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
 // `ScreenMap` has already checked each component against its params.
 const Stack = createNativeStackNavigator();
 
+const STACK_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 any swipe to the right goes back by default, which conflicts with paging and panning.
+  fullScreenGestureEnabled: false
+};
+
 function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
@@ -25,7 +31,7 @@ function TabNavigator(): ReactNode {
 
 export function RootNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(featureScreens).map(([name, component]) => (
         <Stack.Screen

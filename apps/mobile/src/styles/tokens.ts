@@ -31,6 +31,8 @@ export const sizes = {
 
 export const durationsMs = { press: 150, overlay: 220 } as const;
 
+/** The `maxFontSizeMultiplier` of text and inputs. */
+export const MAX_FONT_SCALE = 2;
 /** The `maxFontSizeMultiplier` of text in a container that cannot grow, such as a badge. */
 export const COMPACT_FONT_SCALE = 1.3;
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useScreenReaderAlert } from "../../hooks";
 import { spacing } from "../../styles";
 import { Text } from "../ui";
 
@@ -36,6 +37,7 @@ export function FieldFrame({
 export function FieldErrorText({
   error
 }: Pick<FieldFrameProps, "error">): ReactNode {
+  useScreenReaderAlert(error);
   if (!error) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="danger">

@@ -8,6 +8,7 @@ import {
 } from "react-native";
 import {
   createStyles,
+  MAX_FONT_SCALE,
   radius,
   sizes,
   spacing,
@@ -63,6 +64,7 @@ export function Input({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

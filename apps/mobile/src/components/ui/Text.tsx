@@ -5,13 +5,12 @@ import {
   type TextStyle
 } from "react-native";
 import {
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type ColorName,
   type TextVariant
 } from "../../styles";
-
-const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,4 +1,5 @@
 import { createContext, useContext, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import {
   Pressable,
   StyleSheet,
@@ -36,6 +37,7 @@ export function Touchable({
   children,
   ...props
 }: TouchableProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = usePlatform();
   const runHandler = useHandlerRunner();
@@ -53,6 +55,12 @@ export function Touchable({
       disabled={disabled || isTouchDisabled}
       onPress={onPress && (() => void runHandler(onPress))}
       onLongPress={onLongPress && (() => handleLongPress(onLongPress))}
+      accessibilityActions={
+        onLongPress && [{ name: "longpress", label: t("common.actions") }]
+      }
+      onAccessibilityAction={
+        onLongPress && (() => handleLongPress(onLongPress))
+      }
       style={({ pressed }) => [
         isHighlighted && styles.clipped,
         style,

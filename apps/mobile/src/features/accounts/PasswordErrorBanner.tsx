@@ -3,6 +3,7 @@ import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/ui";
+import { useScreenReaderAlert } from "../../hooks";
 import { translateError, useFormatters } from "../../i18n";
 
 /** Why a password was refused, with the unlock time if the account is locked. */
@@ -18,5 +19,6 @@ export function PasswordErrorBanner({ error }: { error: ApiError }): ReactNode {
         )
       })
     : translateError(t, error);
+  useScreenReaderAlert(message);
   return <Banner tone="danger" message={message} />;
 }

@@ -60,8 +60,6 @@ export function Tile({
         variant="micro"
         align="center"
         numberOfLines={label.includes(" ") ? 2 : 1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.85}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {label}

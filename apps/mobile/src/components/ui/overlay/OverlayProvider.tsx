@@ -72,6 +72,8 @@ function OverlayLayer({ entry, isTop }: OverlayLayerProps): ReactNode {
   if (isClosing && isMotionReduced) return null;
   return (
     <View
+      // A flattened view gets no escape gesture, and re-attaches its children when aria-hidden changes.
+      collapsable={false}
       aria-hidden={!isTop}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
