@@ -2,7 +2,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { subHours } from "date-fns/subHours";
 import type { SignedInUser } from "../server/route_caller";
 import type { SampleOffice } from "./sample_office";
-import { FEATURED_WORK_IDS, SAMPLE_PASSWORD } from "./staff";
+import { FEATURED_WORK_IDS } from "./staff";
 
 const FINANCE_ADMIN_WORK_ID = "0202";
 const ADDED_MEMBERS = [
@@ -14,13 +14,13 @@ const ADDED_MEMBERS = [
   },
   {
     workId: "0292",
-    name: "Leila Haddad",
+    name: "Noor Siddiqui",
     title: "Accounts Assistant",
     status: "active"
   },
   {
     workId: "0293",
-    name: "Oliver Grant",
+    name: "Felix Brandt",
     title: "Seasonal Cashier",
     status: "disabled"
   }
@@ -38,13 +38,13 @@ async function addMembers({ getUser, getUnitId }: SampleOffice): Promise<void> {
 }
 
 async function signInAndViewReport(
-  { clock, getUnitId }: SampleOffice,
+  { clock, getUnitId, password }: SampleOffice,
   viewer: SignedInUser
 ): Promise<void> {
   await viewer.call("signIn", {
     body: {
       login: viewer.workId,
-      password: SAMPLE_PASSWORD,
+      password,
       deviceName: "Office phone"
     }
   });

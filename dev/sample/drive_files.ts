@@ -1,3 +1,4 @@
+import { generateWav } from "./documents/audio";
 import { generateDocx, generateXlsx } from "./documents/office";
 import { generatePdf } from "./documents/pdf";
 import { generatePicture } from "./documents/picture";
@@ -129,6 +130,12 @@ export const SAMPLE_FILES: SampleFile[] = [
     uploaderWorkId: staff,
     daysAgo: 12,
     generateBytes: () => generatePicture({ seed: 3 })
+  },
+  {
+    path: "Site visits/Crossing signal.wav",
+    uploaderWorkId: staff,
+    daysAgo: 12,
+    generateBytes: generateWav
   },
   {
     path: "Staffing plan.pdf",

@@ -8,11 +8,15 @@ import { AdjustableClock } from "../server/adjustable_clock";
 import { silentMailer } from "../server/console_mailer";
 import { withDatabase } from "../server/local_postgres";
 import { sampleLoaders } from "./loaders";
-import { createSampleOffice } from "./sample_office";
+import { createSampleOffice, type SampleOptions } from "./sample_office";
+import { SAMPLE_PASSWORD } from "./staff";
 
 const OFFICE_AGE_DAYS = 120;
 
-async function runSampleLoaders(settings: Settings): Promise<void> {
+async function runSampleLoaders(
+  settings: Settings,
+  options: SampleOptions
+): Promise<void> {
   const clock = new AdjustableClock();
   const server = await createServer({
     settings: {
@@ -27,10 +31,10 @@ async function runSampleLoaders(settings: Settings): Promise<void> {
   const { database } = server.context;
   try {
     await database.none("CREATE TABLE incomplete_sample_data ()");
-    clock.setTime(subDays(new Date(), OFFICE_AGE_DAYS));
-    const office = await createSampleOffice(server, clock);
+    clock.setTime(subDays(options.now, OFFICE_AGE_DAYS));
+    const office = await createSampleOffice(server, clock, options);
     for (const loadSamples of sampleLoaders) {
-      clock.followSystemClock();
+      clock.setTime(options.now);
       await loadSamples(office);
     }
     await database.none(
@@ -42,7 +46,10 @@ async function runSampleLoaders(settings: Settings): Promise<void> {
 }
 
 /** Loads the sample office unless the database already has an organization. */
-export async function loadSampleDataOnce(settings: Settings): Promise<void> {
+export async function loadSampleDataOnce(
+  settings: Settings,
+  options: SampleOptions = { now: new Date(), password: SAMPLE_PASSWORD }
+): Promise<void> {
   const hasOrganization = await withDatabase(
     settings.DATABASE_URL,
     async database => {
@@ -60,5 +67,5 @@ export async function loadSampleDataOnce(settings: Settings): Promise<void> {
   );
   if (hasOrganization) return;
   console.log("Loading the sample office…");
-  await runSampleLoaders(settings);
+  await runSampleLoaders(settings, options);
 }

@@ -5,21 +5,21 @@ import { createOrganization } from "@chancery/server/service/admin/operator_comm
 import { UNIT_PATH_SEPARATOR } from "@chancery/shared";
 import type { AdjustableClock } from "../server/adjustable_clock";
 import { startUserSession, type SignedInUser } from "../server/route_caller";
-import {
-  FEATURED_WORK_IDS,
-  SAMPLE_ORGANIZATION,
-  SAMPLE_PASSWORD,
-  SAMPLE_STAFF
-} from "./staff";
+import { FEATURED_WORK_IDS, SAMPLE_ORGANIZATION, SAMPLE_STAFF } from "./staff";
+
+export interface SampleOptions {
+  /** Sample dates are relative to it. */
+  now: Date;
+  /** The password of every sample account. */
+  password: string;
+}
 
 /** What each feature's sample loader receives. Loaders use the HTTP API, and move `clock` to backdate records. */
-export interface SampleOffice {
+export interface SampleOffice extends SampleOptions {
   serverUrl: string;
   /** For rows that are too many to create through the API. */
   database: Database;
   clock: AdjustableClock;
-  /** The real time at which loading began. Sample dates are relative to it. */
-  now: Date;
   users: SignedInUser[];
   getUser: (workId: string) => SignedInUser;
   /** `unitPath` is a key of `SAMPLE_STAFF`. */
@@ -39,7 +39,8 @@ function getSampleEmail(workId: string): string {
 
 export async function createSampleOffice(
   server: RunningServer,
-  clock: AdjustableClock
+  clock: AdjustableClock,
+  { now, password }: SampleOptions
 ): Promise<SampleOffice> {
   const { database } = server.context;
   const firstAdmin = await createOrganization(server.context, {
@@ -47,7 +48,7 @@ export async function createSampleOffice(
     workId: FEATURED_WORK_IDS.admin,
     name: "Admin",
     email: getSampleEmail(FEATURED_WORK_IDS.admin),
-    password: SAMPLE_PASSWORD
+    password
   });
   const admin = await startUserSession(server, firstAdmin.id);
   const unitIdsByPath = new Map([["", admin.unitId]]);
@@ -84,14 +85,15 @@ export async function createSampleOffice(
   }
   await database.none(
     "DELETE FROM account_codes; UPDATE users SET password_hash = $(passwordHash)",
-    { passwordHash: await hashPassword(SAMPLE_PASSWORD) }
+    { passwordHash: await hashPassword(password) }
   );
 
   return {
     serverUrl: server.url,
     database,
     clock,
-    now: new Date(),
+    now,
+    password,
     users: [...usersByWorkId.values()],
     getUser: workId => getEntry(usersByWorkId, workId),
     getUnitId: unitPath => getEntry(unitIdsByPath, unitPath)

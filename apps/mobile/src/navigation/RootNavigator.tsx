@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactNode } from "react";
+import { renderRouteFrame } from "./route-frame";
 import { featureScreens } from "./screens";
 import { TabBar } from "./TabBar";
 import { tabs } from "./tabs";
@@ -20,6 +21,7 @@ function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
+      screenLayout={renderRouteFrame}
       screenOptions={{ headerShown: false }}
     >
       {tabs.map(({ name, component }) => (
@@ -31,7 +33,10 @@ function TabNavigator(): ReactNode {
 
 export function RootNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator
+      screenLayout={renderRouteFrame}
+      screenOptions={STACK_OPTIONS}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(featureScreens).map(([name, component]) => (
         <Stack.Screen

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { OverlayProvider } from "../../components/ui";
+import { renderRouteFrame } from "../../navigation/route-frame";
 import { ThemedNavigationContainer } from "../../navigation/ThemedNavigationContainer";
 import type { SignedOutParamList } from "./navigation";
 import { ConfirmEmailScreen } from "./screens/ConfirmEmailScreen";
@@ -16,7 +17,10 @@ export function SignedOutApp({
   return (
     <ThemedNavigationContainer>
       <OverlayProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenLayout={renderRouteFrame}
+          screenOptions={{ headerShown: false }}
+        >
           <Stack.Screen
             name="SignIn"
             component={SignInScreen}
