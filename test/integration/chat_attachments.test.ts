@@ -80,3 +80,19 @@ test("a file that is too large is refused before it is queued", async context =>
   });
   assert.deepEqual(ann.messages, []);
 });
+
+test("removal from a group deletes the files downloaded from it", async context => {
+  const [ann, bo] = await startChatClients(context, target, 3);
+  const file = createLocalFile(ann, "minutes.txt");
+  const id = ann.chat.sendMessage(ann.id, { kind: "file", file });
+  const { attachmentUrl } = await bo.waitForMessage(id);
+  await bo.client.session.fileCache.fetchFile({ ...file, url: attachmentUrl });
+  const unrelatedFile = createLocalFile(bo, "draft.txt");
+  const { bytesByFileId } = bo.client.device.files;
+  assert.ok(bytesByFileId.has(file.id));
+
+  await ann.chat.removeGroupMember(ann.id, bo.userId);
+
+  await waitUntil(() => !bytesByFileId.has(file.id));
+  assert.deepEqual([...bytesByFileId.keys()], [unrelatedFile.id]);
+});

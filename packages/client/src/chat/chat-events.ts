@@ -5,9 +5,14 @@ import {
   type Message
 } from "@chancery/shared";
 import { EventEmitter } from "../event-emitter";
-import { resolveFileSource } from "../files/file-references";
 import type { ChatConversation } from "./chat-conversation";
 import type { ChatServices } from "./chat-services";
+import {
+  evictConversationFiles,
+  evictFiles,
+  getMessageFiles,
+  indexConversationFiles
+} from "./conversation-files";
 
 export interface ChatEvents {
   /** An unread message arrived, live or by catch-up. Not emitted for what the first load after sign-in finds. */
@@ -21,17 +26,11 @@ export interface ChatEvents {
   };
 }
 
-function listAttachmentUrls({ attachmentUrl, media }: Message): string[] {
-  return [attachmentUrl, media?.thumbnailUrl].flatMap(url => url ?? []);
-}
-
 /** The events from which the app shows and removes notifications. */
-export function createChatEvents({
-  replica,
-  people,
-  sync,
-  fileCache
-}: ChatServices): EventEmitter<ChatEvents> {
+export function createChatEvents(
+  services: ChatServices
+): EventEmitter<ChatEvents> {
+  const { replica, people, sync } = services;
   const events = new EventEmitter<ChatEvents>();
 
   async function announceMessages(
@@ -52,25 +51,26 @@ export function createChatEvents({
 
   replica.events.subscribe(
     "messagesAppended",
-    ({ conversationId, messages }) =>
-      void announceMessages(conversationId, messages)
+    ({ conversationId, messages }) => {
+      indexConversationFiles(services, conversationId, messages);
+      void announceMessages(conversationId, messages);
+    }
+  );
+  replica.events.subscribe(
+    "conversationRemoved",
+    ({ conversationId }) =>
+      void evictConversationFiles(services, conversationId)
   );
   replica.events.subscribe("unreadCountDecreased", event =>
     events.emit("messagesRead", event)
   );
   replica.events.subscribe("messageErased", message => {
-    const attachmentUrls = listAttachmentUrls(message);
-    for (const url of attachmentUrls) {
-      const name =
-        url === message.attachmentUrl ? message.media?.name : undefined;
-      void fileCache.evictAttachment(
-        resolveFileSource(url, name ?? "poster.jpg")
-      );
-    }
+    const fileNames = getMessageFiles([message]);
+    void evictFiles(services, fileNames);
     events.emit("messageRecalled", {
       conversationId: message.conversationId,
       messageId: message.id,
-      attachmentUrls
+      attachmentUrls: Object.keys(fileNames)
     });
   });
   return events;
