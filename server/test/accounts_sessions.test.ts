@@ -66,6 +66,14 @@ test("sign-out stops the token and closes the socket", async () => {
   await assert.rejects(user.call("getAccount"), { status: 401 });
 });
 
+test("a token with a wrong signature ends no session", async () => {
+  const { accessToken, refreshToken } = await signInNewUser();
+  await server.anonymous.call("signOutWithToken", {
+    body: { accessToken: accessToken.replace(/[^.]+$/, "signature") }
+  });
+  await assert.doesNotReject(refreshSession(refreshToken));
+});
+
 test("a user cannot revoke another user's session", async () => {
   const [owner, stranger] = [
     await server.createUser(),

@@ -90,6 +90,9 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
       signOut({ session }) {
         endSessions(candidate => candidate === session);
       },
+      signOutWithToken({ body }) {
+        endSessions(({ accessToken }) => accessToken === body.accessToken);
+      },
       requestPasswordCode({ body }) {
         const user = findUser(body.login);
         // The middle three groups of a UUID have the format XXXX-XXXX-XXXX.

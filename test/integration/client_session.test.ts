@@ -71,8 +71,45 @@ test("sign-out leaves nothing on the device, even after a late write", async con
   const { device, manager, session } = await signInOnNewDevice(context);
   await manager.signOut();
   session.stores.cache.writeValue("lateResponse", "private");
-  assert.deepEqual(device.storage.getAllKeys(), []);
+  await waitUntil(() => device.storage.getAllKeys().length === 0);
   assert.equal(device.tokenStorage.tokens, null);
+});
+
+async function signOutOffline(context: TestContext) {
+  const { user, device, manager } = await signInOnNewDevice(context);
+  const { refreshToken } = device.tokenStorage.tokens;
+  device.network.setOnline(false);
+  await manager.signOut();
+  return { user, device, refreshToken };
+}
+
+test("an offline sign-out keeps no refresh token", async context => {
+  const { device, refreshToken } = await signOutOffline(context);
+  assert.equal(device.tokenStorage.tokens, null);
+  assert.ok(![...device.storage.values.values()].join().includes(refreshToken));
+});
+
+test("an offline sign-out ends the session on reconnect, after the access token has expired", async context => {
+  const { device, refreshToken } = await signOutOffline(context);
+  server.clock.advanceTime(16 * 60_000);
+  device.network.setOnline(true);
+  await waitUntil(() => device.storage.getAllKeys().length === 0);
+  await assert.rejects(
+    server.anonymous.call("refreshSession", { body: { refreshToken } }),
+    { status: 401 }
+  );
+});
+
+test("an offline sign-out ends the session after a restart", async context => {
+  const { user, device } = await signOutOffline(context);
+  const onlineDevice = { ...device, network: createMemoryDevice().network };
+  await createTestClient(server.url, onlineDevice).restoreSession();
+  await waitUntil(() => device.storage.getAllKeys().length === 0);
+  const { items } = await user.call("listSessions");
+  assert.deepEqual(
+    items.map(session => session.isCurrent),
+    [true]
+  );
 });
 
 test("an expired session keeps the queue for the same user", async context => {

@@ -13,7 +13,8 @@ import {
 import {
   listSessions,
   refreshSession,
-  revokeSession
+  revokeSession,
+  signOutWithToken
 } from "../service/accounts/sessions";
 import { signIn } from "../service/accounts/sign_in";
 import type { RouteHandlers } from "./http/route_handlers";
@@ -24,6 +25,8 @@ export const accountsRouter: RouteHandlers<typeof accountsRoutes> = {
     refreshSession(context, body.refreshToken),
   signOut: ({ context, actor }) =>
     revokeSession(context, actor, actor.sessionId),
+  signOutWithToken: ({ context, body }) =>
+    signOutWithToken(context, body.accessToken),
   requestPasswordCode: ({ context, body }) =>
     requestPasswordCode(context, body.login),
   setPassword: ({ context, body }) => setPassword(context, body),

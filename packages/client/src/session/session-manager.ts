@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
 import { ApiClient } from "../api/api-client";
 import { openUserStores, type UserStores } from "../storage/user-stores";
+import { PendingSignOuts } from "./pending-sign-outs";
 import { CACHED_USER_KEY, UserSession } from "./user-session";
 
 const UNSENT_OWNER_KEY = "ownerId";
@@ -22,14 +23,17 @@ export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: "restoring" }));
   readonly publicApi: ApiClient;
   private readonly stores: UserStores;
+  private readonly pendingSignOuts: PendingSignOuts;
 
   constructor(private readonly options: ClientOptions) {
     this.publicApi = new ApiClient(options, null);
     this.stores = openUserStores(options.storage);
+    this.pendingSignOuts = new PendingSignOuts(options);
   }
 
   /** Needs no network. */
   async restoreSession(): Promise<void> {
+    this.pendingSignOuts.sendSignOuts();
     const tokens = await this.options.tokenStorage.loadTokens();
     // The iOS keychain survives a reinstall, so tokens without a cached user are not a session.
     const user = this.stores.cache.readValue<User>(CACHED_USER_KEY);
@@ -53,12 +57,11 @@ export class SessionManager {
     this.startSession(user, tokens, { isRestored: false });
   }
 
-  /** Deletes everything, unsent items included. It also works offline. */
+  /** Deletes everything, unsent items included. Offline, the server's session ends at the next connection. */
   async signOut(): Promise<void> {
-    // If the server is unreachable, its session ends by idle timeout or from another device.
-    this.stopSession()
-      ?.api.call("signOut")
-      .catch(() => undefined);
+    const session = this.stopSession();
+    if (session)
+      this.pendingSignOuts.addSignOut(session.tokens.getAccessToken());
     await Promise.all([
       this.deleteUserData(),
       this.options.tokenStorage.clearTokens()

@@ -2,7 +2,7 @@ import type { User } from "@chancery/shared";
 import { v4 as createId } from "uuid";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
-import { ApiClient } from "../api/api-client";
+import { ApiClient, type AccessTokenProvider } from "../api/api-client";
 import { ChatClient } from "../chat/chat-client";
 import { DriveUploads } from "../drive/drive-uploads";
 import { DraftUploads } from "../files/draft-uploads";
@@ -25,6 +25,7 @@ export class UserSession {
   readonly userId: string;
   readonly userStore: StoreApi<User>;
   readonly stores: UserStores;
+  readonly tokens: AccessTokenProvider;
   readonly api: ApiClient;
   readonly realtime: RealtimeConnection;
   readonly fileCache: FileCache;
@@ -52,6 +53,7 @@ export class UserSession {
     this.userId = user.id;
     this.userStore = createStore(() => user);
     this.stores = openUserStores(options.storage);
+    this.tokens = tokenManager;
     this.api = new ApiClient(options, tokenManager);
     this.realtime = new RealtimeConnection(options, tokenManager);
     this.fileCache = new FileCache(this.api, options.files);

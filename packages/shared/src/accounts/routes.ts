@@ -36,6 +36,13 @@ export const accountsRoutes = defineRoutes("accounts", {
     path: "/auth/logout",
     access: "staff"
   },
+  signOutWithToken: {
+    summary: "End the session of an access token, which may have expired",
+    method: "POST",
+    path: "/auth/revoke",
+    access: "public",
+    body: z.object({ accessToken: z.string().max(1000) })
+  },
   requestPasswordCode: {
     summary: "Mail an activation or password reset code",
     method: "POST",

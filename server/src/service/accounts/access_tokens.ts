@@ -32,12 +32,14 @@ export function signAccessToken(
 /** Returns the session id, or null for an invalid or expired token. */
 export function verifyAccessToken(
   { settings, clock }: TokenContext,
-  accessToken: string
+  accessToken: string,
+  { ignoreExpiration = false } = {}
 ): string | null {
   try {
     const claims = jwt.verify(accessToken, createSigningKey(settings), {
       algorithms: ["HS256"],
       audience: AUDIENCE,
+      ignoreExpiration,
       clockTimestamp: getUnixTime(clock.now())
     });
     return typeof claims === "string" ? null : (claims.sub ?? null);

@@ -187,3 +187,17 @@ export function revokeSession(
     });
   });
 }
+
+/** Lets a phone that signed out offline end its session later without keeping the refresh token. Idempotent. */
+export async function signOutWithToken(
+  context: ServerContext,
+  accessToken: string
+): Promise<void> {
+  const sessionId = verifyAccessToken(context, accessToken, {
+    ignoreExpiration: true
+  });
+  const actor =
+    sessionId &&
+    (await selectActor(context.database, sessionId, context.clock.now()));
+  if (actor) await revokeSession(context, actor, actor.sessionId);
+}
