@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import reactHooks from "eslint-plugin-react-hooks";
 import globals from "globals";
 import typescript from "typescript-eslint";
+import { noBareText } from "./dev/eslint/no-bare-text.js";
 
 const TEST_FILES = ["**/test/**"];
 
@@ -32,6 +33,20 @@ const clientPackage = {
   group: ["@chancery/client"],
   message: "Imports run screen → client → shared."
 };
+
+// The ES2022 type library declares these, so the type check accepts them.
+const missingIntlApis = [
+  "DisplayNames",
+  "ListFormat",
+  "Locale",
+  "RelativeTimeFormat",
+  "Segmenter",
+  "supportedValuesOf"
+].map(property => ({ object: "Intl", property, message: "Hermes lacks it." }));
+const partialGlobals = ["URL", "URLSearchParams"].map(name => ({
+  name,
+  message: "React Native implements only part of it."
+}));
 
 function restrictLayers(...layers) {
   return {
@@ -101,6 +116,15 @@ export default defineConfig(
     rules: {
       "react-hooks/rules-of-hooks": "error",
       "react-hooks/exhaustive-deps": "error"
+    }
+  },
+  {
+    files: ["apps/mobile/src/**", "packages/*/src/**"],
+    plugins: { phone: { rules: { "no-bare-text": noBareText } } },
+    rules: {
+      "phone/no-bare-text": "error",
+      "no-restricted-properties": ["error", ...missingIntlApis],
+      "no-restricted-globals": ["error", ...partialGlobals]
     }
   },
   restrictImports(
