@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync, statSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 const PLATFORMS = ["android", "ios"];
@@ -85,6 +86,8 @@ function buildReleaseBundle(platform) {
     "--dev=false",
     // Gradle and Xcode do not minify for Hermes either.
     "--minify=false",
+    // Metro defaults to one worker on two cores.
+    `--max-workers=${availableParallelism()}`,
     "--entry-file=index.js",
     `--assets-dest=${path.join(outputDirectory, platform)}`,
     `--bundle-output=${bundlePath}`,
@@ -97,10 +100,11 @@ function buildReleaseBundle(platform) {
       "hermes-compiler/hermesc",
       HERMES_BINARIES[process.platform]
     ),
-    ["-O", "-w", "-emit-binary", "-out", bytecodePath, bundlePath]
+    // The optimizer would add time and reject nothing.
+    ["-O0", "-w", "-emit-binary", "-out", bytecodePath, bundlePath]
   );
   console.log(
-    `${platform}: ${statSync(bytecodePath).size} bytes of Hermes bytecode`
+    `${platform}: Hermes compiled ${statSync(bundlePath).size} bytes of JavaScript`
   );
 }
 
