@@ -54,6 +54,7 @@ function MailEditor({ initialDraft }: { initialDraft: LocalDraft }): ReactNode {
         name="subject"
         label={t("mail.fields.subject")}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("body")}
       />
       <TextField
