@@ -1,5 +1,8 @@
 import { pgp, type Queryable } from "../../db/database";
 
+const SAMPLE_DOCUMENT_COUNT = 100;
+const MIN_FREQUENT_TERM_SHARE = 0.2;
+
 /** tsquery literals; see `buildDocumentQuery`. They hold only letters, digits and operators. */
 export interface DocumentQuery {
   /** One for each term. */
@@ -49,6 +52,26 @@ export function buildPhraseCheckSql(
       `(SELECT count(*) > 0 FROM (${buildChunkScanSql(sha256Sql, phrase)}) matching_chunk)`
   );
   return `(${conditions.join(" AND ") || "true"})`;
+}
+
+/** Those of the tsquery literals `terms` that many documents contain. An estimate, for choosing a query plan. */
+export function selectFrequentTerms(
+  database: Queryable,
+  terms: string[]
+): Promise<string[]> {
+  // Hashes are uniform, so the lowest ones are a random sample.
+  return database.map(
+    `WITH sample AS MATERIALIZED (
+       SELECT search_vector FROM documents, LATERAL (
+         SELECT search_vector FROM document_chunks WHERE sha256 = documents.sha256 ORDER BY chunk_index LIMIT 1
+       ) first_chunk
+       ORDER BY sha256 LIMIT ${SAMPLE_DOCUMENT_COUNT}
+     )
+     SELECT term FROM unnest($(terms)::text[]) term, sample
+     GROUP BY term HAVING avg((search_vector @@ term::tsquery)::integer) >= ${MIN_FREQUENT_TERM_SHARE}`,
+    { terms },
+    (row: { term: string }) => row.term
+  );
 }
 
 /** For each document, its first chunk with every term, or else its first chunk with any. */

@@ -4,12 +4,15 @@ import { pgp, type Queryable } from "../../db/database";
 import {
   buildCandidateDocumentsSql,
   buildPhraseCheckSql,
+  selectFrequentTerms,
   type DocumentQuery
 } from "../documents/search";
 import { buildCanViewSql, REACHABLE_SPACE_IDS } from "./access_sql";
 
 // For a term in more documents than this, one scan of the items is faster than an index lookup for each.
 const MAX_INDEX_LOOKUP_COUNT = 5000;
+// Past this many candidates, reading their chunks can take longer than looking a frequent term up in the index.
+const MAX_DEFERRED_CHECK_COUNT = 300;
 const MAX_FILTER_OPTION_COUNT = 200;
 
 export interface SearchTerm {
@@ -32,6 +35,7 @@ interface SearchPage {
   limit: number;
 }
 
+const RESULT_ORDER = "ORDER BY rank DESC, updated_at DESC, id DESC";
 const SEARCHED_COLUMNS =
   "id, scope_id, sha256, updated_at, path_ids, kind, tags, attributes, search_vector";
 const SEARCHABLE_ITEMS = `SELECT ${SEARCHED_COLUMNS} FROM drive_items item
@@ -83,41 +87,105 @@ function buildCandidateItemsSql([firstTerm]: SearchTerm[]): string {
     ${rareTermItemsSql} AND ${buildLabelMatchSql(firstTerm)} AND (sha256 IN (TABLE documents_0)) IS NOT TRUE`;
 }
 
+/** Viewable items after `page.afterKey` that the index matches to each of `indexedTerms`, in result order. */
+function buildSortedCandidatesSql(
+  terms: SearchTerm[],
+  indexedTerms: SearchTerm[],
+  filters: SearchFilters,
+  page: SearchPage
+): string {
+  const documentCtes = indexedTerms.map(
+    ({ contentQuery }, index) =>
+      `documents_${index} AS MATERIALIZED (${buildCandidateDocumentsSql(contentQuery)}),`
+  );
+  const termConditions = terms.map(term => {
+    const contentSql = indexedTerms.includes(term)
+      ? `item.sha256 IN (TABLE documents_${indexedTerms.indexOf(term)})`
+      : "item.sha256 IS NOT NULL";
+    return `(${contentSql} OR ${buildLabelMatchSql(term)})`;
+  });
+  return `WITH ${documentCtes.join(" ")} matches AS MATERIALIZED (
+      SELECT id, scope_id, sha256, updated_at,
+        ARRAY[${terms.map(buildLabelMatchSql).join(", ")}]::boolean[] AS label_matches
+      FROM (${buildCandidateItemsSql(indexedTerms)}) item
+      WHERE ${joinConditions([buildFilterSql(filters), ...termConditions])}
+    )
+    SELECT * FROM (${VIEWABLE_MATCHES}) viewable,
+      LATERAL (SELECT cardinality(array_remove(label_matches, false)) AS rank) ranking
+    WHERE ${page.afterKey ? "(rank, updated_at, id) < ($(afterKey:list))" : "true"}
+    ${RESULT_ORDER}`;
+}
+
+/** What the index left open for a row of `sorted`: the order of each phrase, and all of `deferredTerms`. */
+function buildChunkChecksSql(
+  terms: SearchTerm[],
+  deferredTerms: SearchTerm[]
+): string {
+  return joinConditions(
+    terms.map((term, index) => {
+      const { contentQuery } = term;
+      const phrases = deferredTerms.includes(term)
+        ? contentQuery.terms
+        : contentQuery.phrases;
+      return `(label_matches[${index + 1}] OR ${buildPhraseCheckSql({ ...contentQuery, phrases }, "sorted.sha256")})`;
+    })
+  );
+}
+
+/**
+ * The index lists a frequent term's documents slowly, but the first few candidates usually fill a page.
+ * Returns null if no term is frequent, or if MAX_DEFERRED_CHECK_COUNT candidates do not decide the page.
+ */
+async function selectMatchesOfFrequentTerms(
+  database: Queryable,
+  actor: Actor,
+  terms: SearchTerm[],
+  filters: SearchFilters,
+  page: SearchPage
+): Promise<SearchMatch[] | null> {
+  const frequentQueries = await selectFrequentTerms(
+    database,
+    terms.flatMap(term => term.contentQuery.terms)
+  );
+  if (frequentQueries.length === 0) return null;
+
+  const deferredTerms = terms.filter(term =>
+    term.contentQuery.terms.some(query => frequentQueries.includes(query))
+  );
+  const indexedTerms = terms.filter(term => !deferredTerms.includes(term));
+  const rows = await database.any<SearchMatch & { isUnchecked: boolean }>(
+    `SELECT id, rank, updated_at, is_unchecked FROM (
+       SELECT *, row_number() OVER (${RESULT_ORDER}) > ${MAX_DEFERRED_CHECK_COUNT} AS is_unchecked
+       FROM (${buildSortedCandidatesSql(terms, indexedTerms, filters, page)} LIMIT ${MAX_DEFERRED_CHECK_COUNT + 1}) candidate
+     ) sorted
+     WHERE is_unchecked OR (${buildChunkChecksSql(terms, deferredTerms)})
+     ${RESULT_ORDER} LIMIT $(limit)`,
+    { actor, ...filters, ...page }
+  );
+  return rows.some(row => row.isUnchecked) ? null : rows;
+}
+
 /** Viewable items in which each term matches the labels or the content: by rank, then newest first. */
-export function selectSearchMatches(
+export async function selectSearchMatches(
   database: Queryable,
   actor: Actor,
   terms: SearchTerm[],
   filters: SearchFilters,
   page: SearchPage
 ): Promise<SearchMatch[]> {
-  const documentCtes = terms.map(
-    ({ contentQuery }, index) =>
-      `documents_${index} AS MATERIALIZED (${buildCandidateDocumentsSql(contentQuery)}),`
+  const matches = await selectMatchesOfFrequentTerms(
+    database,
+    actor,
+    terms,
+    filters,
+    page
   );
-  const termConditions = terms.map(
-    (term, index) =>
-      `(item.sha256 IN (TABLE documents_${index}) OR ${buildLabelMatchSql(term)})`
-  );
-  const phraseConditions = terms.map(
-    ({ contentQuery }, index) =>
-      `(label_matches[${index + 1}] OR ${buildPhraseCheckSql(contentQuery, "sorted.sha256")})`
-  );
+  if (matches) return matches;
   return database.any(
-    `WITH ${documentCtes.join(" ")} matches AS MATERIALIZED (
-       SELECT id, scope_id, sha256, updated_at,
-         ARRAY[${terms.map(buildLabelMatchSql).join(", ")}]::boolean[] AS label_matches
-       FROM (${buildCandidateItemsSql(terms)}) item
-       WHERE ${joinConditions([buildFilterSql(filters), ...termConditions])}
-     )
-     SELECT id, rank, updated_at FROM (
-       SELECT * FROM (${VIEWABLE_MATCHES}) viewable,
-         LATERAL (SELECT cardinality(array_remove(label_matches, false)) AS rank) ranking
-       WHERE ${page.afterKey ? "(rank, updated_at, id) < ($(afterKey:list))" : "true"}
-       ORDER BY rank DESC, updated_at DESC, id DESC OFFSET 0
-     ) sorted
-     WHERE ${joinConditions(phraseConditions)}
-     ORDER BY rank DESC, updated_at DESC, id DESC LIMIT $(limit)`,
+    `SELECT id, rank, updated_at
+     FROM (${buildSortedCandidatesSql(terms, terms, filters, page)} OFFSET 0) sorted
+     WHERE ${buildChunkChecksSql(terms, [])}
+     ${RESULT_ORDER} LIMIT $(limit)`,
     { actor, ...filters, ...page }
   );
 }
