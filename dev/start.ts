@@ -7,6 +7,7 @@ import {
 } from "./sample/staff";
 import { startBrowserDevApp } from "./server/browser_app";
 import { startDevServer } from "./server/start_dev_server";
+import { startExampleApp } from "./server/start_example_app";
 
 function printSampleLogins(): void {
   const featuredWorkIds: string[] = Object.values(FEATURED_WORK_IDS);
@@ -21,6 +22,7 @@ function printSampleLogins(): void {
 
 async function startDevelopment(): Promise<void> {
   const server = await startDevServer();
+  await startExampleApp(server);
   const app = await startBrowserDevApp({
     serverUrl: server.url,
     preferredPort: PREFERRED_APP_PORT,

@@ -1,6 +1,7 @@
 import { loadSampleAdministration } from "./admin";
 import { loadSampleAnnouncements } from "./announcements";
 import { loadSampleApprovals } from "./approvals";
+import { loadSampleApps } from "./apps";
 import { loadSampleAttendance, loadSampleWorkCalendar } from "./attendance";
 import { loadSampleChats } from "./chats";
 import { loadSampleCheckIns } from "./check_ins";
@@ -15,6 +16,7 @@ import { loadSampleWorkLogs } from "./work_logs";
 export const sampleLoaders: ((office: SampleOffice) => Promise<void>)[] = [
   loadSampleWorkCalendar,
   loadSampleContacts,
+  loadSampleApps,
   loadSampleDrive,
   loadSampleChats,
   loadSampleMail,

@@ -1,7 +1,6 @@
 import { readFile } from "node:fs/promises";
 import {
   createDepartment,
-  formatCsv,
   importStaff,
   updateUnit
 } from "../support/test_admin";
@@ -20,24 +19,13 @@ import {
   pressButton,
   test
 } from "./support";
+import { chooseStaffFile } from "./support/admin_actions";
 
 async function openConsole(openApp, admin) {
   const page = await openApp(admin);
   await openTab(page, "Workbench");
   await pressButton(page, "Admin Console");
   return page;
-}
-
-async function chooseStaffFile(page, buttonName, records) {
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, buttonName);
-  await (
-    await chooser
-  ).setFiles({
-    name: "staff.csv",
-    mimeType: "text/csv",
-    buffer: Buffer.from(formatCsv(records))
-  });
 }
 
 test("an admin adds a unit and invites its first member", async ({

@@ -9,6 +9,7 @@ import { openChat, waitForFirstLoad } from "../support/chat_clients";
 import { startClient } from "../support/contract_targets";
 import { findAccountCode } from "../support/memory_mailer";
 import {
+  runCreateAdmin,
   runServerCommand,
   startServerProcess
 } from "../support/server_process";
@@ -20,24 +21,6 @@ import {
 } from "../support/test_environment";
 import { generateIdentity } from "../support/test_server";
 import { waitUntil } from "../support/wait_until";
-
-function runCreateAdmin(variables, { workId, name, email, password }) {
-  return runServerCommand(
-    variables,
-    [
-      "create-admin",
-      "--org",
-      "Test Office",
-      "--work-id",
-      workId,
-      "--name",
-      name,
-      "--email",
-      email
-    ],
-    `${password}\n`
-  );
-}
 
 async function createInstallation(context) {
   const environment = await createTestEnvironment();

@@ -36,6 +36,32 @@ export function runServerCommand(
   );
 }
 
+export function runCreateAdmin(
+  variables: Record<string, string>,
+  {
+    workId,
+    name,
+    email,
+    password
+  }: Record<"workId" | "name" | "email" | "password", string>
+) {
+  return runServerCommand(
+    variables,
+    [
+      "create-admin",
+      "--org",
+      "Test Office",
+      "--work-id",
+      workId,
+      "--name",
+      name,
+      "--email",
+      email
+    ],
+    `${password}\n`
+  );
+}
+
 /** Starts the built server as `npm start` does. A PORT of 0 selects a free port. */
 export async function startServerProcess(variables: Record<string, string>) {
   const port = Number(variables.PORT) || (await findFreePort());

@@ -32,7 +32,8 @@ export const AUDIT_ACTIONS_BY_CATEGORY = {
     "deputy_changed",
     "app_registered",
     "app_updated",
-    "app_secret_rotated"
+    "app_secret_rotated",
+    "app_removed"
   ],
   permissions: ["drive_permissions_changed", "drive_role_changed"],
   recordViews: ["attendance_viewed", "locations_viewed"],

@@ -8,6 +8,7 @@ import {
 } from "../../repository/files/attachments";
 import { canReadAnnouncement } from "../announcements/access";
 import { canReadApprovalRequest } from "../approvals/access";
+import { canReadAppIcon } from "../apps/access";
 import { canReadMessage } from "../chat/access";
 import { canReadMail } from "../mail/access";
 import { canReadCheckIn } from "../check_ins/access";
@@ -20,16 +21,16 @@ type OwnerReadCheck = (
 
 const allowAllStaff: OwnerReadCheck = () => Promise.resolve(true);
 
-/** Whoever may read the owner may read its attachments. An owner type without a check is unreadable. */
-const OWNER_READ_CHECKS: Partial<Record<AttachmentOwnerType, OwnerReadCheck>> =
-  {
-    announcement: canReadAnnouncement,
-    approval_request: canReadApprovalRequest,
-    avatar: allowAllStaff,
-    check_in: canReadCheckIn,
-    mail: canReadMail,
-    message: canReadMessage
-  };
+/** Whoever may read the owner may read its attachments. */
+const OWNER_READ_CHECKS: Record<AttachmentOwnerType, OwnerReadCheck> = {
+  announcement: canReadAnnouncement,
+  app_icon: canReadAppIcon,
+  approval_request: canReadApprovalRequest,
+  avatar: allowAllStaff,
+  check_in: canReadCheckIn,
+  mail: canReadMail,
+  message: canReadMessage
+};
 
 export async function canReadAttachment(
   database: Queryable,
@@ -37,8 +38,7 @@ export async function canReadAttachment(
   { ownerType, ownerId, creatorId }: AttachmentRecord
 ): Promise<boolean> {
   if (ownerType === null || ownerId === null) return creatorId === actor.id;
-  const canReadOwner = OWNER_READ_CHECKS[ownerType];
-  return canReadOwner ? canReadOwner(database, actor, ownerId) : false;
+  return OWNER_READ_CHECKS[ownerType](database, actor, ownerId);
 }
 
 /** Answers 404 for an attachment that is missing or hidden from `actor`. */

@@ -13,6 +13,7 @@ import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
 import type { TileColor } from "../../styles";
 import { useUnreadAnnouncementCount } from "../announcements";
+import { AppsSection } from "../apps";
 import { approvalTiles } from "../approvals";
 import { useUnreadMailCount } from "../mail";
 import { useUnreadWorkLogCount } from "../work-logs";
@@ -100,4 +101,4 @@ export const workbenchTiles: WorkbenchTile[] = [
 ];
 
 /** Rendered below the built-in sections, for tiles that come from the server. */
-export const dynamicSections: ComponentType[] = [];
+export const dynamicSections: ComponentType[] = [AppsSection];

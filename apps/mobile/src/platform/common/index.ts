@@ -7,5 +7,4 @@ export * from "./import-all";
 export * from "./links";
 export * from "./redact-error";
 export * from "./tap-dispatcher";
-export * from "./urls";
 export * from "./use-file-uri";

@@ -47,6 +47,7 @@ export const audit = {
       app_registered: "App registered",
       app_updated: "App edited",
       app_secret_rotated: "App secret replaced",
+      app_removed: "App removed",
       attendance_viewed: "Attendance viewed",
       locations_viewed: "Locations viewed",
       audit_log_exported: "Audit log exported"
@@ -73,7 +74,11 @@ export const audit = {
       item: "File or folder",
       grantee: "Granted to",
       rights: "Rights",
-      inherits: "Inherits permissions"
+      inherits: "Inherits permissions",
+      app: "App",
+      entryUrl: "Web address",
+      allowedUnits: "Allowed units",
+      enabled: "Enabled"
     },
     detailLine: "{{label}}: {{text}}",
     targetAndActor: "{{target}} · by {{actor}}",

@@ -49,6 +49,7 @@ export const audit: typeof english = {
       app_registered: "登记应用",
       app_updated: "编辑应用",
       app_secret_rotated: "更换应用密钥",
+      app_removed: "移除应用",
       attendance_viewed: "查看考勤",
       locations_viewed: "查看位置",
       audit_log_exported: "导出审计日志"
@@ -75,7 +76,11 @@ export const audit: typeof english = {
       item: "文件或文件夹",
       grantee: "授权对象",
       rights: "权限",
-      inherits: "继承上级权限"
+      inherits: "继承上级权限",
+      app: "应用",
+      entryUrl: "网址",
+      allowedUnits: "可用部门",
+      enabled: "启用"
     },
     detailLine: "{{label}}：{{text}}",
     targetAndActor: "{{target}} · 操作人：{{actor}}",

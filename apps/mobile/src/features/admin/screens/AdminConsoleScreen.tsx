@@ -1,5 +1,6 @@
 import { memberStateSchema } from "@chancery/shared";
 import { useMutation } from "@tanstack/react-query";
+import Blocks from "lucide-react-native/icons/blocks";
 import FileDown from "lucide-react-native/icons/file-down";
 import FileUp from "lucide-react-native/icons/file-up";
 import ScrollText from "lucide-react-native/icons/scroll-text";
@@ -69,6 +70,12 @@ export function AdminConsoleScreen({
                 onPress={() => navigation.navigate("StaffImport")}
               />
               <ExportStaffRow />
+              <Row
+                title={t("apps.title")}
+                icon={Blocks}
+                iconColor="coral"
+                onPress={() => navigation.navigate("AdminApps")}
+              />
               <Row
                 title={t("audit.title")}
                 icon={ScrollText}

@@ -1,7 +1,7 @@
+import { parseWebOrigin } from "@chancery/shared";
 import { useImperativeHandle, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import SystemWebView, { type WebViewNavigation } from "react-native-webview";
-import { parseWebOrigin } from "../../common/urls";
 import type { WebViewProps } from "../../components";
 
 function isUrlAllowed(
