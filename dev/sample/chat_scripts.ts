@@ -65,7 +65,7 @@ export const CHAT_SCRIPTS: ChatScript[] = [
       [
         1560,
         GRACE,
-        "David needs the revised forecast before the heads' meeting. Where are we?"
+        "David needs the revised budget forecast before the heads' meeting. Where are we?"
       ],
       [
         1555,

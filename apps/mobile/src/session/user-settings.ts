@@ -10,6 +10,7 @@ export interface UserSettings {
   hasRequestedNotificationPermission: boolean;
   isLockEnabled: boolean;
   hasOfferedLock: boolean;
+  recentSearches: string[];
 }
 
 const DEFAULT_SETTINGS: UserSettings = {
@@ -17,7 +18,8 @@ const DEFAULT_SETTINGS: UserSettings = {
   isNotificationPreviewEnabled: true,
   hasRequestedNotificationPermission: false,
   isLockEnabled: false,
-  hasOfferedLock: false
+  hasOfferedLock: false,
+  recentSearches: []
 };
 
 export function createUserSettingsStore(

@@ -1,6 +1,7 @@
 export * from "./chat-visibility";
 export * from "./ConversationAvatar";
 export * from "./LinkedText";
+export * from "./list/use-conversation-list";
 export {
   collapseWhitespace,
   describeContent,
@@ -9,6 +10,10 @@ export {
 export * from "./picker/use-conversation-picker";
 export * from "./picker/use-send-to-chats";
 export { useIsScreenVisible } from "./timeline/use-viewport-tracking";
-export { useUnreadMessageCount } from "./use-chat-records";
+export {
+  useConversationSubtitle,
+  useConversationTitle,
+  useUnreadMessageCount
+} from "./use-chat-records";
 export { messagePersonAction, useOpenDirectChat } from "./use-start-chat";
 export { useIsAppActive } from "./use-app-state";

@@ -1,4 +1,5 @@
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Search from "lucide-react-native/icons/search";
 import type { IconComponent } from "../../../components/ui";
 import type { TranslationKey } from "../../../i18n";
 import type { AppNavigation } from "../../../navigation";
@@ -20,6 +21,13 @@ interface ChatAction {
 
 /** From top to bottom, on the details screen of every chat. */
 export const chatActions: ChatAction[] = [
+  {
+    labelKey: "search.inChat",
+    icon: Search,
+    color: "blue",
+    onPress: (navigation, { conversationId, title }) =>
+      navigation.navigate("ChatSearch", { conversationId, title })
+  },
   {
     labelKey: "calendar.scheduleMeeting",
     icon: CalendarPlus,

@@ -1,8 +1,9 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import SquarePen from "lucide-react-native/icons/square-pen";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PagedList, Screen, SearchField } from "../../../components/ui";
+import { PagedList, Screen, SearchButton } from "../../../components/ui";
+import { useAppNavigation } from "../../../navigation";
 import { ConversationRow } from "../list/ConversationRow";
 import { useConversationList } from "../list/use-conversation-list";
 import { useDayKey } from "../use-app-state";
@@ -11,8 +12,8 @@ import { useStartChat } from "../use-start-chat";
 
 export function MessagesScreen(): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
-  const { query, ids } = useConversationList(searchText);
+  const navigation = useAppNavigation();
+  const { query, ids } = useConversationList("");
   const connectionHint = useConnectionHint();
   const dayKey = useDayKey();
   const startChat = useStartChat();
@@ -25,10 +26,9 @@ export function MessagesScreen(): ReactNode {
       subtitle={connectionHint}
       actions={[{ icon: SquarePen, ...newChatAction }]}
       toolbar={
-        <SearchField
-          label={t("chatScreens.list.search")}
-          value={searchText}
-          onChangeText={setSearchText}
+        <SearchButton
+          label={t("search.placeholder")}
+          onPress={() => navigation.navigate("Search")}
         />
       }
     >
@@ -39,9 +39,7 @@ export function MessagesScreen(): ReactNode {
         renderItem={({ id }) => <ConversationRow conversationId={id} />}
         empty={{
           icon: MessageCircle,
-          message: searchText
-            ? t("common.noMatches", { text: searchText })
-            : t("chatScreens.list.empty"),
+          message: t("chatScreens.list.empty"),
           action: newChatAction
         }}
       />

@@ -1,4 +1,5 @@
 import { hasMinimumRole } from "@chancery/shared";
+import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, Screen } from "../../../components/ui";
@@ -14,6 +15,7 @@ import {
 
 export function WorkbenchScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { role } = useCurrentUser();
   const sections = WORKBENCH_SECTIONS.map(name => ({
     name,
@@ -24,7 +26,18 @@ export function WorkbenchScreen(): ReactNode {
   })).filter(({ tiles }) => tiles.length > 0);
 
   return (
-    <Screen isScrollable variant="tab" title={t("common.tabs.Workbench")}>
+    <Screen
+      isScrollable
+      variant="tab"
+      title={t("common.tabs.Workbench")}
+      actions={[
+        {
+          icon: Search,
+          label: t("common.search"),
+          onPress: () => navigation.navigate("Search")
+        }
+      ]}
+    >
       {sections.map(({ name, tiles }) => (
         <TileGrid key={name} title={t(`workbench.sections.${name}`)}>
           {tiles.map(tile => (
