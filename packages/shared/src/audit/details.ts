@@ -26,6 +26,7 @@ function getValueLabels({
     role: admin.roles,
     status: admin.states,
     type: approvals.types,
+    kind: approvals.leave.kinds,
     rights: { ...flagNames, none: drive.sharing.noAccess }
   };
 }
