@@ -122,3 +122,10 @@ test("an upload cancelled while hashing creates no item", async context => {
   ]);
   assert.equal(phone.device.files.bytesByFileId.size, 0);
 });
+
+test("discarding a queued upload deletes its local copy", async context => {
+  const phone = await startPhone(context);
+  phone.device.network.setOnline(false);
+  phone.getSession().sendQueue.discardItem(phone.enqueueFile().id);
+  assert.equal(phone.device.files.bytesByFileId.size, 0);
+});

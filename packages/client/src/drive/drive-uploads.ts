@@ -66,6 +66,7 @@ export class DriveUploads {
       this.runUpload(upload, signal)
     );
     sendQueue.events.subscribe("sent", item => this.releaseFile(item));
+    sendQueue.events.subscribe("discarded", item => this.releaseFile(item));
   }
 
   enqueueUpload(file: LocalFile, target: DriveUploadTarget): void {
@@ -81,8 +82,7 @@ export class DriveUploads {
   }
 
   cancelUpload(fileId: string): void {
-    const item = this.sendQueue.removeItem(fileId);
-    if (item) this.releaseFile(item);
+    this.sendQueue.discardItem(fileId);
   }
 
   private releaseFile(item: QueueItem): void {

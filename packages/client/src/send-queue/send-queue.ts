@@ -37,7 +37,11 @@ interface Attempt {
 /** The persistent queue for every write that must survive being offline. */
 export class SendQueue {
   readonly store: StoreApi<QueueState>;
-  readonly events = new EventEmitter<{ sent: QueueItem; failed: QueueItem }>();
+  readonly events = new EventEmitter<{
+    sent: QueueItem;
+    failed: QueueItem;
+    discarded: QueueItem;
+  }>();
   private readonly queue: QueueStore;
   private readonly senders = new Map<QueueItemKind, Sender<never>>();
   private readonly attemptsByOrderingKey = new Map<string, Attempt>();
@@ -84,8 +88,10 @@ export class SendQueue {
 
   /** Cancels the item and deletes its local files. */
   discardItem(id: string): void {
-    for (const file of this.removeItem(id)?.files ?? [])
-      void this.options.files.deleteFile(file);
+    const item = this.removeItem(id);
+    if (!item) return;
+    for (const file of item.files) void this.options.files.deleteFile(file);
+    this.events.emit("discarded", item);
   }
 
   /** Cancels the item and keeps its local files, for a return to the editor. */
