@@ -3,6 +3,7 @@ import { uploadToDrive } from "@chancery/dev/server/drive_caller";
 import type { Page } from "@playwright/test";
 import {
   createApprovalOffice,
+  decideRequest,
   EXAMPLE_TRIP,
   listInboxIds,
   submitRequest
@@ -247,4 +248,24 @@ test("a tap on the notification of a new request opens it", async ({
     /Business trip.*is waiting for your decision/
   );
   await expect(getVisibleText(page, "Hangzhou · 3 days")).toBeVisible();
+});
+
+test("the applicant cancels an approved trip, and its history keeps the approvals", async ({
+  server,
+  openApp
+}) => {
+  const { applicant, first, second } = await createApprovalOffice(server);
+  const request = await submitRequest(applicant, "trip", {
+    ...EXAMPLE_TRIP,
+    start: "2127-03-17",
+    end: "2127-03-18"
+  });
+  await decideRequest(first, request);
+  await decideRequest(second, request);
+  const page = await openApp(applicant);
+  await openTile(page, "Trips");
+  await pressButton(page, /Hangzhou/);
+  await confirmDecision(page, "Cancel request");
+  await expect(getVisibleText(page, /^Cancelled /)).toBeVisible();
+  await expect(getVisibleText(page, "Approved")).toHaveCount(2);
 });

@@ -74,12 +74,9 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
 
   function storeRequest(request: ApprovalRequest) {
     requestsById.set(request.id, request);
-    context.sendToUsers(
+    context.publishChange(
       [request.applicantId, ...request.steps.map(step => step.approverId)],
-      {
-        type: "topic.change",
-        data: { topic: "approvals" }
-      }
+      "approvals"
     );
     return request;
   }
@@ -102,6 +99,7 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
       createdAt: getNow(),
       submittedAt: null,
       closedAt: null,
+      cancellableUntil: null,
       steps: [],
       files: []
     };

@@ -8,7 +8,8 @@ import {
   type RouteName,
   type RouteResponse,
   type Routes,
-  type ServerFrame
+  type ServerFrame,
+  type Topic
 } from "@chancery/shared";
 import type { z } from "zod";
 
@@ -60,6 +61,8 @@ export class FakeContext {
   readonly connections = new Set<FakeConnection>();
   /** The newest code that the real server would have mailed to each address. */
   readonly codesByEmail = new Map<string, string>();
+  /** The content that counts as stored, for an instant upload. */
+  readonly uploadProofsBySha256 = new Map<string, string>();
   private clockOffsetMs = 0;
 
   getTime() {
@@ -74,6 +77,10 @@ export class FakeContext {
     const user = this.users.get(id);
     if (!user) throw createNotFoundError("User", id);
     return user;
+  }
+
+  publishChange(userIds: string[], topic: Topic) {
+    this.sendToUsers(userIds, { type: "topic.change", data: { topic } });
   }
 
   sendToUsers(

@@ -3,6 +3,7 @@ import { ApiError, createFieldError } from "@chancery/shared";
 import { FakeServer } from "@chancery/test/fake/fake_server";
 import { createMemoryDevice } from "@chancery/test/support/memory_device";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setAppState } from "./support/app-state";
 import {
   fillField,
   openTab,
@@ -179,4 +180,17 @@ test("a queued request that the server refuses is reported and can be edited", a
   await pressButton(/Hangzhou/);
   await pressButton("Edit");
   expect(await screen.findByDisplayValue("Bridge survey")).toBeVisible();
+});
+
+test("opening a request dismisses its notification", async () => {
+  const { server, applicant, request } = await createOffice("pending");
+  const { platform } = await renderSignedInApp({ server, user: applicant });
+  await setAppState("active");
+  await platform.notifications.showNotification({
+    id: `approval:${request.id}`,
+    target: { category: "approval", recordId: request.id }
+  });
+  expect(platform.notifications.shownById.size).toBe(1);
+  await openTrip();
+  await waitFor(() => expect(platform.notifications.shownById.size).toBe(0));
 });

@@ -7,7 +7,7 @@ import {
   setUnitAllowance
 } from "../service/approvals/allowances";
 import { listChains, setChain } from "../service/approvals/chains";
-import { decideRequest, withdrawRequest } from "../service/approvals/decisions";
+import { decideRequest } from "../service/approvals/decisions";
 import {
   getDelegations,
   removeDelegation,
@@ -20,6 +20,10 @@ import {
 } from "../service/approvals/inbox";
 import { resolveApprovalPlans } from "../service/approvals/plans";
 import { deleteDraft, saveRequest } from "../service/approvals/submission";
+import {
+  cancelRequest,
+  withdrawRequest
+} from "../service/approvals/withdrawals";
 import type { RouteHandlers } from "./http/route_handlers";
 
 export const approvalsRouter: RouteHandlers<typeof approvalsRoutes> = {
@@ -33,6 +37,8 @@ export const approvalsRouter: RouteHandlers<typeof approvalsRoutes> = {
     deleteDraft(context, actor, params.id),
   withdrawApprovalRequest: ({ context, actor, params }) =>
     withdrawRequest(context, actor, params.id),
+  cancelApprovalRequest: ({ context, actor, params }) =>
+    cancelRequest(context, actor, params.id),
   decideApprovalRequest: ({ context, actor, params, body }) =>
     decideRequest(context, actor, params.id, body),
   countPendingApprovals: ({ context, actor }) =>

@@ -66,6 +66,14 @@ export const approvalsRoutes = defineRoutes("approvals", {
     params: idParamsSchema,
     response: approvalRequestSchema
   },
+  cancelApprovalRequest: {
+    summary: "Cancel an approved leave or trip before it starts",
+    method: "POST",
+    path: "/approvals/{id}/cancel",
+    access: "staff",
+    params: idParamsSchema,
+    response: approvalRequestSchema
+  },
   decideApprovalRequest: {
     summary: "Approve or reject the waiting step",
     method: "POST",

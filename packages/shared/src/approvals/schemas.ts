@@ -96,6 +96,8 @@ export const approvalRequestSchema = requestFieldsSchema.extend({
   applicantUnitName: z.string(),
   submittedAt: instantSchema.nullable(),
   closedAt: instantSchema.nullable(),
+  /** The start of an approved leave or trip. */
+  cancellableUntil: instantSchema.nullable(),
   steps: z.array(approvalStepSchema),
   /** Describes every URL in `formData`, `attachments` and `steps`. */
   files: z.array(attachmentSchema)

@@ -30,3 +30,10 @@ export function getDecidableStep(
 export function isRequestWithdrawable(request: ApprovalRequest): boolean {
   return getWaitingStep(request)?.order === 1;
 }
+
+export function isRequestCancellable(
+  { cancellableUntil }: ApprovalRequest,
+  now: Date
+): boolean {
+  return cancellableUntil !== null && now < new Date(cancellableUntil);
+}

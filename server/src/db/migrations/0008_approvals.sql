@@ -13,7 +13,9 @@ CREATE TABLE approval_requests (
   created_at timestamptz NOT NULL,
   -- The last save of a draft, and then the submission.
   saved_at timestamptz NOT NULL,
-  closed_at timestamptz
+  closed_at timestamptz,
+  -- The start of an approved leave or trip.
+  cancellable_until timestamptz
 );
 CREATE INDEX approval_requests_applicant ON approval_requests (applicant_id, saved_at, id);
 

@@ -38,7 +38,7 @@ export function selectRequest(
   now: Date
 ): Promise<ApprovalRequest | null> {
   return database.oneOrNone(
-    `SELECT ${REQUEST_COLUMNS}, units.name AS applicant_unit_name, request.closed_at,
+    `SELECT ${REQUEST_COLUMNS}, units.name AS applicant_unit_name, request.closed_at, request.cancellable_until,
        CASE WHEN request.status <> 'draft' THEN request.saved_at END AS submitted_at,
        ${STEP_LIST} AS steps, ${buildAttachmentListSql("approval_request", "request.id")} AS files
      FROM ${USERS_WITH_UNITS} JOIN approval_requests request ON request.applicant_id = users.id
@@ -121,12 +121,14 @@ export async function closeRequest(
   transaction: Transaction,
   id: string,
   status: Exclude<RequestStatus, "draft" | "pending">,
-  now: Date
+  now: Date,
+  cancellableUntil: Date | null = null
 ): Promise<void> {
   await transaction.none(
-    `UPDATE approval_requests SET status = $(status), closed_at = $(now) WHERE id = $(id);
+    `UPDATE approval_requests
+     SET status = $(status), closed_at = $(now), cancellable_until = $(cancellableUntil) WHERE id = $(id);
      UPDATE approval_steps SET closed_at = $(now) WHERE request_id = $(id) AND closed_at IS NULL`,
-    { id, status, now }
+    { id, status, now, cancellableUntil }
   );
 }
 

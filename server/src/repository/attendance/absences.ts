@@ -16,6 +16,16 @@ export async function insertAbsence(
   );
 }
 
+export async function deleteAbsence(
+  transaction: Queryable,
+  requestId: string
+): Promise<void> {
+  await transaction.none(
+    "DELETE FROM attendance_absences WHERE request_id = $(requestId)",
+    { requestId }
+  );
+}
+
 export function selectAbsences(
   database: Queryable,
   filter: DateRangeFilter

@@ -2,7 +2,6 @@ import {
   ApiError,
   createForbiddenError,
   getDecidableStep,
-  isRequestWithdrawable,
   type ApprovalRequest,
   type ApprovalStep,
   type DecisionInput
@@ -113,40 +112,17 @@ export function decideRequest(
       await closeRequest(transaction, id, "rejected", now);
       await hooks.releaseRequest?.(transaction, id);
     } else if (step.order === request.steps.length) {
-      await closeRequest(transaction, id, "approved", now);
-      await hooks.applyApproval?.(context, transaction, {
+      const approval = {
         ...request.formData,
         requestId: id,
         userId: request.applicantId
-      });
+      };
+      const absenceStart = await hooks.getAbsenceStart?.(transaction, approval);
+      await closeRequest(transaction, id, "approved", now, absenceStart);
+      await hooks.applyApproval?.(context, transaction, approval);
     } else {
       await advanceToNextStep(transaction, id, now);
     }
-    return publishRequestChange(context, transaction, request);
-  });
-}
-
-export function withdrawRequest(
-  context: ServerContext,
-  actor: Actor,
-  id: string
-): Promise<ApprovalRequest> {
-  return runInTransaction(context.database, async transaction => {
-    const request = await lockReadableRequest(context, transaction, actor, id);
-    if (request.applicantId !== actor.id)
-      throw createForbiddenError(
-        `Only the applicant can withdraw request ${id}`
-      );
-    if (request.status === "withdrawn") return request;
-    if (!isRequestWithdrawable(request))
-      throw new ApiError(
-        409,
-        "request_not_withdrawable",
-        `The first step of request ${id} is not pending`
-      );
-
-    await closeRequest(transaction, id, "withdrawn", context.clock.now());
-    await getRequestHooks(request.type).releaseRequest?.(transaction, id);
     return publishRequestChange(context, transaction, request);
   });
 }

@@ -19,7 +19,20 @@ function listParticipantIds({ applicantId, steps }: ApprovalRequest): string[] {
   return [applicantId, ...reachedSteps.flatMap(listStepUserIds)];
 }
 
-function sendNotifications(
+function notifyCancellation(
+  hub: SocketHub,
+  { id, type, applicant, steps }: ApprovalRequest
+): void {
+  const target: NotificationTarget = { category: "approval", recordId: id };
+  hub.dismissNotification([applicant.id], target);
+  hub.showNotification([...new Set(steps.flatMap(listStepUserIds))], {
+    target,
+    template: "request_cancelled",
+    params: { type, name: applicant.name }
+  });
+}
+
+function notifyStepChange(
   hub: SocketHub,
   previous: ApprovalRequest,
   current: ApprovalRequest
@@ -59,7 +72,9 @@ export async function publishRequestChange(
       [previous, current].flatMap(listParticipantIds),
       "approvals"
     );
-    sendNotifications(context.hub, previous, current);
+    if (previous.status === "approved" && current.status === "withdrawn")
+      notifyCancellation(context.hub, current);
+    else notifyStepChange(context.hub, previous, current);
   });
   return current;
 }

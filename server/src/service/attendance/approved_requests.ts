@@ -7,7 +7,10 @@ import {
 } from "@chancery/shared";
 import type { ServerContext } from "../../context";
 import type { Queryable, Transaction } from "../../db/database";
-import { insertAbsence } from "../../repository/attendance/absences";
+import {
+  deleteAbsence,
+  insertAbsence
+} from "../../repository/attendance/absences";
 import { insertPunch } from "../../repository/attendance/punches";
 import { convertToInstant } from "../../time_zones";
 import { loadSchedule, type ScheduledDay } from "./schedule";
@@ -66,6 +69,15 @@ export async function recordApprovedTrip(
     first: { date: start, half: "morning" },
     last: { date: end, half: "afternoon" }
   });
+  publishAfterCommit(context, transaction, userId);
+}
+
+export async function removeApprovedAbsence(
+  context: ServerContext,
+  transaction: Transaction,
+  { requestId, userId }: ApprovedRequest
+): Promise<void> {
+  await deleteAbsence(transaction, requestId);
   publishAfterCommit(context, transaction, userId);
 }
 

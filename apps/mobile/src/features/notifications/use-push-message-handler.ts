@@ -6,16 +6,13 @@ import { useSession } from "../../hooks";
 import { usePlatform, type PushMessage } from "../../platform";
 import { useChatVisibility } from "../chat";
 import { ChatNotificationTracker } from "./chat-notification-tracker";
+import { getNotificationId } from "./notification-id";
 import {
   formatChatNotification,
   formatServerNotification,
   type NotificationText
 } from "./notification-text";
 import { useNotificationBuilder } from "./use-notification-builder";
-
-function getNotificationId({ category, recordId }: NotificationTarget): string {
-  return `${category}:${recordId}`;
-}
 
 /** Cancels a chat's notification once its message is no longer unread. */
 function useChatNotificationTracker(): ChatNotificationTracker {

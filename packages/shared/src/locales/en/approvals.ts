@@ -146,6 +146,11 @@ export const approvals = {
       withdraw: "Withdraw",
       withdrawQuestion: "Withdraw this request?",
       withdrawMessage: "You can copy it to a new draft afterwards.",
+      cancel: "Cancel request",
+      cancelQuestion: "Cancel this approved request?",
+      cancelMessage:
+        "You are expected at work on these days again, and any leave returns to your balance. Its approvers are told.",
+      keep: "Keep it",
       copyToDraft: "Copy to a new draft"
     },
     speech: {
@@ -157,6 +162,7 @@ export const approvals = {
     history: {
       title: "History",
       submitted: "Submitted {{time}}",
+      cancelled: "Cancelled {{time}}",
       waitingSince: "Since {{time}}",
       deputy: "Deputy: {{name}}",
       actedFor: "For {{name}}",
@@ -266,6 +272,8 @@ export const approvals = {
     request_withdrawn: "The applicant has withdrawn this request.",
     request_not_withdrawable:
       "This request can no longer be withdrawn, because its first step has been decided.",
+    request_not_cancellable:
+      "Only an approved leave or trip that has not started can be cancelled.",
     request_already_submitted: "This request has already been submitted.",
     deputy_is_self: "Choose someone other than yourself.",
     delegation_in_past: "Choose today or a later day.",
@@ -280,6 +288,10 @@ export const approvals = {
     request_approved: {
       title: "$t(approvals.types.{{type}})",
       body: "Your request was approved."
+    },
+    request_cancelled: {
+      title: "$t(approvals.types.{{type}})",
+      body: "{{name}} cancelled this after it was approved."
     },
     request_rejected: {
       title: "$t(approvals.types.{{type}})",

@@ -138,6 +138,11 @@ export const approvals: typeof english = {
       withdraw: "撤回",
       withdrawQuestion: "撤回此申请？",
       withdrawMessage: "撤回后可复制为新草稿。",
+      cancel: "撤销申请",
+      cancelQuestion: "撤销这项已通过的申请？",
+      cancelMessage:
+        "撤销后，相应日期需正常出勤，已占用的假期将退回余额，审批人会收到通知。",
+      keep: "保留",
       copyToDraft: "复制为新草稿"
     },
     speech: {
@@ -149,6 +154,7 @@ export const approvals: typeof english = {
     history: {
       title: "审批记录",
       submitted: "{{time}} 提交",
+      cancelled: "{{time}} 撤销",
       waitingSince: "{{time}} 送达",
       deputy: "代理人：{{name}}",
       actedFor: "代{{name}}审批",
@@ -248,6 +254,7 @@ export const approvals: typeof english = {
     step_not_waiting: "此环节已处理。",
     request_withdrawn: "申请人已撤回此申请。",
     request_not_withdrawable: "第一个环节已处理，无法撤回。",
+    request_not_cancellable: "只能撤销已通过且尚未开始的请假或出差。",
     request_already_submitted: "此申请已提交。",
     deputy_is_self: "不能选择自己。",
     delegation_in_past: "请选择今天或之后的日期。",
@@ -262,6 +269,10 @@ export const approvals: typeof english = {
     request_approved: {
       title: "$t(approvals.types.{{type}})",
       body: "你的申请已通过。"
+    },
+    request_cancelled: {
+      title: "$t(approvals.types.{{type}})",
+      body: "{{name}}撤销了已通过的申请。"
     },
     request_rejected: {
       title: "$t(approvals.types.{{type}})",

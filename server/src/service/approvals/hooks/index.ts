@@ -3,17 +3,24 @@ import type {
   RequestType,
   SubmittedForms
 } from "@chancery/shared";
+import { convertToInstant } from "../../../time_zones";
 import {
   assertCorrectionAcceptable,
   recordApprovedCorrection,
   recordApprovedTrip
 } from "../../attendance/approved_requests";
+import { loadWorkCalendars } from "../../attendance/schedule";
 import { documentHooks } from "./document";
 import { leaveHooks } from "./leave";
 import type { RequestHooks } from "./types";
 
 const tripHooks: RequestHooks<SubmittedForms["trip"]> = {
-  applyApproval: recordApprovedTrip
+  applyApproval: recordApprovedTrip,
+  async getAbsenceStart(transaction, { userId, start }) {
+    const getCalendar = await loadWorkCalendars(transaction, userId);
+    const { dayStart, timeZone } = getCalendar(start);
+    return convertToInstant(start, dayStart, timeZone);
+  }
 };
 
 const correctionHooks: RequestHooks<PunchCorrection> = {

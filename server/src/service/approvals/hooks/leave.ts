@@ -167,5 +167,6 @@ export const leaveHooks: RequestHooks<ParsedLeave, CompleteLeave> = {
       ...leave,
       halfDays: getLeaveBounds(leave)
     }),
+  getAbsenceStart: (_transaction, leave) => new Date(leave.start),
   releaseRequest: deleteLeaveReservation
 };

@@ -25,6 +25,11 @@ export interface RequestHooks<Parsed = RequestFormData, Complete = Parsed> {
     transaction: Transaction,
     request: Complete & { requestId: string; userId: string }
   ): Promise<void>;
-  /** Undoes `prepareSubmission` after a rejection or withdrawal. */
+  /** For a type that records an absence: its start, until which the applicant can cancel it. */
+  getAbsenceStart?(
+    transaction: Transaction,
+    request: Complete & { userId: string }
+  ): Date | Promise<Date>;
+  /** Undoes `prepareSubmission` after a rejection, withdrawal or cancellation. */
   releaseRequest?(transaction: Transaction, requestId: string): Promise<void>;
 }

@@ -84,6 +84,10 @@ export function RequestHistory({
   const { t, formatDateTime } = useLocalizer();
   const { applicant, status, steps, createdAt, submittedAt, closedAt } =
     request;
+  const isWithdrawn = status === "withdrawn";
+  const shownSteps = isWithdrawn
+    ? steps.filter(step => step.decision !== "pending")
+    : steps;
   return (
     <Timeline title={t("approvals.history.title")}>
       <TimelineItem
@@ -93,26 +97,30 @@ export function RequestHistory({
         })}
         isLast={false}
       />
-      {status === "withdrawn" && closedAt ? (
+      {shownSteps.map(step => {
+        const Step = step.decision === "pending" ? UndecidedStep : DecidedStep;
+        return (
+          <Step
+            key={step.id}
+            request={request}
+            step={step}
+            isLast={!isWithdrawn && step.order === steps.length}
+          />
+        );
+      })}
+      {isWithdrawn && closedAt !== null && (
         <TimelineItem
           person={applicant}
-          caption={formatDateTime(closedAt)}
+          caption={
+            shownSteps.length > 0
+              ? t("approvals.history.cancelled", {
+                  time: formatDateTime(closedAt)
+                })
+              : formatDateTime(closedAt)
+          }
           trailing={<RequestStatusPill status="withdrawn" />}
           isLast
         />
-      ) : (
-        steps.map(step => {
-          const Step =
-            step.decision === "pending" ? UndecidedStep : DecidedStep;
-          return (
-            <Step
-              key={step.id}
-              request={request}
-              step={step}
-              isLast={step.order === steps.length}
-            />
-          );
-        })
       )}
     </Timeline>
   );

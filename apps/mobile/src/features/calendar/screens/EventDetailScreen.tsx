@@ -1,4 +1,4 @@
-import type { EventDetail } from "@chancery/shared";
+import { formatEventRecordId, type EventDetail } from "@chancery/shared";
 import Bell from "lucide-react-native/icons/bell";
 import Eye from "lucide-react-native/icons/eye";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -22,6 +22,7 @@ import { useApiQuery, useSession } from "../../../hooks";
 import { useFormatters } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { spacing } from "../../../styles";
+import { useDismissNotification } from "../../notifications";
 import { EventActions } from "../detail/EventActions";
 import { ParticipantList } from "../detail/ParticipantList";
 import { describeReminder, useEventText } from "../event-text";
@@ -38,6 +39,12 @@ export function EventDetailScreen({
     params: { id: eventId },
     query: { date }
   });
+  // A notification is about either the series or one occurrence.
+  useDismissNotification({ category: "calendar", recordId: eventId }, query);
+  useDismissNotification(
+    { category: "calendar", recordId: formatEventRecordId({ eventId, date }) },
+    query
+  );
   const data =
     query.data ?? (query.error?.status === 404 ? undefined : listedEvent);
   return (
