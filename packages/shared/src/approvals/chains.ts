@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idSchema } from "../core";
 import { userSummarySchema, type UserSummary } from "../directory";
+import { dayCountSchema } from "./leave-days";
 import {
   MAX_APPROVAL_STEPS,
   MAX_EXPENSE_ITEMS,
@@ -23,13 +24,7 @@ const chainStepFieldsSchema = z.object({
     .max(MAX_MONEY_AMOUNT * MAX_EXPENSE_ITEMS)
     .nullable()
     .default(null),
-  aboveDays: z
-    .number()
-    .min(0)
-    .max(MAX_REQUEST_SPAN_DAYS)
-    .multipleOf(0.5, "half_day_steps")
-    .nullable()
-    .default(null)
+  aboveDays: dayCountSchema.max(MAX_REQUEST_SPAN_DAYS).nullable().default(null)
 });
 
 /** A step has one source of its approver. With thresholds, it applies once either is exceeded. */

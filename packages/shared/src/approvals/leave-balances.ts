@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { workCalendarSchema } from "../attendance";
 import { localDateSchema } from "../core";
+import { dayCountSchema } from "./leave-days";
 
 const MAX_ALLOWANCE_DAYS = 366;
 
@@ -22,12 +23,7 @@ export const leaveAllowanceSchema = z.object({
   kind: leaveKindSchema,
   fromYear: z.int().min(1900).max(2199),
   /** Null means no limit. */
-  days: z
-    .number()
-    .min(0)
-    .max(MAX_ALLOWANCE_DAYS)
-    .multipleOf(0.5, "half_day_steps")
-    .nullable()
+  days: dayCountSchema.max(MAX_ALLOWANCE_DAYS).nullable()
 });
 export type LeaveAllowance = z.infer<typeof leaveAllowanceSchema>;
 

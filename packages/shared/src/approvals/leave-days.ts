@@ -1,5 +1,7 @@
 import { z } from "zod";
 import {
+  isHalfDayAtOrBefore,
+  isHalfDayBetween,
   isWorkingDay,
   type DayHalf,
   type HalfDay,
@@ -10,6 +12,12 @@ import { MAX_REQUEST_SPAN_DAYS } from "./limits";
 
 export const leaveHalfSchema = z.enum(["morning", "afternoon"]);
 
+/** A number of days in half-day steps. `multipleOf` would also accept values that are merely close to a step. */
+export const dayCountSchema = z
+  .number()
+  .min(0)
+  .refine(days => Number.isInteger(days * 2), "half_day_steps");
+
 /** The first and the last half-day of a leave, both included. */
 export type LeaveSpan = {
   startDate: string;
@@ -17,11 +25,6 @@ export type LeaveSpan = {
   endDate: string;
   endHalf: DayHalf;
 };
-
-function isNotAfter(earlier: HalfDay, later: HalfDay): boolean {
-  if (earlier.date !== later.date) return earlier.date < later.date;
-  return earlier.half === "morning" || later.half === "afternoon";
-}
 
 export function getLeaveBounds(
   span: LeaveSpan
@@ -33,12 +36,11 @@ export function getLeaveBounds(
 }
 
 export function isLeaveSpanOrdered(span: LeaveSpan): boolean {
-  return isNotAfter(...getLeaveBounds(span));
+  return isHalfDayAtOrBefore(...getLeaveBounds(span));
 }
 
 export function isInLeaveSpan(span: LeaveSpan, halfDay: HalfDay): boolean {
-  const [first, last] = getLeaveBounds(span);
-  return isNotAfter(first, halfDay) && isNotAfter(halfDay, last);
+  return isHalfDayBetween(halfDay, ...getLeaveBounds(span));
 }
 
 export function listWorkingHalfDays(

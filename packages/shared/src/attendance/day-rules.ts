@@ -5,7 +5,7 @@ import {
   type DayAbsence
 } from "./day-schemas";
 import type { PunchResult, PunchType } from "./schemas";
-import type { DayHalf, HalfDay } from "./work-calendar";
+import { isHalfDayBetween, type DayHalf, type HalfDay } from "./work-calendar";
 
 const LATE_GRACE_SECONDS = 60;
 
@@ -37,11 +37,6 @@ export interface PunchFacts {
   isMocked: boolean;
 }
 
-function isAtOrBefore(first: HalfDay, second: HalfDay): boolean {
-  if (first.date !== second.date) return first.date < second.date;
-  return first.half === "morning" || second.half === "afternoon";
-}
-
 /** Only an active account's working day has absences. Leave taken during a trip counts as leave. */
 export function getDayAbsence(
   { date, isWorkingDay, isActive }: DayPlan,
@@ -49,10 +44,8 @@ export function getDayAbsence(
 ): DayAbsence {
   function getKind(half: DayHalf): AbsenceKind | null {
     const kinds = absences
-      .filter(
-        ({ first, last }) =>
-          isAtOrBefore(first, { date, half }) &&
-          isAtOrBefore({ date, half }, last)
+      .filter(({ first, last }) =>
+        isHalfDayBetween({ date, half }, first, last)
       )
       .map(absence => absence.kind);
     return kinds.includes("leave") ? "leave" : (kinds[0] ?? null);

@@ -78,3 +78,19 @@ export interface HalfDay {
   date: string;
   half: DayHalf;
 }
+
+export function isHalfDayAtOrBefore(first: HalfDay, second: HalfDay): boolean {
+  if (first.date !== second.date) return first.date < second.date;
+  return first.half === "morning" || second.half === "afternoon";
+}
+
+/** Includes both `first` and `last`. */
+export function isHalfDayBetween(
+  halfDay: HalfDay,
+  first: HalfDay,
+  last: HalfDay
+): boolean {
+  return (
+    isHalfDayAtOrBefore(first, halfDay) && isHalfDayAtOrBefore(halfDay, last)
+  );
+}

@@ -34,9 +34,16 @@ function isSupportedYear(isoDate: string): boolean {
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-/** ISO 8601 with any offset. Responses always use UTC. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
+function addMissingSeconds(instant: string): string {
+  return instant.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00");
+}
+
+/** ISO 8601 with any offset. The parsed value is in UTC, because PostgreSQL refuses some valid offsets and fractions. */
+export const instantSchema = z
+  .string()
+  .overwrite(addMissingSeconds)
+  .check(z.iso.datetime({ offset: true, abort: true }))
+  .overwrite(instant => new Date(instant).toISOString())
   .refine(isSupportedYear, "date_out_of_range");
 /** `yyyy-MM-dd` */
 export const localDateSchema = z.iso
