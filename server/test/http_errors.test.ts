@@ -23,6 +23,17 @@ test("malformed JSON answers 400", async () => {
   assert.deepEqual(await readError(response), [400, "malformed_request"]);
 });
 
+test("a body that is not declared as JSON is refused instead of ignored", async () => {
+  const { admin } = server;
+  const response = await admin.sendRequest(
+    "PATCH",
+    `/admin/users/${admin.id}`,
+    { title: "Clerk" },
+    { "Content-Type": "text/plain" }
+  );
+  assert.deepEqual(await readError(response), [400, "malformed_request"]);
+});
+
 test("an oversized body answers 413", async () => {
   const response = await server.anonymous.sendRequest("POST", "/auth/login", {
     login: "a".repeat(MAX_JSON_BODY_BYTES)

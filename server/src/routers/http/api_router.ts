@@ -1,4 +1,5 @@
 import {
+  ApiError,
   BINARY,
   createForbiddenError,
   hasMinimumRole,
@@ -59,6 +60,13 @@ async function parseBody(
       declaredSize: contentLength ? Number(contentLength) : null
     } satisfies BinaryRequest;
   }
+  // Otherwise the body would be ignored, and a PATCH would succeed without changing anything.
+  if (!request.is("json"))
+    throw new ApiError(
+      400,
+      "malformed_request",
+      "This route requires a body with Content-Type application/json"
+    );
   await readJsonBody(request, response);
   return parseInput(route.body, request.body ?? {});
 }
