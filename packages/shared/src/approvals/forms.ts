@@ -91,7 +91,7 @@ export const tripFormSchema = z
 
 export const documentFormSchema = z.object({
   title: lineSchema.min(1),
-  /** A drive item. */
+  /** A drive item, or an attachment. */
   fileId: idSchema,
   note: textSchema.default(""),
   /** The route that the applicant picked. If it is empty, the unit's chain applies. */

@@ -142,6 +142,12 @@ export type CreateDriveFolderInput = z.infer<
   typeof createDriveFolderInputSchema
 >;
 
+/** A number or a boolean is stored as its text. */
+const attributeValueSchema = z
+  .union([z.string(), z.number(), z.boolean()])
+  .transform(String)
+  .pipe(driveAttributeTextSchema);
+
 export const updateDriveItemInputSchema = z
   .object({
     name: fileNameSchema,
@@ -152,7 +158,7 @@ export const updateDriveItemInputSchema = z
       .overwrite(removeDuplicates)
       .max(MAX_DRIVE_TAG_COUNT),
     attributes: z
-      .record(driveAttributeTextSchema, driveAttributeTextSchema)
+      .record(driveAttributeTextSchema, attributeValueSchema)
       .refine(
         attributes =>
           Object.keys(attributes).length <= MAX_DRIVE_CATEGORY_COUNT,

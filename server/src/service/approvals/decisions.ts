@@ -76,12 +76,7 @@ async function recordDecision(
     actor,
     { type: "approval_request", id: step.requestId },
     input.voiceUrl ? [input.voiceUrl] : [],
-    // Recorders also write audio into .mp4 and .webm containers.
-    {
-      field: "voiceUrl",
-      kinds: ["audio", "video"],
-      maxBytes: MAX_VOICE_OPINION_BYTES
-    }
+    { field: "voiceUrl", maxBytes: MAX_VOICE_OPINION_BYTES }
   );
   await updateStepDecision(transaction, {
     id: step.id,
