@@ -5,7 +5,7 @@ import pgPromise, {
   type ITask
 } from "pg-promise";
 
-const POOL_SIZE = 12;
+const DEFAULT_POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 30_000;
 
 export type Database = IDatabase<object>;
@@ -56,10 +56,13 @@ typeOverrides.setTypeParser(types.builtins.INT8, Number);
  * Rows arrive in the API's representation: camelCase keys, `timestamptz` as an ISO string,
  * `date` as `yyyy-MM-dd` and `bigint` as a number. Cast `date[]` to `text[]` in the query.
  */
-export function openDatabase(connectionString: string): Database {
+export function openDatabase(
+  connectionString: string,
+  poolSize = DEFAULT_POOL_SIZE
+): Database {
   const poolConfig = {
     connectionString,
-    max: POOL_SIZE,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     // JIT compilation takes longer than any of these queries runs.

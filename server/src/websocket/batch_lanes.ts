@@ -2,7 +2,7 @@ import { setImmediate as finishEventLoopPoll } from "node:timers/promises";
 import { ApiError } from "@chancery/shared";
 import { isStatementRefusal } from "../db/errors";
 
-const LANE_COUNT = 2;
+export const LANE_COUNT = 2;
 const MAX_BATCH_SIZE = 200;
 const MAX_PENDING_REQUESTS = 20_000;
 

@@ -19,7 +19,10 @@ export class SocketConnection {
   constructor(
     private readonly socket: WebSocket,
     private readonly stream: Duplex
-  ) {}
+  ) {
+    // ws answers each protocol ping itself, which also fills the buffer of a peer that does not read.
+    socket.on("ping", () => this.terminateIfStalled());
+  }
 
   get isOpen(): boolean {
     return this.socket.readyState === WebSocket.OPEN;
@@ -33,10 +36,7 @@ export class SocketConnection {
   sendSerialized(serializedFrame: Buffer): void {
     if (!this.isOpen) return;
     if (this.stream.writableCorked === 0) {
-      if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
-        this.socket.terminate();
-        return;
-      }
+      if (this.terminateIfStalled()) return;
       this.stream.cork();
       process.nextTick(uncorkStream, this.stream);
     }
@@ -45,6 +45,12 @@ export class SocketConnection {
 
   close(code: number): void {
     this.socket.close(code);
+  }
+
+  private terminateIfStalled(): boolean {
+    const isStalled = this.socket.bufferedAmount > MAX_BUFFERED_BYTES;
+    if (isStalled) this.socket.terminate();
+    return isStalled;
   }
 }
 

@@ -5,7 +5,12 @@ import {
   type ServerNotification,
   type Topic
 } from "@chancery/shared";
-import { serializeFrame, type SocketSession } from "./socket_connection";
+import { isRefetchFrame, RefetchThrottle } from "./refetch_throttle";
+import {
+  serializeFrame,
+  type SocketConnection,
+  type SocketSession
+} from "./socket_connection";
 
 /** A hub call in a form that can be repeated on another server. */
 export type HubEvent =
@@ -18,6 +23,7 @@ export class SocketHub {
   private readonly sessionsByUserId = new Map<string, Set<SocketSession>>();
   /** One list of revoked session ids for each authentication in progress. */
   private readonly revocationsDuringAuthentication = new Set<string[]>();
+  private readonly refetchThrottle = new RefetchThrottle();
   private relayEvent: ((event: HubEvent) => void) | null = null;
 
   /** `relayEvent` receives each call that other servers must repeat with `applyEvent`. */
@@ -126,14 +132,19 @@ export class SocketHub {
     frame: ServerFrame,
     excludedSession?: SocketSession
   ): void {
-    let serializedFrame: Buffer | undefined;
+    const connections: SocketConnection[] = [];
     for (const userId of new Set(userIds)) {
       for (const session of this.sessionsByUserId.get(userId) ?? []) {
-        if (session === excludedSession) continue;
-        serializedFrame ??= serializeFrame(frame);
-        session.connection.sendSerialized(serializedFrame);
+        if (session !== excludedSession) connections.push(session.connection);
       }
     }
+    if (connections.length === 0) return;
+    if (isRefetchFrame(frame))
+      return this.refetchThrottle.sendFrame(connections, frame);
+
+    const serializedFrame = serializeFrame(frame);
+    for (const connection of connections)
+      connection.sendSerialized(serializedFrame);
   }
 
   private closeLocalSessions(

@@ -7,10 +7,14 @@ import {
 } from "@chancery/shared";
 import { WebSocketServer } from "ws";
 import type { ServerContext } from "../context";
+import { openDatabase } from "../db/database";
+import { LANE_COUNT } from "./batch_lanes";
 import { FrameDispatcher } from "./frame_dispatcher";
 import { handleSocket } from "./socket_lifecycle";
 
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
+// One connection for each message lane and read lane, and one for recalls.
+const FRAME_POOL_SIZE = 2 * LANE_COUNT + 1;
 
 export interface SocketServer {
   close(): Promise<void>;
@@ -20,7 +24,9 @@ export function attachSocketServer(
   context: ServerContext,
   listener: Server
 ): SocketServer {
-  const dispatcher = new FrameDispatcher(context);
+  // Frames have their own pool, so chat continues while requests hold every other connection, as they can behind an import's lock.
+  const database = openDatabase(context.settings.DATABASE_URL, FRAME_POOL_SIZE);
+  const dispatcher = new FrameDispatcher({ ...context, database });
   const server = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -46,6 +52,7 @@ export function attachSocketServer(
       await new Promise(resolve => server.close(resolve));
       clearTimeout(deadline);
       await dispatcher.drainLanes();
+      await database.$pool.end();
     }
   };
 }
