@@ -5,6 +5,7 @@ import {
   EXAMPLE_RULE
 } from "@chancery/test/support/example_office";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import { listAuditEvents } from "@chancery/test/support/test_admin";
 import { createAttendanceDriver } from "@chancery/test/support/test_attendance";
 import readExcelFile from "read-excel-file/node";
 
@@ -155,6 +156,33 @@ test("opening a report is recorded for each person in it", async () => {
   const { team, member } = await createTeam();
   await findRow(team.id, member);
   assert.deepEqual(await listViewActions(member), ["attendance_viewed"]);
+});
+
+test("the audit log shows an opened report as one event", async () => {
+  const { team, member } = await createTeam();
+  await server.createUser({ unitId: team.id });
+  await findRow(team.id, member);
+  const events = await listAuditEvents(server.admin, {
+    category: "recordViews",
+    unitId: team.id
+  });
+  assert.deepEqual(
+    events.map(event => event.details),
+    [{ period: month, memberCount: 2 }]
+  );
+});
+
+test("the audit log of one person shows their part of an opened report", async () => {
+  const { team, member } = await createTeam();
+  await findRow(team.id, member);
+  const events = await listAuditEvents(server.admin, {
+    category: "recordViews",
+    userId: member.id
+  });
+  assert.deepEqual(
+    events.map(event => event.subject.id),
+    [member.id]
+  );
 });
 
 test("the export has the totals and their dates, and a name stays text", async () => {

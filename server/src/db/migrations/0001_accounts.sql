@@ -87,10 +87,12 @@ CREATE TABLE audit_events (
   -- The path of the affected unit at that time; it decides which admins see the event.
   unit_path_ids uuid[] NOT NULL,
   unit_path text NOT NULL,
-  details jsonb NOT NULL
+  details jsonb NOT NULL,
+  -- One person's part of an event about a whole unit. Only a query for that person lists it.
+  is_summarized boolean NOT NULL DEFAULT false
 );
-CREATE INDEX audit_events_at ON audit_events (at, id);
-CREATE INDEX audit_events_action ON audit_events (action, at);
+CREATE INDEX audit_events_at ON audit_events (at, id) WHERE NOT is_summarized;
+CREATE INDEX audit_events_action ON audit_events (action, at) WHERE NOT is_summarized;
 CREATE INDEX audit_events_subject ON audit_events (subject_user_id, at);
 CREATE INDEX audit_events_actor ON audit_events (actor_id, at);
-CREATE INDEX audit_events_unit ON audit_events USING gin (unit_path_ids);
+CREATE INDEX audit_events_unit ON audit_events USING gin (unit_path_ids) WHERE NOT is_summarized;

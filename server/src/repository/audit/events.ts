@@ -7,7 +7,7 @@ export type AuditEventInput = {
   actorId: string | null;
   /** What changed. Never chat, mail or file content, and never a secret. */
   details?: AuditDetails;
-} & ({ subjectUserId: string } | { unitId: string });
+} & ({ subjectUserId: string; isSummarized?: boolean } | { unitId: string });
 
 /** Call in the transaction of the audited change. An event belongs to `unitId`, or to its subject's unit. */
 export async function insertAuditEvents(
@@ -16,10 +16,11 @@ export async function insertAuditEvents(
   events: AuditEventInput[]
 ): Promise<void> {
   await transaction.none(
-    `INSERT INTO audit_events (at, action, actor_id, subject_user_id, unit_path_ids, unit_path, details)
-     SELECT $(at), action, "actorId", "subjectUserId", units.path_ids, units.path, coalesce(details, '{}')
+    `INSERT INTO audit_events (at, action, actor_id, subject_user_id, unit_path_ids, unit_path, details, is_summarized)
+     SELECT $(at), action, "actorId", "subjectUserId", units.path_ids, units.path, coalesce(details, '{}'),
+       coalesce("isSummarized", false)
      FROM jsonb_to_recordset($(events:json))
-       AS event (action text, "actorId" uuid, "subjectUserId" uuid, "unitId" uuid, details jsonb)
+       AS event (action text, "actorId" uuid, "subjectUserId" uuid, "unitId" uuid, details jsonb, "isSummarized" boolean)
      LEFT JOIN users ON users.id = event."subjectUserId"
      LEFT JOIN units ON units.id = coalesce(event."unitId", users.unit_id)`,
     { at, events }
@@ -68,7 +69,7 @@ export function selectAuditEvents(
      FROM audit_events
      WHERE unit_path_ids @> $(withinUnitIds)::uuid[]
        AND ($(actions) IS NULL OR action = ANY($(actions)))
-       AND ($(userId) IS NULL OR actor_id = $(userId) OR subject_user_id = $(userId))
+       AND (subject_user_id = $(userId) OR (NOT is_summarized AND ($(userId) IS NULL OR actor_id = $(userId))))
        AND ($(from) IS NULL OR at >= $(from))
        AND ($(to) IS NULL OR at < $(to))
        AND ${BEFORE_CURSOR_CONDITION}

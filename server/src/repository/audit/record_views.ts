@@ -18,7 +18,7 @@ export function selectRecentlyViewedUserIds(
 ): Promise<string[]> {
   return database.map(
     `SELECT subject_user_id FROM audit_events
-     WHERE actor_id = $(viewerId) AND at > $(since) AND action = $(action)
+     WHERE subject_user_id IS NOT NULL AND actor_id = $(viewerId) AND at > $(since) AND action = $(action)
        AND details ->> 'period' IS NOT DISTINCT FROM $(period)`,
     filter,
     (row: { subjectUserId: string }) => row.subjectUserId

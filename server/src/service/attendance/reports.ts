@@ -36,7 +36,7 @@ import {
 } from "./schedule";
 
 // Bounds memory, and the time for which a large report blocks other requests.
-const MEMBERS_PER_BATCH = 100;
+const MEMBERS_PER_BATCH = 20;
 
 export interface DetailedReportRow extends AttendanceReportRow {
   days: Pick<AttendanceDay, "date" | "figures">[];
@@ -148,7 +148,8 @@ export async function getAttendanceReport(
   await recordRecordViews(context, actor, {
     action: "attendance_viewed",
     userIds: rows.map(row => row.user.id),
-    period: params.month
+    period: params.month,
+    unitId: unit.id
   });
   return {
     ...params,
