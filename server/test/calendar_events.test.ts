@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { listLocalDates } from "@chancery/shared";
 import { testInServerTimeZones } from "@chancery/test/support/server_time_zones";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
 import {
@@ -105,6 +106,16 @@ test("a range with more than 20,000 occurrences is refused", async () => {
   const owner = await server.createUser();
   for (let index = 0; index < 12; index++)
     await createTestEvent(owner, { rrule: "daily" });
+  const query = { from: "2027-03-01T00:00:00Z", to: "2032-03-01T00:00:00Z" };
+  await assert.rejects(owner.call("listEvents", { query }), {
+    code: "too_many_occurrences"
+  });
+});
+
+test("a range whose occurrences repeat too many exceptions is refused", async () => {
+  const owner = await server.createUser();
+  const exceptions = listLocalDates("2040-01-01", "2049-12-31");
+  await createTestEvent(owner, { rrule: "daily", exceptions });
   const query = { from: "2027-03-01T00:00:00Z", to: "2032-03-01T00:00:00Z" };
   await assert.rejects(owner.call("listEvents", { query }), {
     code: "too_many_occurrences"

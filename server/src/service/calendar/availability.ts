@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import {
   addLocalDays,
   DEFAULT_WORK_CALENDAR,
@@ -15,6 +16,7 @@ import {
   selectEventsInRange,
   type EventRow
 } from "../../repository/calendar/events";
+import { splitIntoBatches } from "../../split_into_batches";
 import {
   convertToInstant,
   convertToLocal,
@@ -33,6 +35,17 @@ import {
 
 const SEARCH_WINDOW_MS = 14 * millisecondsInDay;
 const SLOT_STEP_MS = 15 * millisecondsInMinute;
+/** Small enough that expanding the series of 500 people does not delay other requests. */
+const EVENTS_PER_BATCH = 10;
+
+interface ExpandedEvent {
+  participantIds: string[];
+  /** Within the requested day. */
+  busyTimes: TimeSpan[];
+  /** Within the range that is searched for a free slot. */
+  blockedTimes: TimeSpan[];
+  hasConflict: boolean;
+}
 
 function roundUpToStep(timeMs: number): number {
   return Math.ceil(timeMs / SLOT_STEP_MS) * SLOT_STEP_MS;
@@ -89,11 +102,34 @@ function findFreeSlot(
   return slot.end <= range.end ? slot : null;
 }
 
+async function expandEvents(
+  events: EventRow[],
+  {
+    day,
+    proposal,
+    searchRange
+  }: Record<"day" | "proposal" | "searchRange", TimeSpan>
+): Promise<ExpandedEvent[]> {
+  const expandedEvents: ExpandedEvent[] = [];
+  for (const batch of splitIntoBatches(events, EVENTS_PER_BATCH)) {
+    await yieldToEventLoop();
+    for (const event of batch)
+      expandedEvents.push({
+        participantIds: listParticipantIds(event),
+        busyTimes: listOccurrences(event, day).map(({ start, end }) => ({
+          start,
+          end
+        })),
+        blockedTimes: listOccurrences(event, searchRange),
+        hasConflict: listOccurrences(event, proposal).length > 0
+      });
+  }
+  return expandedEvents;
+}
+
 function describePeople(
   userIds: string[],
-  events: EventRow[],
-  day: TimeSpan,
-  proposal: TimeSpan
+  events: ExpandedEvent[]
 ): Availability["people"] {
   const peopleById = new Map<string, Availability["people"][number]>(
     userIds.map(userId => [
@@ -101,13 +137,8 @@ function describePeople(
       { userId, busyTimes: [], hasConflict: false }
     ])
   );
-  for (const event of events) {
-    const busyTimes = listOccurrences(event, day).map(({ start, end }) => ({
-      start,
-      end
-    }));
-    const hasConflict = listOccurrences(event, proposal).length > 0;
-    for (const person of listParticipantIds(event).flatMap(
+  for (const { participantIds, busyTimes, hasConflict } of events) {
+    for (const person of participantIds.flatMap(
       id => peopleById.get(id) ?? []
     )) {
       person.busyTimes.push(...busyTimes);
@@ -151,15 +182,18 @@ export async function checkAvailability(
     ),
     loadDistinctCalendars(database, userIds, input.timeZone)
   ]);
-  const events = rows.filter(
-    event => event.id !== input.ignoredEventId && canSeeTimes(actor, event)
+  const events = await expandEvents(
+    rows.filter(
+      event => event.id !== input.ignoredEventId && canSeeTimes(actor, event)
+    ),
+    { day, proposal, searchRange }
   );
   const blockedTimes = [
-    ...events.flatMap(event => listOccurrences(event, searchRange)),
+    ...events.flatMap(event => event.blockedTimes),
     ...calendars.flatMap(calendar => listNonWorkingTimes(calendar, searchRange))
   ];
   return {
-    people: describePeople(userIds, events, day, proposal),
+    people: describePeople(userIds, events),
     freeSlot: findFreeSlot(blockedTimes, searchRange, getDurationMs(proposal))
   };
 }

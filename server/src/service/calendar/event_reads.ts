@@ -31,6 +31,8 @@ import {
   normalizeSpan
 } from "./occurrences";
 
+// Each occurrence repeats its attendees and exceptions. This keeps them below about 20 MB.
+const MAX_REPEATED_VALUE_COUNT = 500_000;
 const REMINDER_WINDOW_MS = 90 * millisecondsInDay;
 /** More than a phone can schedule, so that it can advance its window while offline. */
 const MAX_LISTED_REMINDERS = 150;
@@ -59,13 +61,21 @@ export async function listEvents(
 ): Promise<List<CalendarEntry>> {
   const range = normalizeSpan({ start: from, end: to });
   const items: CalendarEntry[] = [];
+  let repeatedValueCount = 0;
   for (const event of await selectEventsInRange(database, [userId], range)) {
-    items.push(...listEntries(actor, event, range));
-    if (items.length > MAX_LISTED_OCCURRENCES)
+    const entries = listEntries(actor, event, range);
+    items.push(...entries);
+    if (canSeeDetails(actor, event))
+      repeatedValueCount +=
+        entries.length * (event.attendeeIds.length + event.exceptions.length);
+    if (
+      items.length > MAX_LISTED_OCCURRENCES ||
+      repeatedValueCount > MAX_REPEATED_VALUE_COUNT
+    )
       throw new ApiError(
         400,
         "too_many_occurrences",
-        `The range between from and to holds more than ${MAX_LISTED_OCCURRENCES} occurrences`
+        `The range between from and to holds more than ${MAX_LISTED_OCCURRENCES} occurrences, or more than ${MAX_REPEATED_VALUE_COUNT} of their attendeeIds and exceptions`
       );
   }
   return { items: items.sort(compareSpans) };
