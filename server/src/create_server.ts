@@ -8,7 +8,8 @@ import type { ServerContext } from "./context";
 import { DocumentConverter } from "./converter/document_converter";
 import { openDatabase } from "./db/database";
 import { runMigrations } from "./db/migrate";
-import { jobHandlers } from "./outbox";
+import { allJobHandlers } from "./outbox";
+import type { JobHandler } from "./outbox/job_definitions";
 import { JobQueue } from "./outbox/job_queue";
 import { RateLimiter } from "./rate_limiter";
 import { createHttpApp } from "./routers/http/app";
@@ -24,10 +25,13 @@ const SOCKET_IDLE_TIMEOUT_MS = 180_000;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const LISTEN_BACKLOG = 4096;
 
-export type ServerOptions = Pick<
+export interface ServerOptions extends Pick<
   ServerContext,
   "settings" | "clock" | "logger" | "mailer"
->;
+> {
+  /** The background jobs that this server runs. Defaults to all of them. */
+  jobHandlers?: JobHandler[];
+}
 
 export interface RunningServer {
   url: string;
@@ -78,9 +82,10 @@ function getListenerUrl(listener: http.Server): string {
 }
 
 /** Migrates the database, starts the job workers and listens. */
-export async function createServer(
-  options: ServerOptions
-): Promise<RunningServer> {
+export async function createServer({
+  jobHandlers = allJobHandlers,
+  ...options
+}: ServerOptions): Promise<RunningServer> {
   const { settings, logger } = options;
   await runMigrations(settings.DATABASE_URL);
   await deleteStaleTemporaryFiles(settings.DATA_DIR);

@@ -3,6 +3,9 @@ import { test } from "node:test";
 import { createRouteCaller } from "@chancery/dev/server/route_caller";
 import { SocketCloseCode } from "@chancery/shared";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import { startTestServer } from "@chancery/test/support/test_server";
+import { millisecondsInDay } from "date-fns/constants";
+import { deleteExpiredAccountData } from "../src/service/accounts/retention";
 import { generateRandomHex } from "@chancery/test/support/test_environment";
 
 const server = await startSuiteServer();
@@ -126,4 +129,17 @@ test("a password change requires the current password", async () => {
       details: { fields: { currentPassword: "wrong_password" } }
     }
   );
+});
+
+test("the daily clean-up ends only sessions that have been idle for 30 days", async context => {
+  const ownServer = await startTestServer();
+  context.after(() => ownServer.close());
+  const idleDevice = ownServer.admin;
+  ownServer.clock.advanceTime(2 * millisecondsInDay);
+  const recentDevice = await ownServer.signInUser(idleDevice.id);
+  ownServer.clock.advanceTime(29 * millisecondsInDay);
+
+  await deleteExpiredAccountData(ownServer.context);
+  await assert.rejects(idleDevice.call("getAccount"), { status: 401 });
+  await recentDevice.call("getAccount");
 });

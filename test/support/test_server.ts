@@ -8,6 +8,7 @@ import {
   type ServerOptions
 } from "@chancery/server/create_server";
 import { createLogger } from "@chancery/server/logger";
+import { allJobHandlers } from "@chancery/server/outbox/index";
 import { createOrganization } from "@chancery/server/service/admin/operator_commands";
 import { parseSettings } from "@chancery/server/settings";
 import type { CreateUserInput } from "@chancery/shared";
@@ -47,6 +48,8 @@ export async function startTestServer({
     clock,
     mailer,
     logger: createLogger(settings.LOG_LEVEL),
+    // A clean-up runs by the system clock, and would expire records whenever a test has moved its own clock ahead.
+    jobHandlers: allJobHandlers.filter(({ cron }) => !cron),
     ...overrides
   };
   let server = await createServer(options);

@@ -5,7 +5,7 @@ import { filesJobs } from "./files_jobs";
 import { mailJobs } from "./mail_jobs";
 import type { JobHandler } from "./job_definitions";
 
-export const jobHandlers: JobHandler[] = [
+export const allJobHandlers: JobHandler[] = [
   ...accountsJobs,
   ...documentsJobs,
   ...driveJobs,
