@@ -9,11 +9,11 @@ import {
 } from "@chancery/test/support/test_files";
 import { waitUntil } from "@chancery/test/support/wait_until";
 import { runInTransaction } from "../src/db/database";
+import { selectAttachmentsByOwners } from "../src/repository/files/attachments";
 import { insertUncommittedUpload } from "../src/repository/files/blobs";
 import {
   attachFiles,
   deleteAttachments,
-  listAttachmentsByOwner,
   replaceAttachments
 } from "../src/service/files/attachment_owners";
 import {
@@ -45,10 +45,12 @@ function deleteOwner(owner) {
 }
 
 async function listUrls(owner) {
-  const lists = await listAttachmentsByOwner(context.database, owner.type, [
-    owner.id
-  ]);
-  return lists.get(owner.id).map(attachment => attachment.url);
+  const records = await selectAttachmentsByOwners(
+    context.database,
+    owner.type,
+    [owner.id]
+  );
+  return records.map(({ id }) => `/attachments/${id}`);
 }
 
 function downloadFile(user, { id }) {
@@ -111,7 +113,6 @@ test("two owners racing for one upload each get a record", async () => {
 
 for (const [limits, code] of [
   [{ maxBytes: 63 }, "attachment_too_large"],
-  [{ maxCount: 0 }, "too_many_attachments"],
   [{ kinds: ["image"] }, "attachment_wrong_kind"]
 ]) {
   test(`a file outside ${JSON.stringify(limits)} is refused`, async () => {

@@ -4,10 +4,9 @@ import { z } from "zod";
 export const seqRangesSchema = z.array(z.tuple([z.int(), z.int()]));
 export type SeqRanges = z.infer<typeof seqRangesSchema>;
 
-export function mergeSeqRanges(first: SeqRanges, second: SeqRanges): SeqRanges {
-  const sortedRanges = [...first, ...second].sort(
-    (left, right) => left[0] - right[0]
-  );
+/** Sorts `[start, end)` pairs, and joins those that overlap or touch. */
+export function mergeRanges(ranges: SeqRanges): SeqRanges {
+  const sortedRanges = [...ranges].sort((left, right) => left[0] - right[0]);
   const mergedRanges: SeqRanges = [];
   for (const [start, end] of sortedRanges) {
     const previousRange = mergedRanges.at(-1);
@@ -16,6 +15,10 @@ export function mergeSeqRanges(first: SeqRanges, second: SeqRanges): SeqRanges {
     else mergedRanges.push([start, end]);
   }
   return mergedRanges;
+}
+
+export function mergeSeqRanges(first: SeqRanges, second: SeqRanges): SeqRanges {
+  return mergeRanges([...first, ...second]);
 }
 
 export function addSeqs(ranges: SeqRanges, seqs: number[]): SeqRanges {

@@ -1,4 +1,5 @@
 import {
+  getLocalYear,
   getMonthDay,
   listOccurrenceDates,
   type OccurrenceTimes
@@ -70,23 +71,19 @@ function formatRule({
   return `RRULE:${parts.join(";")}`;
 }
 
-function getYear(date: string): number {
-  return Number(date.slice(0, 4));
-}
-
 export function convertToIcsSeries(series: EventRow, now: Date): IcsSeries {
   const { firstDate, repeatUntil, startMinute } = series;
   // ical-generator writes neither a TZID nor a VTIMEZONE for the name "UTC".
   const timeZone = series.timeZone === "UTC" ? "Etc/UTC" : series.timeZone;
   const horizonYear =
-    Math.max(getYear(firstDate), now.getUTCFullYear()) + HORIZON_YEARS;
+    Math.max(getLocalYear(firstDate), now.getUTCFullYear()) + HORIZON_YEARS;
   const lastYear = Math.min(
     horizonYear,
-    repeatUntil ? getYear(repeatUntil) : Infinity
+    repeatUntil ? getLocalYear(repeatUntil) : Infinity
   );
   const zoneHistory = scanZoneHistory(
     timeZone,
-    getYear(firstDate) - 1,
+    getLocalYear(firstDate) - 1,
     lastYear + 1
   );
 

@@ -6,7 +6,7 @@ import {
   type FileKind
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
-import type { Queryable, Transaction } from "../../db/database";
+import type { Transaction } from "../../db/database";
 import {
   deleteAttachmentsByOwners,
   insertAttachmentCopy,
@@ -25,7 +25,6 @@ import { releaseBlobs } from "./blob_removal";
 export interface AttachmentLimits {
   /** The request field that a refusal names. */
   field: string;
-  maxCount?: number;
   /** For each file. */
   maxBytes?: number;
   kinds?: FileKind[];
@@ -73,8 +72,6 @@ export async function attachFiles(
   limits: AttachmentLimits
 ): Promise<Attachment[]> {
   if (urls.length === 0) return [];
-  if (urls.length > (limits.maxCount ?? Infinity))
-    throw createFieldError(limits.field, "too_many_attachments");
 
   const ids = urls.map(getAttachmentId);
   const sources = await selectAttachmentsForUpdate(transaction, ids);
@@ -145,23 +142,4 @@ export async function deleteAttachments(
     ownerIds
   );
   await releaseBlobs(context, transaction, hashes);
-}
-
-/** Maps each of `ownerIds` to its attachments, in order. The caller has checked access. */
-export async function listAttachmentsByOwner(
-  database: Queryable,
-  ownerType: AttachmentOwnerType,
-  ownerIds: string[]
-): Promise<Map<string, Attachment[]>> {
-  const attachmentsByOwnerId = new Map<string, Attachment[]>(
-    ownerIds.map(id => [id, []])
-  );
-  const records = await selectAttachmentsByOwners(
-    database,
-    ownerType,
-    ownerIds
-  );
-  for (const record of records)
-    attachmentsByOwnerId.get(record.ownerId)?.push(convertToAttachment(record));
-  return attachmentsByOwnerId;
 }

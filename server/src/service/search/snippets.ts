@@ -1,4 +1,4 @@
-import type { Snippet } from "@chancery/shared";
+import { mergeRanges, type Snippet } from "@chancery/shared";
 import {
   tokenizeText,
   type QueryTerm,
@@ -94,17 +94,6 @@ function selectExcerpt(text: string, tokens: Token[], offset: number): Range {
     start,
     splitToken?.start ?? (splitsSurrogatePair ? maxEnd - 1 : maxEnd)
   ];
-}
-
-function mergeRanges(ranges: Range[]): Range[] {
-  const mergedRanges: Range[] = [];
-  for (const [start, end] of ranges) {
-    const previous = mergedRanges.at(-1);
-    if (previous && start <= previous[1])
-      previous[1] = Math.max(previous[1], end);
-    else mergedRanges.push([start, end]);
-  }
-  return mergedRanges;
 }
 
 /** A single-line excerpt of `sourceText` around the best match of `terms`, or its start if none matches. */

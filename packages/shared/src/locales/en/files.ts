@@ -50,7 +50,6 @@ export const files = {
     attachment_wrong_kind: "This type of file cannot be attached here.",
     attachment_unavailable:
       "One of the files is no longer available. Remove it and attach it again.",
-    too_many_attachments: "There are too many files. Remove some.",
     preview_pending: "The preview is still being prepared.",
     preview_locked:
       "This file is protected by a password, so it has no preview.",

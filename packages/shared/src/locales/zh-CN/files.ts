@@ -51,7 +51,6 @@ export const files: typeof english = {
     attachment_too_large: "有文件过大，无法在此添加。",
     attachment_wrong_kind: "此处不能添加这种类型的文件。",
     attachment_unavailable: "有文件已失效，请移除后重新添加。",
-    too_many_attachments: "文件数量过多，请移除部分文件。",
     preview_pending: "预览仍在生成中。",
     preview_locked: "此文件有密码保护，无法预览。",
     preview_damaged: "此文件已损坏，或实际类型与名称不符。",
