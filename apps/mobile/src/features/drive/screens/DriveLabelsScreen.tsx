@@ -1,4 +1,5 @@
 import {
+  driveItemSchema,
   driveTagSchema,
   MAX_DRIVE_TAG_COUNT,
   MAX_DRIVE_TAG_LENGTH,
@@ -19,8 +20,9 @@ import { ItemFormLoader } from "../details/ItemFormLoader";
 type Attributes = DriveItemDetails["attributes"];
 
 const labelsSchema = updateDriveItemInputSchema
-  .pick({ tags: true, attributes: true })
-  .required();
+  .pick({ tags: true })
+  .required()
+  .extend({ attributes: driveItemSchema.shape.attributes });
 
 interface AttributeRowsProps {
   item: DriveItemDetails;
