@@ -65,6 +65,8 @@ export function WebView(props: WebViewProps): ReactNode {
         setSupportMultipleWindows={false}
         // No cookie or cached page outlives the view, so the phone's next user inherits no session.
         incognito
+        // Safe Browsing would contact Google or Tencent.
+        fraudulentWebsiteWarningEnabled={false}
         allowsLinkPreview={false}
         allowsInlineMediaPlayback
         renderError={() => <View />}
