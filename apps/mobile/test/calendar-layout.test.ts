@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import {
-  getDaySpan,
   layOutDay,
   listEntriesOfDay
 } from "../src/features/calendar/day-layout";
+import { getDaySpan } from "../src/i18n";
 
 const DAY = getDaySpan("2027-01-12");
 

@@ -26,7 +26,9 @@ export const sizes = {
   header: 56,
   iconSmall: 16,
   icon: 20,
-  iconLarge: 22
+  iconLarge: 22,
+  /** An avatar or an icon tile at the start of a row. One width keeps the titles of a list aligned. */
+  rowIcon: 40
 } as const;
 
 export const durationsMs = { press: 150, overlay: 220 } as const;

@@ -27,7 +27,7 @@ interface DateTimeButtonProps
 }
 
 /** A date or time input that is not bound to a form. */
-export function DateTimeButton({
+function DateTimeButton({
   mode,
   value,
   minimumDate,
@@ -113,18 +113,16 @@ export function TimeField<Values extends FieldValues, Output>(
 
 interface DateTimeFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, DateLimits {
-  /** "local" is `yyyy-MM-ddTHH:mm` without a zone. "instant" is ISO 8601 in UTC, edited in the phone's zone. */
-  valueFormat: "local" | "instant";
   /** Sets the value in place of the field, for a change that affects other fields too. */
   onChange?: (value: string) => void;
 }
 
+/** The value is an instant in ISO 8601 and UTC, edited in the phone's time zone. */
 export function DateTimeField<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
-  valueFormat,
   onChange,
   ...limits
 }: DateTimeFieldProps<Values, Output>): ReactNode {
@@ -135,15 +133,13 @@ export function DateTimeField<Values extends FieldValues, Output>({
   });
   const { value, error } = field;
   const setValue = onChange ?? field.onChange;
-  const isInstant = valueFormat === "instant";
-  const [date, time] =
-    value && isInstant
-      ? [toLocalDate(parseISO(value)), toLocalTime(parseISO(value))]
-      : (value ?? "").split("T");
+  const [date, time] = value
+    ? [toLocalDate(parseISO(value)), toLocalTime(parseISO(value))]
+    : [];
 
   function setDateTime(newDate?: string, newTime?: string): void {
     const localValue = `${newDate || toLocalDate(new Date())}T${newTime || DEFAULT_TIME}`;
-    setValue(isInstant ? parseISO(localValue).toISOString() : localValue);
+    setValue(parseISO(localValue).toISOString());
   }
 
   return (

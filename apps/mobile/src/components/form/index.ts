@@ -14,3 +14,4 @@ export * from "./use-draft-form";
 export * from "./use-field";
 export * from "./use-prompt";
 export * from "./use-schema-form";
+export * from "./value-changes";

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useDraftStore } from "../../hooks";
 import {
@@ -6,6 +6,7 @@ import {
   type SchemaForm,
   type SchemaFormOptions
 } from "./use-schema-form";
+import { subscribeToValueChanges } from "./value-changes";
 
 export type DraftForm<Values extends FieldValues, Output> = SchemaForm<
   Values,
@@ -29,21 +30,14 @@ export function useDraftForm<Values extends FieldValues, Output>(
     }
   });
   const { subscribe, getValues } = form;
-  const lastJsonRef = useRef("");
 
-  useEffect(() => {
-    lastJsonRef.current = JSON.stringify(getValues());
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        // The form also emits unchanged values, which must not create a draft.
-        const json = JSON.stringify(values);
-        if (json === lastJsonRef.current) return;
-        lastJsonRef.current = json;
-        draftStore.saveDraft(draftKey, JSON.parse(json));
-      }
-    });
-  }, [subscribe, getValues, draftStore, draftKey]);
+  useEffect(
+    () =>
+      subscribeToValueChanges({ subscribe, getValues }, values =>
+        draftStore.saveDraft(draftKey, values)
+      ),
+    [subscribe, getValues, draftStore, draftKey]
+  );
 
   return {
     ...form,

@@ -1,12 +1,18 @@
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { avatarColors, radius } from "../../styles";
+import { avatarColors, radius, sizes } from "../../styles";
 import { Icon } from "./Icon";
 import { RemoteImage } from "./RemoteImage";
 import { Text } from "./Text";
 
-const DIAMETERS = { tiny: 24, small: 36, medium: 40, large: 48, profile: 116 };
+const DIAMETERS = {
+  tiny: 24,
+  small: 36,
+  medium: sizes.rowIcon,
+  large: 48,
+  profile: 116
+};
 
 export interface AvatarProps {
   name: string;

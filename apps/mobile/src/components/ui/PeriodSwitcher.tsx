@@ -42,13 +42,11 @@ export function PeriodSwitcher({
 /** Every month is `yyyy-MM`. */
 interface MonthSwitcherProps {
   month: string;
-  maximumMonth?: string;
   onChange: (month: string) => void;
 }
 
 export function MonthSwitcher({
   month,
-  maximumMonth,
   onChange
 }: MonthSwitcherProps): ReactNode {
   const { t } = useTranslation();
@@ -64,7 +62,6 @@ export function MonthSwitcher({
       }}
       next={{
         label: t("common.nextMonth"),
-        isDisabled: maximumMonth !== undefined && month >= maximumMonth,
         onPress: () => shiftMonth(1)
       }}
     />

@@ -9,12 +9,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSession } from "../../hooks";
 import { translateFailure } from "../../i18n";
-import { usePlatform } from "../../platform";
 import { useActionSheet } from "./overlay/ActionSheet";
 import { useConfirm } from "./overlay/use-confirm";
 import { Row, type RowProps } from "./Row";
 import { StatusPill } from "./StatusPill";
-import { useToast, type PressHandler } from "./toast-context";
+import type { PressHandler } from "./toast-context";
+import { useCopyText } from "./use-copy-text";
 
 export function QueueStatusPill({ item }: { item: QueueItem }): ReactNode {
   const { t } = useTranslation();
@@ -69,13 +69,7 @@ export function QueuedItemRow({
   const { sendQueue } = useSession();
   const showActionSheet = useActionSheet();
   const discardItem = useDiscardQueuedItem();
-  const { clipboard } = usePlatform();
-  const { showToast } = useToast();
-
-  function copyText(): void {
-    clipboard.copyText(copyableText);
-    showToast(t("common.copied"));
-  }
+  const copyText = useCopyText();
 
   function showActions(): void {
     showActionSheet({
@@ -93,7 +87,7 @@ export function QueuedItemRow({
         copyableText !== "" && {
           label: t("common.copy"),
           icon: Copy,
-          onPress: copyText
+          onPress: () => copyText(copyableText)
         },
         {
           label: t("common.discard"),

@@ -6,7 +6,6 @@ import {
   Image,
   StyleSheet,
   View,
-  type ImageResizeMode,
   type StyleProp,
   type ViewStyle
 } from "react-native";
@@ -17,7 +16,6 @@ import { Icon } from "./Icon";
 interface RemoteImageProps {
   source: FileSource;
   size?: ThumbnailSize;
-  resizeMode?: ImageResizeMode;
   /** Leaves whatever is behind it visible until the picture has loaded. */
   isTransparent?: boolean;
   /** Must give it a size. */
@@ -28,7 +26,6 @@ interface RemoteImageProps {
 export function RemoteImage({
   source,
   size = "small",
-  resizeMode = "cover",
   isTransparent,
   style
 }: RemoteImageProps): ReactNode {
@@ -41,11 +38,7 @@ export function RemoteImage({
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {data ? (
-        <Image
-          source={{ uri: data.uri }}
-          resizeMode={resizeMode}
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={{ uri: data.uri }} style={StyleSheet.absoluteFill} />
       ) : (
         isError && <Icon icon={ImageOff} color="textSecondary" />
       )}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Row, RowGroup } from "../../components/ui";
 import { useCurrentUser } from "../../hooks";
-import { useDirectoryPicker, useUnitTree } from "../directory";
+import { useDirectoryPicker, useUnit } from "../directory";
 import { ChangeLabel } from "./ChangeLabel";
 import { unitPages } from "./console-pages";
 import { ConsolePageRows } from "./ConsolePageRows";
@@ -14,7 +14,7 @@ export function UnitPagesCard(): ReactNode {
   const { unitId, unitName } = useCurrentUser();
   const openPicker = useDirectoryPicker();
   const [pickedId, setPickedId] = useState<string>();
-  const unit = useUnitTree().data?.findUnit(pickedId ?? unitId) ?? {
+  const unit = useUnit(pickedId ?? unitId) ?? {
     id: unitId,
     name: unitName
   };

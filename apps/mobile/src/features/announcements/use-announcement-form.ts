@@ -1,4 +1,9 @@
-import { createId } from "@chancery/client";
+import {
+  createId,
+  formFileSchema,
+  getFileUrl,
+  listLocalFiles
+} from "@chancery/client";
 import {
   announcementInputSchema,
   ApiError,
@@ -11,7 +16,6 @@ import { z } from "zod";
 import { useDraftForm, type DraftForm } from "../../components/form";
 import { useConfirm } from "../../components/ui";
 import { useApiMutation, useSession } from "../../hooks";
-import { formFileSchema, getFileUrl, listLocalFiles } from "../files";
 
 const formSchema = announcementInputSchema.extend({
   attachments: z.array(formFileSchema).max(MAX_ANNOUNCEMENT_ATTACHMENTS)

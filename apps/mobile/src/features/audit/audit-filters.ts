@@ -1,9 +1,5 @@
-import {
-  addLocalDays,
-  type AuditCategory,
-  type AuditFilter
-} from "@chancery/shared";
-import { parseISO } from "date-fns/parseISO";
+import type { AuditCategory, AuditFilter } from "@chancery/shared";
+import { getDaySpan } from "../../i18n";
 
 interface NamedRecord {
   id: string;
@@ -29,11 +25,12 @@ export function buildAuditQuery({
   unit,
   period
 }: AuditFilters): AuditFilter {
+  const span = period && getDaySpan(period.firstDate, period.lastDate);
   return {
     category,
     userId: person?.id,
     unitId: unit?.id,
-    from: period && parseISO(period.firstDate).toISOString(),
-    to: period && parseISO(addLocalDays(period.lastDate, 1)).toISOString()
+    from: span?.start,
+    to: span?.end
   };
 }

@@ -1,6 +1,5 @@
-import { addLocalDays, MINUTES_PER_DAY, type TimeSpan } from "@chancery/shared";
+import { MINUTES_PER_DAY, type TimeSpan } from "@chancery/shared";
 import { minutesInHour } from "date-fns/constants";
-import { parseISO } from "date-fns/parseISO";
 
 // Dates and minutes are in the phone's zone. Instants are in UTC, so they compare as strings.
 
@@ -17,13 +16,6 @@ export interface Block<Entry> extends MinuteRange {
   columnIndex: number;
   columnSpan: number;
   columnCount: number;
-}
-
-export function getDaySpan(firstDate: string, lastDate = firstDate): TimeSpan {
-  return {
-    start: parseISO(firstDate).toISOString(),
-    end: parseISO(addLocalDays(lastDate, 1)).toISOString()
-  };
 }
 
 export function getWallClockMinute(time: Date): number {

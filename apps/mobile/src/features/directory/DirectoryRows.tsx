@@ -3,9 +3,7 @@ import Network from "lucide-react-native/icons/network";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, IconTile, Row, type RowProps } from "../../components/ui";
-
-/** As wide as an avatar, so that the names of units and people align. */
-export const DIRECTORY_TILE_SIZE = 40;
+import { sizes } from "../../styles";
 
 export type Person = UserSummary & Partial<Pick<User, "title" | "unitName">>;
 
@@ -48,7 +46,7 @@ export function UnitRow({
       leading={
         <>
           {leading}
-          <IconTile icon={Network} color="blue" size={DIRECTORY_TILE_SIZE} />
+          <IconTile icon={Network} color="blue" size={sizes.rowIcon} />
         </>
       }
       {...rowProps}

@@ -1,9 +1,4 @@
-export {
-  describePosition,
-  DIRECTORY_TILE_SIZE,
-  PersonRow,
-  UnitRow
-} from "./DirectoryRows";
+export { describePosition, PersonRow, UnitRow } from "./DirectoryRows";
 export * from "./fields/PeopleField";
 export * from "./fields/UnitField";
 export type {
@@ -11,6 +6,6 @@ export type {
   DirectorySelection
 } from "./picker/picker-options";
 export * from "./picker/use-directory-picker";
-export { useUnitTree, type UnitTree } from "./unit-tree";
+export { useUnit, useUnitTree, type UnitTree } from "./unit-tree";
 export * from "./use-users";
 export type { PersonAction } from "./person-actions";

@@ -49,3 +49,8 @@ export function useUnitTree(): QueryState<UnitTree> {
   const tree = useMemo(() => data && new UnitTree(data.items), [data]);
   return { data: tree, error, isFetching, refetch };
 }
+
+/** Undefined until the tree has loaded, and for a deleted unit. */
+export function useUnit(id: string): DirectoryUnit | undefined {
+  return useUnitTree().data?.findUnit(id);
+}

@@ -42,3 +42,9 @@ export function useUsers(ids: readonly string[]): Map<string, User> {
   );
   return new Map(users.map(user => [user.id, user]));
 }
+
+/** Undefined for a null `id`, and until the person has loaded. */
+export function useUser(id: string | null): User | undefined {
+  const [user] = useUsers(id ? [id] : []).values();
+  return user;
+}

@@ -1,27 +1,16 @@
 import type { DriveItem } from "@chancery/shared";
 import Folder from "lucide-react-native/icons/folder";
 import type { ReactNode } from "react";
-import { IconTile, Row, type RowProps } from "../../components/ui";
+import { FileIcon, IconTile, Row, type RowProps } from "../../components/ui";
 import { useCurrentUser } from "../../hooks";
 import { useFormatters } from "../../i18n";
-// Not from the index: it loads the attachment registries, which import the drive's pickers.
-import { FileIcon } from "../files/FileIcon";
+import { sizes } from "../../styles";
 
-export const DRIVE_TILE_SIZE = 40;
-
-interface DriveItemIconProps {
-  item: DriveItem;
-  size?: number;
-}
-
-export function DriveItemIcon({
-  item,
-  size = DRIVE_TILE_SIZE
-}: DriveItemIconProps): ReactNode {
+function DriveItemIcon({ item }: { item: DriveItem }): ReactNode {
   return item.isFolder ? (
-    <IconTile icon={Folder} color="amber" size={size} />
+    <IconTile icon={Folder} color="amber" size={sizes.rowIcon} />
   ) : (
-    <FileIcon name={item.name} size={size} />
+    <FileIcon name={item.name} />
   );
 }
 

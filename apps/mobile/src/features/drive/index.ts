@@ -2,5 +2,5 @@ export {
   useDriveAttachmentPicker,
   useDriveFilePicker
 } from "./picker/use-drive-pickers";
-export * from "./picker/use-save-to-drive";
+export * from "./picker/use-save-to-drive-action";
 export * from "./search/DriveSearchHitRow";

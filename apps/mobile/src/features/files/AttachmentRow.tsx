@@ -2,10 +2,15 @@ import type { FormFile } from "@chancery/client";
 import { getFileKind } from "@chancery/shared";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { RemoteImage, Row, RowGroup, type RowProps } from "../../components/ui";
+import {
+  FileIcon,
+  RemoteImage,
+  Row,
+  RowGroup,
+  type RowProps
+} from "../../components/ui";
 import { useFormatters } from "../../i18n";
 import { radius } from "../../styles";
-import { FileIcon } from "./FileIcon";
 import { useOpenAttachment } from "./use-open-attachment";
 
 interface AttachmentRowProps extends Partial<RowProps> {

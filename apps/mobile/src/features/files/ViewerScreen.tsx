@@ -6,19 +6,15 @@ import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  ActionSheetRow,
   GlobalHeaderActionContext,
   ProgressBar,
   Screen,
-  SheetPanel,
-  useOverlay,
-  type PressHandler,
+  useActionSheet,
   type ScreenProps
 } from "../../components/ui";
 import { useDownloadProgress } from "../../hooks";
 import { useFormatters } from "../../i18n";
-import { attachmentActions } from "./attachment-actions";
-import { AttachmentActionRow } from "./AttachmentActionRow";
+import { useSaveToDriveAction } from "../drive";
 import { useSaveToPhotos } from "./use-save-to-photos";
 import { useShareFile } from "./use-share-file";
 
@@ -46,37 +42,26 @@ export function ViewerScreen({
 }: ViewerScreenProps): ReactNode {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
-  const openOverlay = useOverlay();
+  const showActionSheet = useActionSheet();
   const shareFile = useShareFile();
   const saveToPhotos = useSaveToPhotos();
+  const createSaveToDriveAction = useSaveToDriveAction();
   const isMedia = ["image", "video"].includes(getFileKind(file.name));
   // Undefined for a local file, and for one that is not an attachment.
   const attachment = attachmentSchema.safeParse(file).data;
-  const hasMenu =
-    isMedia || (attachment !== undefined && attachmentActions.length > 0);
+  const hasMenu = isMedia || attachment !== undefined;
 
-  async function showMenu(): Promise<void> {
-    const runAction = await openOverlay<PressHandler>(close => (
-      <SheetPanel title={t("common.actions")} isTitleHidden>
-        {isMedia && (
-          <ActionSheetRow
-            label={t("files.saveToPhotos")}
-            icon={Download}
-            onPress={() => close(() => saveToPhotos(file))}
-          />
-        )}
-        {attachment &&
-          attachmentActions.map(action => (
-            <AttachmentActionRow
-              key={action.labelKey}
-              {...action}
-              attachment={attachment}
-              onSelect={close}
-            />
-          ))}
-      </SheetPanel>
-    ));
-    await runAction?.();
+  function showMenu(): void {
+    showActionSheet({
+      actions: [
+        isMedia && {
+          label: t("files.saveToPhotos"),
+          icon: Download,
+          onPress: () => saveToPhotos(file)
+        },
+        attachment && createSaveToDriveAction(attachment)
+      ]
+    });
   }
 
   const shareAction = {

@@ -1,17 +1,6 @@
-export {
-  formFileSchema,
-  getFileUrl,
-  listLocalFiles,
-  type FormFile
-} from "@chancery/client";
-export { RemoteImage } from "../../components/ui";
-export { attachmentActions } from "./attachment-actions";
-export { attachmentSources, type AttachmentSource } from "./attachment-sources";
-export * from "./AttachmentActionRow";
 export * from "./AttachmentRow";
 export * from "./fields/AttachmentsField";
 export * from "./fields/PhotoGridField";
-export * from "./FileIcon";
 export { PhotoGrid } from "./pictures/PhotoGrid";
 export * from "./use-file-chooser";
 export * from "./use-file-picker";

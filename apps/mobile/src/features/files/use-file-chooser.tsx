@@ -2,8 +2,8 @@ import type { FormFile } from "@chancery/client";
 import { MAX_ATTACHMENT_BYTES } from "@chancery/shared";
 import Camera from "lucide-react-native/icons/camera";
 import File from "lucide-react-native/icons/file";
+import HardDrive from "lucide-react-native/icons/hard-drive";
 import Images from "lucide-react-native/icons/images";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   ActionSheetRow,
@@ -12,14 +12,10 @@ import {
   useToast
 } from "../../components/ui";
 import type { LocalMedia } from "../../platform";
-import {
-  attachmentSources,
-  type AttachmentSource,
-  type FileLimits
-} from "./attachment-sources";
+import { useDriveAttachmentPicker } from "../drive";
 import { useFilePicker } from "./use-file-picker";
 
-type PickFiles = (limits: FileLimits) => Promise<FormFile[]>;
+type PickFiles = (maxCount: number) => Promise<FormFile[]>;
 
 export interface FileChooserOptions {
   maxBytes?: number;
@@ -28,23 +24,6 @@ export interface FileChooserOptions {
 
 function listMediaFiles(items: LocalMedia[]): FormFile[] {
   return items.map(item => item.file);
-}
-
-function SourceRow({
-  labelKey,
-  icon,
-  usePicker,
-  onSelect
-}: AttachmentSource & { onSelect: (pickFiles: PickFiles) => void }): ReactNode {
-  const { t } = useTranslation();
-  const pickFiles = usePicker();
-  return (
-    <ActionSheetRow
-      label={t(labelKey)}
-      icon={icon}
-      onPress={() => onSelect(pickFiles)}
-    />
-  );
 }
 
 /** Returns a function that asks where the files come from, and resolves with at most `maxCount` of them. */
@@ -56,11 +35,12 @@ export function useFileChooser({
   const { showToast } = useToast();
   const openOverlay = useOverlay();
   const picker = useFilePicker(maxBytes);
+  const pickFromDrive = useDriveAttachmentPicker(maxBytes);
 
   const takePhoto: PickFiles = () => picker.takePhoto().then(listMediaFiles);
-  const pickPhotos: PickFiles = ({ maxCount }) =>
+  const pickPhotos: PickFiles = maxCount =>
     picker.pickFromLibrary({ maxCount }).then(listMediaFiles);
-  const pickDocuments: PickFiles = ({ maxCount }) =>
+  const pickDocuments: PickFiles = maxCount =>
     picker.pickDocuments({ allowMultiple: maxCount > 1 });
 
   return async maxCount => {
@@ -85,14 +65,16 @@ export function useFileChooser({
               icon={File}
               onPress={() => close(pickDocuments)}
             />
-            {attachmentSources.map(source => (
-              <SourceRow key={source.labelKey} {...source} onSelect={close} />
-            ))}
+            <ActionSheetRow
+              label={t("drive.picker.fromDrive")}
+              icon={HardDrive}
+              onPress={() => close(pickFromDrive)}
+            />
           </>
         )}
       </SheetPanel>
     ));
-    const files = (await pickFiles?.({ maxCount, maxBytes })) ?? [];
+    const files = (await pickFiles?.(maxCount)) ?? [];
     if (files.length > maxCount)
       showToast(t("files.tooMany", { count: files.length - maxCount }), {
         tone: "danger"

@@ -1,31 +1,21 @@
 import {
   createUserInputSchema,
   endsApprovalDuties,
-  type CreateUserInput,
-  type Member,
   type UserSummary
 } from "@chancery/shared";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormScreen, useSchemaForm } from "../../../components/form";
+import {
+  FormScreen,
+  pickChangedFields,
+  useSchemaForm
+} from "../../../components/form";
 import { QueryView } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
 import { DutyHandover } from "../DutyHandover";
 import { MemberFields } from "../MemberFields";
 import { useOrganizationMutation } from "../use-organization-mutation";
-
-/** Sending only these keeps another admin's concurrent edit of other fields. */
-function pickChangedFields(
-  values: CreateUserInput,
-  member: Member
-): Partial<CreateUserInput> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) => value !== member[field as keyof CreateUserInput]
-    )
-  );
-}
 
 export function AdminEditMemberScreen({
   navigation,

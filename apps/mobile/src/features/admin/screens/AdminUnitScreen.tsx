@@ -25,12 +25,8 @@ import {
 } from "../../../components/ui";
 import { useApiPages, useDebouncedValue } from "../../../hooks";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
-import {
-  DIRECTORY_TILE_SIZE,
-  PersonRow,
-  UnitRow,
-  useUsers
-} from "../../directory";
+import { sizes } from "../../../styles";
+import { PersonRow, UnitRow, useUser } from "../../directory";
 import { MemberStatePill } from "../MemberStatePill";
 import {
   useAdministeredUnit,
@@ -165,7 +161,7 @@ function useAddMenu(unitId: string): () => void {
 function SettingsRow({ unit }: { unit: AdministeredUnit }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [head] = useUsers(unit.headId ? [unit.headId] : []).values();
+  const head = useUser(unit.headId);
   return (
     <Row
       title={t("admin.unit.settings")}
@@ -174,9 +170,7 @@ function SettingsRow({ unit }: { unit: AdministeredUnit }): ReactNode {
           ? t("admin.unit.headedBy", { name: head?.name ?? "…" })
           : t("admin.unit.noHead")
       }
-      leading={
-        <IconTile icon={Settings} color="violet" size={DIRECTORY_TILE_SIZE} />
-      }
+      leading={<IconTile icon={Settings} color="violet" size={sizes.rowIcon} />}
       onPress={() =>
         navigation.navigate("AdminUnitSettings", { unitId: unit.id })
       }

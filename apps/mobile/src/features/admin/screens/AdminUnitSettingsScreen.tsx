@@ -13,7 +13,7 @@ import {
 } from "../../../components/ui";
 import { useCurrentUser } from "../../../hooks";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
-import { useUsers } from "../../directory";
+import { useUser } from "../../directory";
 import { unitPages } from "../console-pages";
 import { ConsolePageRows } from "../ConsolePageRows";
 import {
@@ -45,7 +45,7 @@ function UnitSettings({ unit }: { unit: AdministeredUnit }): ReactNode {
   const navigation = useAppNavigation();
   const isOwnUnit = useCurrentUser().unitId === unit.id;
   const { renameUnit, moveUnit, changeHead, deleteUnit } = useUnitActions(unit);
-  const [head] = useUsers(unit.headId ? [unit.headId] : []).values();
+  const head = useUser(unit.headId);
   const isOccupied = unit.memberCount > 0 || unit.children.length > 0;
   return (
     <>

@@ -3,16 +3,10 @@ import Square from "lucide-react-native/icons/square";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  Avatar,
-  Chip,
-  DetailRow,
-  Row,
-  RowGroup,
-  Text
-} from "../../../components/ui";
+import { Chip, DetailRow, RowGroup, Text } from "../../../components/ui";
 import { useAppNavigation } from "../../../navigation";
 import { spacing } from "../../../styles";
+import { PersonRow } from "../../directory";
 import { AttachmentList, AttachmentRow } from "../../files";
 import { findRequestFile, listExtraAttachments } from "../form/form-values";
 import { RequestStatusPill } from "../RequestStatusPill";
@@ -52,10 +46,10 @@ export function RequestOverview({
         </View>
       </View>
       <RowGroup>
-        <Row
-          title={applicant.name}
+        <PersonRow
+          person={applicant}
+          hasChevron
           subtitle={request.applicantUnitName}
-          leading={<Avatar name={applicant.name} url={applicant.avatarUrl} />}
           onPress={() =>
             navigation.navigate("Person", { userId: applicant.id })
           }

@@ -1,4 +1,9 @@
-import { resolveFileSource } from "@chancery/client";
+import {
+  formFileSchema,
+  getFileUrl,
+  resolveFileSource,
+  type FormFile
+} from "@chancery/client";
 import {
   listFormFileUrls,
   mapFormFileUrls,
@@ -6,7 +11,6 @@ import {
   type RequestType
 } from "@chancery/shared";
 import { useWatch, type UseFormReturn } from "react-hook-form";
-import { formFileSchema, getFileUrl, type FormFile } from "../../files";
 
 /** Shaped like the request body, so that the server's field paths name the form's fields. */
 export interface RequestFormValues {

@@ -1,4 +1,4 @@
-import { createId } from "@chancery/client";
+import { createId, formFileSchema } from "@chancery/client";
 import {
   getRequestFormSchema,
   type RequestFormData,
@@ -11,7 +11,6 @@ import { useDraftForm, type DraftForm } from "../../../components/form";
 import { useToast } from "../../../components/ui";
 import { useDraftStore } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
-import { formFileSchema } from "../../files";
 import { REQUEST_TYPE_VIEWS } from "../types";
 import {
   serializeFormData,

@@ -1,11 +1,15 @@
-import { enqueueRequest, isTransientError } from "@chancery/client";
+import {
+  enqueueRequest,
+  getFileUrl,
+  isTransientError,
+  listLocalFiles
+} from "@chancery/client";
 import {
   ApiError,
   type RequestType,
   type SaveRequestInput
 } from "@chancery/shared";
 import { useApiMutation, useIsOnline, useSession } from "../../../hooks";
-import { getFileUrl, listLocalFiles } from "../../files";
 import { useCacheRequest } from "../use-cache-request";
 import { serializeFormData, type RequestFormValues } from "./form-values";
 

@@ -7,13 +7,13 @@ import { FormScreen, useSchemaForm } from "../../../components/form";
 import { Banner, Button, Text, useToast } from "../../../components/ui";
 import { useApiMutation } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
+import { useUnit } from "../../directory";
 import {
   chainFormSchema,
   createStepValues,
   getStepSource
 } from "../admin/chain-form";
 import { ChainStepCard } from "../admin/ChainStepCard";
-import { useUnitName } from "../admin/use-unit-name";
 
 export function ApprovalChainEditorScreen({
   navigation,
@@ -45,7 +45,7 @@ export function ApprovalChainEditorScreen({
     <FormScreen
       form={form}
       title={t(`approvals.types.${type}`)}
-      subtitle={useUnitName(unitId)}
+      subtitle={useUnit(unitId)?.name}
       submitLabel={t("common.save")}
     >
       {!hasSteps && <Banner message={t("approvals.chains.noSteps")} />}

@@ -9,8 +9,8 @@ import {
 } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
+import { useUnit } from "../../directory";
 import { getStepSource } from "../admin/chain-form";
-import { useUnitName } from "../admin/use-unit-name";
 import { REQUEST_TYPE_VIEWS } from "../types";
 import {
   joinParts,
@@ -55,7 +55,7 @@ export function ApprovalChainsScreen({
     <Screen
       isScrollable
       title={t("approvals.chains.title")}
-      subtitle={useUnitName(unitId)}
+      subtitle={useUnit(unitId)?.name}
     >
       <QueryView query={query}>
         {({ items }) => (

@@ -8,10 +8,8 @@ import {
   useSchemaForm
 } from "../../../components/form";
 import {
-  Avatar,
   Card,
   QueryFallback,
-  Row,
   RowGroup,
   Screen,
   useToast
@@ -19,7 +17,7 @@ import {
 import { useApiMutation, useApiQuery, useCurrentUser } from "../../../hooks";
 import { toLocalDate, useFormatters } from "../../../i18n";
 import { useAppNavigation } from "../../../navigation";
-import { PeopleField } from "../../directory";
+import { PeopleField, PersonRow } from "../../directory";
 import { formatDateRange } from "../types/request-type-view";
 
 function ReceivedDelegations({
@@ -31,11 +29,10 @@ function ReceivedDelegations({
   return (
     <RowGroup title={t("approvals.deputy.received")}>
       {received.map(({ approver, startDate, endDate }) => (
-        <Row
+        <PersonRow
           key={approver.id}
-          title={approver.name}
+          person={approver}
           subtitle={formatDateRange(formatters, startDate, endDate)}
-          leading={<Avatar name={approver.name} url={approver.avatarUrl} />}
         />
       ))}
     </RowGroup>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { QueryView, Screen } from "../../../components/ui";
 import { useApiMutation, useApiQuery } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
-import { useUsers } from "../../directory";
+import { useUser } from "../../directory";
 import {
   AllowanceEditor,
   YearSwitcher,
@@ -32,7 +32,7 @@ export function MemberAllowancesScreen({
   const { t } = useTranslation();
   const { userId } = route.params;
   const params = { id: userId };
-  const member = useUsers([userId]).get(userId);
+  const member = useUser(userId);
   const [year, setYear] = useState(new Date().getFullYear());
   const query = useApiQuery("getLeaveLedger", { params });
   const setAllowance = useApiMutation("setLeaveAllowance");

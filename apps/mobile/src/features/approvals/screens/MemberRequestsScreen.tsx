@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PagedList, Screen } from "../../../components/ui";
 import { useApiPages } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
-import { useUsers } from "../../directory";
+import { useUser } from "../../directory";
 import { RequestRow } from "../list/RequestRow";
 
 export function MemberRequestsScreen({
@@ -13,7 +13,7 @@ export function MemberRequestsScreen({
 }: StackScreenProps<"MemberRequests">): ReactNode {
   const { t } = useTranslation();
   const { userId } = route.params;
-  const member = useUsers([userId]).get(userId);
+  const member = useUser(userId);
   const query = useApiPages("listMemberRequests", {
     params: { id: userId },
     query: {}

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { QueryView, Screen } from "../../../components/ui";
 import { useApiMutation, useApiQuery } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
+import { useUnit } from "../../directory";
 import {
   AllowanceEditor,
   formatAllowance,
   YearSwitcher,
   type AllowanceRow
 } from "../admin/AllowanceEditor";
-import { useUnitName } from "../admin/use-unit-name";
 import { joinParts } from "../types/request-type-view";
 
 function buildRow(t: TFunction, tallies: AllowanceTally[]): AllowanceRow {
@@ -46,7 +46,7 @@ export function UnitAllowancesScreen({
     <Screen
       isScrollable
       title={t("approvals.allowances.title")}
-      subtitle={useUnitName(params.id)}
+      subtitle={useUnit(params.id)?.name}
     >
       <YearSwitcher year={year} onChange={setYear} />
       <QueryView query={query}>

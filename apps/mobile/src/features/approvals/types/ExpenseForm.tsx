@@ -1,3 +1,4 @@
+import type { FormFile } from "@chancery/client";
 import {
   MAX_EXPENSE_ITEMS,
   sumAmounts,
@@ -18,7 +19,7 @@ import {
 } from "../../../components/form";
 import { Button, Card, useToast } from "../../../components/ui";
 import { toLocalDate, useFormatters } from "../../../i18n";
-import { FileField, type FormFile } from "../../files";
+import { FileField } from "../../files";
 import { CardHeading } from "../CardHeading";
 import { useFormData, type RequestFormProps } from "../form/form-values";
 import { TotalPanel } from "../form/TotalPanel";

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { PagedList, Row, Screen, StatusPill } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
-import { DIRECTORY_TILE_SIZE } from "../../directory";
+import { sizes } from "../../../styles";
 import { AppIcon } from "../AppIcon";
 
 export function AdminAppsScreen({
@@ -29,9 +29,7 @@ export function AdminAppsScreen({
           <Row
             title={app.name}
             subtitle={parseWebOrigin(app.entryUrl)}
-            leading={
-              <AppIcon iconUrl={app.iconUrl} size={DIRECTORY_TILE_SIZE} />
-            }
+            leading={<AppIcon iconUrl={app.iconUrl} size={sizes.rowIcon} />}
             trailing={!app.enabled && <StatusPill label={t("apps.disabled")} />}
             onPress={() => navigation.navigate("AdminEditApp", { app })}
           />

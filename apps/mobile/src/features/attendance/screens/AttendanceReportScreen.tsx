@@ -5,10 +5,8 @@ import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
-  Avatar,
   MonthSwitcher,
   PagedList,
-  Row,
   Screen,
   SearchField
 } from "../../../components/ui";
@@ -17,7 +15,7 @@ import { toLocalMonth } from "../../../i18n";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
 import { spacing } from "../../../styles";
 import { useShareExport } from "../../admin";
-import { useUnitTree } from "../../directory";
+import { PersonRow, useUnit } from "../../directory";
 import { IRREGULAR_FIGURES } from "../day-statuses";
 import { FigureGrid } from "../month/FigureGrid";
 
@@ -57,9 +55,9 @@ function MemberRow({
     .map(describeFigure)
     .join(" · ");
   return (
-    <Row
-      leading={<Avatar size="medium" name={user.name} url={user.avatarUrl} />}
-      title={user.name}
+    <PersonRow
+      person={user}
+      hasChevron
       subtitle={figure ? position : `${position}\n${summary}`}
       value={figure ? describeFigure(figure) : undefined}
       onPress={() =>
@@ -97,7 +95,7 @@ export function AttendanceReportScreen({
   const [figure, setFigure] = useState<AttendanceFigure | null>(null);
   const [searchText, setSearchText] = useState("");
   const params = { unitId: route.params.unitId, month };
-  const unit = useUnitTree().data?.findUnit(params.unitId);
+  const unit = useUnit(params.unitId);
   const query = useApiQuery(
     "getAttendanceReport",
     { params },

@@ -14,12 +14,12 @@ import { useApiMutation, useCurrentUser } from "../../../hooks";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
 import { usePlatform } from "../../../platform";
 import { describeAccuracy } from "../location/location-text";
-import { getProposedCalendar } from "../settings/proposed-calendar";
 import {
   SettingFormScreen,
   SettingLoader,
   type SettingFormProps
 } from "../settings/SettingFormScreen";
+import { useProposedCalendar } from "../settings/use-proposed-calendar";
 
 const DEFAULT_RADIUS_M = 200;
 // About 0.1 m.
@@ -34,7 +34,7 @@ function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
   const setRule = useApiMutation("setAttendanceRule");
   const setCalendar = useApiMutation("setWorkCalendar");
   const { rule, calendarUnit } = settings;
-  const calendar = getProposedCalendar(settings);
+  const calendar = useProposedCalendar(settings);
   const form = useSchemaForm({
     schema: attendanceRuleInputSchema,
     defaultValues: rule ?? {

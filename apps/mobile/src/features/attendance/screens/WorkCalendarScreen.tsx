@@ -6,13 +6,13 @@ import { Card, useToast } from "../../../components/ui";
 import { useApiMutation } from "../../../hooks";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
 import { DateExceptionsField, WeekdaysField } from "../settings/CalendarFields";
-import { getProposedCalendar } from "../settings/proposed-calendar";
 import {
   SettingFormScreen,
   SettingLoader,
   type SettingFormProps
 } from "../settings/SettingFormScreen";
 import { TimeZoneField } from "../settings/TimeZoneField";
+import { useProposedCalendar } from "../settings/use-proposed-calendar";
 
 function CalendarForm({ unitId, settings }: SettingFormProps): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ function CalendarForm({ unitId, settings }: SettingFormProps): ReactNode {
   });
   const form = useSchemaForm({
     schema: workCalendarSchema,
-    defaultValues: getProposedCalendar(settings),
+    defaultValues: useProposedCalendar(settings),
     onSubmit: async body => {
       await setCalendar.mutateAsync({ params: { id: unitId }, body });
       showToast(t("attendance.settings.saved"));

@@ -10,7 +10,7 @@ import {
   useConfirm
 } from "../../../components/ui";
 import { useApiMutation, useApiQuery } from "../../../hooks";
-import { useUnitTree } from "../../directory";
+import { useUnit } from "../../directory";
 
 const REMOVE_ROUTES = {
   rule: "removeAttendanceRule",
@@ -78,7 +78,7 @@ export function SettingFormScreen({
 }: SettingFormScreenProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const unit = useUnitTree().data?.findUnit(unitId);
+  const unit = useUnit(unitId);
   const removeSetting = useApiMutation(REMOVE_ROUTES[kind]);
   const sourceUnit = getSourceUnit(settings, kind);
   const isOwn = sourceUnit?.id === unitId;

@@ -13,7 +13,7 @@ import {
   useOverlay
 } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
-import { getPhoneTimeZone } from "./proposed-calendar";
+import { usePlatform } from "../../../platform";
 
 const MAX_MATCH_COUNT = 20;
 
@@ -28,6 +28,7 @@ interface TimeZonePanelProps {
 
 function TimeZonePanel({ value, onSelect }: TimeZonePanelProps): ReactNode {
   const { t } = useTranslation();
+  const { device } = usePlatform();
   const [searchText, setSearchText] = useState("");
   const query = useApiQuery("listTimeZones");
   const term = formatTimeZone(searchText).trim().toLowerCase();
@@ -37,7 +38,7 @@ function TimeZonePanel({ value, onSelect }: TimeZonePanelProps): ReactNode {
       ? timeZones.filter(timeZone =>
           formatTimeZone(timeZone).toLowerCase().includes(term)
         )
-      : [...new Set([value, getPhoneTimeZone(), "UTC"])];
+      : [...new Set([value, device.getTimeZoneId(), "UTC"])];
     if (matches.length === 0)
       return (
         <EmptyState

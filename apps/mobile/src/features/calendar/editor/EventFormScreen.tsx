@@ -81,14 +81,12 @@ function TimeCard({ form }: FormProps): ReactNode {
       <DateTimeField
         control={control}
         name="start"
-        valueFormat="instant"
         label={t("calendar.fields.start")}
         onChange={newStart => moveStart(form, newStart)}
       />
       <DateTimeField
         control={control}
         name="end"
-        valueFormat="instant"
         label={t("calendar.fields.end")}
       />
       <SelectField

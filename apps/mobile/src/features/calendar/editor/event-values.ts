@@ -7,6 +7,7 @@ import {
 import { addHours } from "date-fns/addHours";
 import { parseISO } from "date-fns/parseISO";
 import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
+import { pickChangedFields } from "../../../components/form";
 import { toLocalDate } from "../../../i18n";
 
 const DEFAULT_START_TIME = "09:00";
@@ -47,18 +48,11 @@ export function createEventValues(
   };
 }
 
-/** Only the fields that differ, so that an editor opened on cached data cannot undo a change made elsewhere. */
-export function getChangedFields(
+export function getEventChanges(
   values: EventInput,
   original: EventInput
 ): EventChanges {
-  const changes: EventChanges = Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) =>
-        JSON.stringify(value) !==
-        JSON.stringify(original[field as keyof EventInput])
-    )
-  );
+  const changes: EventChanges = pickChangedFields(values, original);
   // A start without an end would keep the duration.
   return changes.start ? { ...changes, end: values.end } : changes;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSchemaForm } from "../../../components/form";
 import { useApiMutation } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
-import { getChangedFields } from "../editor/event-values";
+import { getEventChanges } from "../editor/event-values";
 import { EventFormScreen } from "../editor/EventFormScreen";
 import { useSavedToast } from "../editor/use-saved-toast";
 import { useScopeQuestion, type ChangeScope } from "../use-scope-question";
@@ -27,7 +27,7 @@ export function EditEventScreen({
       params: { id: event.id },
       query:
         scopeRef.current === "occurrence" ? { only: date } : { anchor: date },
-      body: getChangedFields(values, originalValues)
+      body: getEventChanges(values, originalValues)
     });
     showSavedToast(values);
     // Also closes the detail screen, whose occurrence may have moved or left the series.

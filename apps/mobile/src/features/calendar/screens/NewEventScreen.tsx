@@ -5,7 +5,7 @@ import { useSchemaForm } from "../../../components/form";
 import { useApiMutation } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
 import { usePlatform } from "../../../platform";
-import { createEventValues, getChangedFields } from "../editor/event-values";
+import { createEventValues, getEventChanges } from "../editor/event-values";
 import { EventFormScreen } from "../editor/EventFormScreen";
 import { useSavedToast } from "../editor/use-saved-toast";
 
@@ -25,7 +25,7 @@ export function NewEventScreen({
   async function saveEvent(values: EventInput): Promise<void> {
     const event = await createEvent.mutateAsync({ body: values });
     // If an earlier attempt was saved but its response was lost, the event lacks what the user has changed since.
-    const changes = getChangedFields(values, event);
+    const changes = getEventChanges(values, event);
     if (Object.keys(changes).length > 0)
       await updateEvent.mutateAsync({
         params: { id: event.id },

@@ -10,8 +10,7 @@ import {
   type TimeSpan
 } from "@chancery/shared";
 import { daysInWeek } from "date-fns/constants";
-import { WEEK_STARTS_ON } from "../../../i18n";
-import { getDaySpan } from "../day-layout";
+import { getDaySpan, WEEK_STARTS_ON } from "../../../i18n";
 
 export const CALENDAR_VIEWS = ["day", "week", "month"] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];

@@ -5,7 +5,8 @@ import {
   type WorkCalendar
 } from "@chancery/shared";
 import { useApiQuery, type ApiQuery } from "../../../hooks";
-import { getDaySpan, listEntriesOfDay } from "../day-layout";
+import { getDaySpan } from "../../../i18n";
+import { listEntriesOfDay } from "../day-layout";
 import { getMonthSpan } from "./periods";
 
 export interface CalendarDay {

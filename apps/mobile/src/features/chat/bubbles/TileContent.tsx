@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   Avatar,
+  FileIcon,
   Text,
   Touchable,
   type PressHandler
@@ -12,7 +13,7 @@ import { useFormatters } from "../../../i18n";
 import { useAppNavigation } from "../../../navigation";
 import { spacing } from "../../../styles";
 import { describePosition } from "../../directory";
-import { FileIcon, useOpenAttachment } from "../../files";
+import { useOpenAttachment } from "../../files";
 import { usePerson } from "../use-chat-records";
 import { getSecondaryColor, type BubbleProps } from "./bubble-props";
 import { MessageTimeSpacer } from "./MessageTime";

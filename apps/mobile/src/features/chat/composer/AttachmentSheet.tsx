@@ -2,6 +2,7 @@ import type { FormFile, OutgoingContent } from "@chancery/client";
 import { MAX_ATTACHMENT_BYTES } from "@chancery/shared";
 import Camera from "lucide-react-native/icons/camera";
 import FileText from "lucide-react-native/icons/file-text";
+import HardDrive from "lucide-react-native/icons/hard-drive";
 import IdCard from "lucide-react-native/icons/id-card";
 import Images from "lucide-react-native/icons/images";
 import Video from "lucide-react-native/icons/video";
@@ -19,11 +20,8 @@ import {
 import { useSession } from "../../../hooks";
 import { createStyles, radius, spacing } from "../../../styles";
 import { useDirectoryPicker } from "../../directory";
-import {
-  attachmentSources,
-  useFilePicker,
-  type AttachmentSource
-} from "../../files";
+import { useDriveAttachmentPicker } from "../../drive";
+import { useFilePicker } from "../../files";
 
 const MAX_PICK_COUNT = 9;
 
@@ -43,6 +41,7 @@ export function AttachmentSheet({ onSelect }: AttachmentSheetProps): ReactNode {
   const styles = useStyles();
   const { chat } = useSession();
   const filePicker = useFilePicker();
+  const pickFromDrive = useDriveAttachmentPicker(MAX_ATTACHMENT_BYTES);
   const pickPeople = useDirectoryPicker();
 
   const pickMedia: ContentPicker = () =>
@@ -52,6 +51,8 @@ export function AttachmentSheet({ onSelect }: AttachmentSheetProps): ReactNode {
     });
   const pickFiles: ContentPicker = async () =>
     convertToContents(await filePicker.pickDocuments({ allowMultiple: true }));
+  const pickDriveFile: ContentPicker = async () =>
+    convertToContents(await pickFromDrive());
   const pickCard: ContentPicker = async () => {
     const selection = await pickPeople({
       title: t("chatScreens.attach.chooseCard")
@@ -86,9 +87,11 @@ export function AttachmentSheet({ onSelect }: AttachmentSheetProps): ReactNode {
           label={t("chatScreens.kinds.file")}
           onPress={() => onSelect(pickFiles)}
         />
-        {attachmentSources.map(source => (
-          <SourceTile key={source.labelKey} {...source} onSelect={onSelect} />
-        ))}
+        <Tile
+          icon={HardDrive}
+          label={t("drive.picker.fromDrive")}
+          onPress={() => onSelect(pickDriveFile)}
+        />
         <Tile
           icon={IdCard}
           label={t("chatScreens.kinds.card")}
@@ -96,30 +99,6 @@ export function AttachmentSheet({ onSelect }: AttachmentSheetProps): ReactNode {
         />
       </View>
     </SheetPanel>
-  );
-}
-
-function SourceTile({
-  labelKey,
-  icon,
-  usePicker,
-  onSelect
-}: AttachmentSource & AttachmentSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const pickAttachments = usePicker();
-  const pickContents: ContentPicker = async () =>
-    convertToContents(
-      await pickAttachments({
-        maxCount: MAX_PICK_COUNT,
-        maxBytes: MAX_ATTACHMENT_BYTES
-      })
-    );
-  return (
-    <Tile
-      icon={icon}
-      label={t(labelKey)}
-      onPress={() => onSelect(pickContents)}
-    />
   );
 }
 

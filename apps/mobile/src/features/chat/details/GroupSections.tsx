@@ -14,12 +14,11 @@ import { usePrompt } from "../../../components/form";
 import { IconTile, Row, RowGroup, useConfirm } from "../../../components/ui";
 import { useSession } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
+import { sizes } from "../../../styles";
 import { useDirectoryPicker } from "../../directory";
 import { MemberRow } from "./MemberRow";
 
 const PREVIEW_MEMBER_COUNT = 6;
-/** As wide as a member's avatar, so that the titles align. */
-const TILE_SIZE = 40;
 
 interface GroupProps {
   group: ConversationSummary;
@@ -85,7 +84,9 @@ export function MembersCard({
     >
       {remainingCapacity > 0 && (
         <Row
-          leading={<IconTile icon={UserPlus} color="green" size={TILE_SIZE} />}
+          leading={
+            <IconTile icon={UserPlus} color="green" size={sizes.rowIcon} />
+          }
           title={t("chatScreens.details.addMembers")}
           onPress={addMembers}
         />
@@ -95,7 +96,7 @@ export function MembersCard({
       ))}
       {members.length > PREVIEW_MEMBER_COUNT && (
         <Row
-          leading={<IconTile icon={Users} color="blue" size={TILE_SIZE} />}
+          leading={<IconTile icon={Users} color="blue" size={sizes.rowIcon} />}
           title={t("chatScreens.details.allMembers", { count: members.length })}
           onPress={() =>
             navigation.navigate("GroupMembers", { conversationId: group.id })

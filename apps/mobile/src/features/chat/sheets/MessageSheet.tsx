@@ -15,7 +15,7 @@ import {
 } from "../../../components/ui";
 import { useSession } from "../../../hooks";
 import { createStyles, radius, sizes, spacing } from "../../../styles";
-import { AttachmentActionRow, attachmentActions } from "../../files";
+import { useSaveToDriveAction } from "../../drive";
 import { Quote } from "../bubbles/Quote";
 import { useChatScreen } from "../chat-screen-context";
 import { getMessageAttachment } from "../message-attachments";
@@ -51,6 +51,7 @@ export function MessageSheet({
   const attachment = isSent ? getMessageAttachment(message) : undefined;
   const sendActions = useSendActions(message, canReply);
   const exportActions = useExportActions(message);
+  const createSaveToDriveAction = useSaveToDriveAction();
   const removalAction = useRemovalAction(message);
 
   useEffect(() => {
@@ -80,15 +81,7 @@ export function MessageSheet({
       </View>
       {canReply && <ReactionBar message={message} onSelect={selectAction} />}
       {[...sendActions, ...exportActions].map(renderAction)}
-      {attachment &&
-        attachmentActions.map(action => (
-          <AttachmentActionRow
-            key={action.labelKey}
-            {...action}
-            attachment={attachment}
-            onSelect={selectAction}
-          />
-        ))}
+      {attachment && renderAction(createSaveToDriveAction(attachment))}
       {removalAction && renderAction({ ...removalAction, isDestructive: true })}
     </SheetPanel>
   );

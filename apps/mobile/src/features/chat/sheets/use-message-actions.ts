@@ -10,8 +10,8 @@ import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 import {
+  useCopyText,
   useDiscardQueuedItem,
-  useToast,
   type SheetAction
 } from "../../../components/ui";
 import { useSession } from "../../../hooks";
@@ -73,20 +73,19 @@ export function useSendActions(
 /** Actions that hand the content to the phone. */
 export function useExportActions(message: ChatMessage): SheetAction[] {
   const { t } = useTranslation();
-  const { clipboard, shareSheet } = usePlatform();
-  const { showToast } = useToast();
+  const { shareSheet } = usePlatform();
+  const copyText = useCopyText();
   const shareFile = useShareFile();
   const saveToPhotos = useSaveToPhotos();
   const attachment = getMessageAttachment(message);
   const { body } = message;
 
-  function copyText(): void {
-    clipboard.copyText(body);
-    showToast(t("common.copied"));
-  }
-
   return [
-    body !== "" && { label: t("common.copy"), icon: Copy, onPress: copyText },
+    body !== "" && {
+      label: t("common.copy"),
+      icon: Copy,
+      onPress: () => copyText(body)
+    },
     message.kind !== "card" && {
       label: t("common.share"),
       icon: Share2,

@@ -1,4 +1,10 @@
-import { createId, enqueueRequest } from "@chancery/client";
+import {
+  createId,
+  enqueueRequest,
+  formFileSchema,
+  getFileUrl,
+  listLocalFiles
+} from "@chancery/client";
 import { checkInInputSchema, MAX_CHECK_IN_PHOTOS } from "@chancery/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,12 +18,7 @@ import {
   LocationStatus,
   useLocationFix
 } from "../../attendance";
-import {
-  formFileSchema,
-  getFileUrl,
-  listLocalFiles,
-  PhotoGridField
-} from "../../files";
+import { PhotoGridField } from "../../files";
 
 const formSchema = checkInInputSchema
   .pick({ address: true, note: true })

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, SectionHeader } from "../../../components/ui";
 import { useApiPages, useCurrentUser } from "../../../hooks";
-import { DIRECTORY_TILE_SIZE } from "../DirectoryRows";
+import { sizes } from "../../../styles";
 import type { BrowserListProps } from "./browser-options";
 import { EntryList } from "./EntryList";
 
@@ -68,18 +68,14 @@ function Shortcuts({
         <Row
           title={t("directory.myUnit")}
           subtitle={unitName}
-          leading={
-            <IconTile icon={Users} color="green" size={DIRECTORY_TILE_SIZE} />
-          }
+          leading={<IconTile icon={Users} color="green" size={sizes.rowIcon} />}
           onPress={() => onNavigate({ type: "unit", unitId })}
         />
       )}
       <Row
         title={t("directory.myContacts")}
         subtitle={t("directory.myContactsHint")}
-        leading={
-          <IconTile icon={Star} color="amber" size={DIRECTORY_TILE_SIZE} />
-        }
+        leading={<IconTile icon={Star} color="amber" size={sizes.rowIcon} />}
         onPress={() => onNavigate({ type: "contacts" })}
       />
       <SectionHeader title={rootUnit.name} />

@@ -13,7 +13,7 @@ import {
   Screen,
   StatusPill,
   Text,
-  useToast
+  useCopyText
 } from "../../../components/ui";
 import { useApiQuery, useSession } from "../../../hooks";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
@@ -77,14 +77,9 @@ function PersonHeader({ user }: { user: User }): ReactNode {
 function PersonDetails({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { links, clipboard } = usePlatform();
-  const { showToast } = useToast();
+  const { links } = usePlatform();
+  const copyText = useCopyText();
   const unitsBelowRoot = useUnitTree().data?.getPath(user.unitId).slice(1);
-
-  function copyEmail(): void {
-    clipboard.copyText(user.email);
-    showToast(t("common.copied"));
-  }
 
   return (
     <RowGroup>
@@ -106,7 +101,7 @@ function PersonDetails({ user }: { user: User }): ReactNode {
         label={t("directory.fields.email")}
         value={user.email}
         actionIcon={Copy}
-        onPress={copyEmail}
+        onPress={() => copyText(user.email)}
       />
       <DetailRow label={t("directory.fields.workId")} value={user.workId} />
     </RowGroup>

@@ -8,7 +8,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, PagedList, Row } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
-import { DRIVE_TILE_SIZE } from "../DriveItemRow";
+import { sizes } from "../../../styles";
 
 interface SpaceListProps {
   onOpen: (space: DriveSpace) => void;
@@ -29,9 +29,7 @@ export function SpaceList({ onOpen }: SpaceListProps): ReactNode {
         title={space.name}
         subtitle={parentName ?? t("drive.wholeOrganization")}
         value={role && t(`drive.roles.${role}.name`)}
-        leading={
-          <IconTile icon={Network} color="blue" size={DRIVE_TILE_SIZE} />
-        }
+        leading={<IconTile icon={Network} color="blue" size={sizes.rowIcon} />}
         onPress={() => onOpen(space)}
       />
     );

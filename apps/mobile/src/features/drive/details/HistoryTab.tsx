@@ -2,9 +2,10 @@ import type { DriveItem } from "@chancery/shared";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, PagedList, Row } from "../../../components/ui";
+import { PagedList } from "../../../components/ui";
 import { useApiPages } from "../../../hooks";
 import { useFormatters } from "../../../i18n";
+import { PersonRow } from "../../directory";
 
 export function HistoryTab({ item }: { item: DriveItem }): ReactNode {
   const { t } = useTranslation();
@@ -18,11 +19,10 @@ export function HistoryTab({ item }: { item: DriveItem }): ReactNode {
       query={query}
       empty={{ icon: Clock, message: t("drive.history.empty") }}
       renderItem={({ actor, operation, itemName, at }) => (
-        <Row
-          title={actor.name}
+        <PersonRow
+          person={actor}
           subtitle={t(`drive.history.${operation}`, { name: itemName })}
           value={formatDateTime(at)}
-          leading={<Avatar name={actor.name} url={actor.avatarUrl} />}
         />
       )}
     />

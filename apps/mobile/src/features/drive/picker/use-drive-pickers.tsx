@@ -76,12 +76,13 @@ export function useDriveFilePicker(): (
     });
 }
 
-export function useDriveAttachmentPicker(): (limits: {
-  maxBytes: number;
-}) => Promise<Attachment[]> {
+/** Returns a function that resolves with the chosen file as an unattached attachment, or with none. */
+export function useDriveAttachmentPicker(
+  maxBytes: number
+): () => Promise<Attachment[]> {
   const pickFile = useDriveFilePicker();
   const callApi = useApiCall();
-  return async ({ maxBytes }) => {
+  return async () => {
     const file = await pickFile(maxBytes);
     if (!file) return [];
     return [

@@ -1,11 +1,10 @@
 import { localDateSchema } from "@chancery/shared";
-import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { DateField, FieldRow, useSchemaForm } from "../../../components/form";
 import { Button, SheetPanel } from "../../../components/ui";
-import { useFormatters } from "../../../i18n";
+import { toLocalDate, toLocalMonth, useFormatters } from "../../../i18n";
 import { buildDateRangeQuery, type SearchFilter } from "./search-filters";
 
 const dateRangeSchema = z
@@ -25,8 +24,8 @@ export function DateRangeSheet({ onSelect }: DateRangeSheetProps): ReactNode {
   const form = useSchemaForm({
     schema: dateRangeSchema,
     defaultValues: {
-      from: format(new Date(), "yyyy-MM-01"),
-      to: format(new Date(), "yyyy-MM-dd")
+      from: `${toLocalMonth(new Date())}-01`,
+      to: toLocalDate(new Date())
     },
     onSubmit: ({ from, to }) =>
       onSelect({

@@ -1,8 +1,7 @@
 import type { DriveSearchQuery } from "@chancery/shared";
-import { addDays } from "date-fns/addDays";
-import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
+import { getDaySpan } from "../../../i18n";
 
 export type FilterQuery = Omit<DriveSearchQuery, "q" | "cursor" | "limit">;
 
@@ -31,8 +30,6 @@ export function buildRecentDaysQuery(dayCount: number): FilterQuery {
 
 /** Both `yyyy-MM-dd` dates are inclusive, in the phone's time zone. */
 export function buildDateRangeQuery(from: string, to: string): FilterQuery {
-  return {
-    updatedFrom: parseISO(from).toISOString(),
-    updatedTo: addDays(parseISO(to), 1).toISOString()
-  };
+  const { start, end } = getDaySpan(from, to);
+  return { updatedFrom: start, updatedTo: end };
 }

@@ -10,7 +10,7 @@ import {
   SwitchRow
 } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
-import { DRIVE_TILE_SIZE } from "../DriveItemRow";
+import { sizes } from "../../../styles";
 import { PermissionRow } from "./PermissionRow";
 import { useGrantEditor } from "./use-grant-editor";
 
@@ -50,7 +50,7 @@ export function PermissionList({ item }: { item: DriveItem }): ReactNode {
                 <IconTile
                   icon={ShieldCheck}
                   color="green"
-                  size={DRIVE_TILE_SIZE}
+                  size={sizes.rowIcon}
                 />
               }
             />

@@ -14,8 +14,7 @@ import {
   Row,
   type PressHandler
 } from "../../../components/ui";
-import { spacing } from "../../../styles";
-import { DRIVE_TILE_SIZE } from "../DriveItemRow";
+import { sizes, spacing } from "../../../styles";
 import { describeFlags } from "../item-text";
 
 interface PermissionRowProps {
@@ -58,7 +57,7 @@ export function PermissionRow({
         subtitle={describeRights()}
         leading={
           permission.granteeType === "unit" ? (
-            <IconTile icon={Network} color="blue" size={DRIVE_TILE_SIZE} />
+            <IconTile icon={Network} color="blue" size={sizes.rowIcon} />
           ) : (
             <Avatar name={granteeName} url={permission.granteeAvatarUrl} />
           )

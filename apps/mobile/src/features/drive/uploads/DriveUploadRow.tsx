@@ -5,12 +5,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { IconButton, ProgressBar, Row, Text } from "../../../components/ui";
+import {
+  FileIcon,
+  IconButton,
+  ProgressBar,
+  Row,
+  Text
+} from "../../../components/ui";
 import { useIsOnline, useSession } from "../../../hooks";
 import { translateFailure, useFormatters } from "../../../i18n";
-import { spacing } from "../../../styles";
-import { FileIcon } from "../../files";
-import { DRIVE_TILE_SIZE } from "../DriveItemRow";
+import { sizes, spacing } from "../../../styles";
 
 export function DriveUploadRow({
   upload
@@ -79,7 +83,7 @@ export function DriveUploadRow({
 const styles = StyleSheet.create({
   progress: {
     position: "absolute",
-    left: spacing.gutter + DRIVE_TILE_SIZE + spacing.md,
+    left: spacing.gutter + sizes.rowIcon + spacing.md,
     right: spacing.gutter,
     bottom: 0
   }

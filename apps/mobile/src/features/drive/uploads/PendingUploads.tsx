@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, StatusPill } from "../../../components/ui";
 import { useAppNavigation } from "../../../navigation";
-import { DRIVE_TILE_SIZE } from "../DriveItemRow";
+import { sizes } from "../../../styles";
 import { DriveUploadRow } from "./DriveUploadRow";
 import { usePendingUploads } from "./use-pending-uploads";
 
@@ -35,7 +35,7 @@ export function PendingUploads({ targetId }: { targetId: string }): ReactNode {
             count: uploads.length
           })}
           leading={
-            <IconTile icon={CloudUpload} color="green" size={DRIVE_TILE_SIZE} />
+            <IconTile icon={CloudUpload} color="green" size={sizes.rowIcon} />
           }
           trailing={
             failedCount > 0 && (

@@ -3,13 +3,18 @@ import { isPreviewable } from "@chancery/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Banner, Button, ErrorState, Text } from "../../../components/ui";
+import {
+  Banner,
+  Button,
+  ErrorState,
+  FileIcon,
+  Text
+} from "../../../components/ui";
 import { translateError } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { isAccessError } from "../../../session/query-client";
 import { spacing } from "../../../styles";
 import { useDraftUpload } from "../fields/use-draft-upload";
-import { FileIcon } from "../FileIcon";
 import { LoadingState } from "../LoadingState";
 import { PageViewer } from "../preview/PageViewer";
 import { usePreviewQuery } from "../preview/use-preview-query";

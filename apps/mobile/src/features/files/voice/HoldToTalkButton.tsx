@@ -14,8 +14,6 @@ const CANCEL_DISTANCE = 80;
 
 interface HoldToTalkButtonProps {
   recorder: VoiceRecorderController;
-  /** The accessible name while idle. */
-  label?: string;
 }
 
 /**
@@ -23,8 +21,7 @@ interface HoldToTalkButtonProps {
  * next tap, which is also how a screen reader operates it. Keep it mounted while recording.
  */
 export function HoldToTalkButton({
-  recorder,
-  label
+  recorder
 }: HoldToTalkButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -71,9 +68,7 @@ export function HoldToTalkButton({
       accessible
       role="button"
       aria-label={
-        awaitsTap
-          ? t("files.voice.finish")
-          : (label ?? t("files.voice.holdToTalk"))
+        awaitsTap ? t("files.voice.finish") : t("files.voice.holdToTalk")
       }
       accessibilityHint={phase === "idle" ? t("files.voice.hint") : undefined}
       accessibilityActions={[{ name: "activate" }]}

@@ -1,13 +1,17 @@
+import { formFileSchema } from "@chancery/client";
 import { mailFieldsSchema } from "@chancery/shared";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useSchemaForm, type SchemaForm } from "../../../components/form";
+import {
+  subscribeToValueChanges,
+  useSchemaForm,
+  type SchemaForm
+} from "../../../components/form";
 import { useToast } from "../../../components/ui";
 import { useDraft, useIsOnline } from "../../../hooks";
 import { translateFailure } from "../../../i18n";
 import { useAppNavigation } from "../../../navigation";
-import { formFileSchema } from "../../files";
 import { isContentEmpty, type LocalDraft } from "../drafts/local-draft";
 import { getDraftKey } from "../drafts/local-draft-store";
 import { useLocalDraftStore } from "../drafts/use-local-drafts";
@@ -45,17 +49,13 @@ function useDraftPersistence(
       showError(error);
     }
   });
-  useEffect(() => {
-    let savedJson = JSON.stringify(getValues());
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values }) => {
-        const json = JSON.stringify(values);
-        if (json !== savedJson) saveValues(values);
-        savedJson = json;
-      }
-    });
-  }, [subscribe, getValues]);
+  useEffect(
+    () =>
+      subscribeToValueChanges({ subscribe, getValues }, values =>
+        saveValues(values)
+      ),
+    [subscribe, getValues]
+  );
   return hasUnsavedChanges;
 }
 

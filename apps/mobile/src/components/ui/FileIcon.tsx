@@ -8,8 +8,9 @@ import Image from "lucide-react-native/icons/image";
 import Music from "lucide-react-native/icons/music";
 import Presentation from "lucide-react-native/icons/presentation";
 import type { ReactNode } from "react";
-import { IconTile, type IconComponent } from "../../components/ui";
-import type { TileColor } from "../../styles";
+import { sizes, type TileColor } from "../../styles";
+import type { IconComponent } from "./Icon";
+import { IconTile } from "./IconTile";
 
 const TILES: Record<FileKind, { icon: IconComponent; color: TileColor }> = {
   pdf: { icon: FileText, color: "coral" },
@@ -30,6 +31,9 @@ interface FileIconProps {
   size?: number;
 }
 
-export function FileIcon({ name, size = 40 }: FileIconProps): ReactNode {
+export function FileIcon({
+  name,
+  size = sizes.rowIcon
+}: FileIconProps): ReactNode {
   return <IconTile {...TILES[getFileKind(name)]} size={size} />;
 }

@@ -1,15 +1,13 @@
 import type { UnitAttendanceSettings, WorkCalendar } from "@chancery/shared";
-
-export function getPhoneTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
+import { usePlatform } from "../../../platform";
 
 /** The calendar in force, or the default one in the admin's own time zone. */
-export function getProposedCalendar({
+export function useProposedCalendar({
   calendar,
   calendarUnit
 }: UnitAttendanceSettings): WorkCalendar {
+  const { device } = usePlatform();
   return calendarUnit
     ? calendar
-    : { ...calendar, timeZone: getPhoneTimeZone() };
+    : { ...calendar, timeZone: device.getTimeZoneId() };
 }
