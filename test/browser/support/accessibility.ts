@@ -1,16 +1,28 @@
 import { expect, type Page } from "@playwright/test";
 import axe from "axe-core";
 
-/** Fails on any serious or critical axe violation in what the page shows now. */
-export async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    "axe.run({ iframes: false, resultTypes: ['violations'] })"
+/** Describes each serious or critical axe violation in what the page shows now. */
+export async function listAxeViolations(
+  page: Page,
+  options: axe.RunOptions = {}
+) {
+  if (await page.evaluate("typeof axe === 'undefined'"))
+    await page.evaluate(axe.source);
+  const runOptions = {
+    iframes: false,
+    resultTypes: ["violations"],
+    ...options
+  };
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run(${JSON.stringify(runOptions)}).then(results => results.violations)`
   );
-  const descriptions = violations
+  return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`)
     );
-  expect(descriptions).toEqual([]);
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await listAxeViolations(page)).toEqual([]);
 }
