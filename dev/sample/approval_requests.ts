@@ -55,6 +55,29 @@ function listFeaturedRequests(getDate: DateLookup): SampleRequest[] {
     },
     {
       workId,
+      hoursAgo: 10 * 24,
+      type: "expense",
+      items: [
+        {
+          category: "supplies",
+          description: "Binders for the hearing",
+          amount: 92,
+          date: getDate(-14)
+        }
+      ],
+      decisions: [["approved"], ["approved"]]
+    },
+    {
+      workId,
+      hoursAgo: 8 * 24,
+      type: "document",
+      title: "Grants review summary",
+      note: "For circulation to the heads of department.",
+      text: "Eleven of twelve grants met their targets.\nOne is extended by six months.",
+      decisions: [["approved", "Very clear."], ["approved"]]
+    },
+    {
+      workId,
       hoursAgo: 6 * 24,
       type: "trip",
       formData: {

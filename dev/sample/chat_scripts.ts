@@ -256,6 +256,42 @@ export const CHAT_SCRIPTS: ChatScript[] = [
     ]
   },
   {
+    workIds: ["0215", ANNA],
+    lines: [
+      [
+        1410,
+        "0215",
+        "Could I borrow your variance template for the capital report?"
+      ],
+      [1402, ANNA, "Of course. It is in the Budget drive, under Reviews."],
+      [1398, "0215", "Found it. That saves me an afternoon."]
+    ]
+  },
+  {
+    name: "Open day volunteers",
+    workIds: ["0121", ANNA, "0122", "0303", "0511"],
+    lines: [
+      [
+        2860,
+        "0121",
+        "We need two more people for the budget stand on the open day."
+      ],
+      [2835, ANNA, "Count me in for the morning."],
+      [2820, "0511", "I can take the afternoon."]
+    ]
+  },
+  {
+    workIds: ["0221", ANNA],
+    lines: [
+      [2990, ANNA, "My North District claim is in, with both receipts."],
+      [2975, "0221", "Thanks. It will go out with the next payment run."]
+    ]
+  },
+  {
+    workIds: ["0216", ANNA],
+    lines: [[5800, "0216", "专项资金台账已更新，请查收。"]]
+  },
+  {
     workIds: [ANNA, "0604"],
     lines: [
       [7300, ANNA, "The third-floor scanner jams on anything double-sided."],

@@ -126,6 +126,32 @@ export const SAMPLE_FILES: SampleFile[] = [
       ])
   },
   {
+    path: "Variance notes.docx",
+    uploaderWorkId: staff,
+    daysAgo: 2,
+    generateBytes: () =>
+      generateDocx([
+        "Variance notes",
+        "Roads and bridges is over plan because four bearings need replacing."
+      ])
+  },
+  {
+    path: "North Bridge deck.jpg",
+    uploaderWorkId: staff,
+    daysAgo: 3,
+    tags: ["North Bridge"],
+    generateBytes: () => generatePicture({ seed: 8 })
+  },
+  {
+    path: "Training/Procurement law course.pdf",
+    uploaderWorkId: staff,
+    daysAgo: 20,
+    generateBytes: () =>
+      generatePdf([
+        "Procurement law course\nTwo half days on tenders and framework contracts."
+      ])
+  },
+  {
     path: "Site visits/Market Street.jpg",
     uploaderWorkId: staff,
     daysAgo: 12,

@@ -62,6 +62,17 @@ const EVENTS: SampleEvent[] = [
     workIds: [staff]
   },
   {
+    title: "Site visit",
+    location: "Mill Road bridge",
+    slot: [3, "09:30", 150],
+    workIds: ["0402", staff, "0215"]
+  },
+  {
+    title: "Plan next week",
+    slot: [4, "15:00", 90],
+    workIds: [staff]
+  },
+  {
     title: "Ledger cutover",
     location: "Data centre",
     slot: [10, "22:00", 270],
