@@ -3,7 +3,7 @@ import { eachWeekOfInterval } from "date-fns/eachWeekOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { toLocalDate, useFormatters, WEEK_STARTS_ON } from "../../i18n";
 import {
   COMPACT_FONT_SCALE,
@@ -51,7 +51,7 @@ export function MonthGrid({ month, ...dayProps }: MonthGridProps): ReactNode {
     <View>
       <WeekdayNames dates={weeks[0] ?? []} />
       {weeks.map(dates => (
-        <View key={dates[0]} style={styles.week}>
+        <View key={dates[0]} style={[styles.week, styles.dividedWeek]}>
           {dates.map(date =>
             date.startsWith(month) ? (
               <DayCell key={date} date={date} {...dayProps} />
@@ -152,13 +152,19 @@ function DayCell({
 
 const useStyles = createStyles(({ colors }) => ({
   week: { flexDirection: "row" },
+  // Without the line, a mark is as close to the date below it as to its own.
+  dividedWeek: {
+    paddingVertical: spacing.xxs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline
+  },
   weekday: { flex: 1, paddingVertical: spacing.sm },
   day: {
     flex: 1,
     minHeight: sizes.control,
     alignItems: "center",
-    gap: spacing.xxs,
-    paddingVertical: spacing.xxs,
+    gap: 1,
+    paddingBottom: spacing.xs,
     borderRadius: radius.sm
   },
   dayNumber: {

@@ -48,7 +48,12 @@ export function ScreenHeader({
   const globalAction = useContext(GlobalHeaderActionContext);
   const isTab = variant === "tab";
   const isModal = variant === "modal";
-  const shownActions = [!isModal && globalAction, ...actions].filter(
+  // The global action is muted, so that the screen's own actions stand out.
+  const mutedAction = globalAction && {
+    ...globalAction,
+    color: "textSecondary" as const
+  };
+  const shownActions = [!isModal && mutedAction, ...actions].filter(
     action => !!action
   );
 
@@ -69,7 +74,7 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant={isTab ? "tabTitle" : "pageTitle"}
-            numberOfLines={1}
+            numberOfLines={isTab || subtitle ? 1 : 2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {title}

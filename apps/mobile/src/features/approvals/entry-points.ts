@@ -10,7 +10,7 @@ const TILE_TYPES = ["leave", "expense", "trip", "document"] as const;
 
 export const approvalTiles: WorkbenchTile[] = [
   {
-    section: "requests",
+    section: "office",
     labelKey: "approvals.title",
     icon: Stamp,
     color: "blue",

@@ -1,4 +1,8 @@
 import { AUDIT_CATEGORIES } from "@chancery/shared";
+import Calendar from "lucide-react-native/icons/calendar";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import Network from "lucide-react-native/icons/network";
+import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, ChipGroup, useActionSheet } from "../../components/ui";
@@ -8,6 +12,13 @@ import { useDirectoryPicker } from "../directory";
 import { CATEGORY_ICONS } from "./audit-categories";
 import type { AuditFilters } from "./audit-filters";
 import { usePeriodMenu } from "./use-period-menu";
+
+const FILTER_ICONS = {
+  category: ListFilter,
+  person: UserRound,
+  unit: Network,
+  period: Calendar
+};
 
 interface AuditFilterBarProps {
   filters: AuditFilters;
@@ -65,7 +76,11 @@ export function AuditFilterBar({
         onRemove={() => onChange({ [name]: undefined })}
       />
     ) : (
-      <Chip label={t(`audit.filters.${name}`)} onPress={onPick} />
+      <Chip
+        icon={FILTER_ICONS[name]}
+        label={t(`audit.filters.${name}`)}
+        onPress={onPick}
+      />
     );
   }
 

@@ -34,7 +34,7 @@ const KINDS_BY_TOPIC: Partial<Record<Topic, ItemKind>> = {
   approvals: {
     labelKey: "profile.unsent.kinds.approvals",
     icon: Stamp,
-    color: "amber"
+    color: "blue"
   },
   chat: {
     labelKey: "profile.unsent.kinds.message",
@@ -44,14 +44,14 @@ const KINDS_BY_TOPIC: Partial<Record<Topic, ItemKind>> = {
   checkIns: {
     labelKey: "profile.unsent.kinds.checkIns",
     icon: MapPin,
-    color: "coral"
+    color: "amber"
   },
   drive: {
     labelKey: "profile.unsent.kinds.drive",
     icon: CloudUpload,
-    color: "sky"
+    color: "amber"
   },
-  mail: { labelKey: "profile.unsent.kinds.mail", icon: Mail, color: "blue" },
+  mail: { labelKey: "profile.unsent.kinds.mail", icon: Mail, color: "sky" },
   workLogs: {
     labelKey: "workLogs.detailTitle",
     icon: NotebookPen,

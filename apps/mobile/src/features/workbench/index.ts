@@ -1,2 +1,3 @@
 export * from "./TileGrid";
 export type { WorkbenchTile } from "./tiles";
+export type { TodaySummary } from "./today-summary";

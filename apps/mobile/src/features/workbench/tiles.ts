@@ -1,4 +1,3 @@
-import type { Role } from "@chancery/shared";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ClockCheck from "lucide-react-native/icons/clock-check";
 import HardDrive from "lucide-react-native/icons/hard-drive";
@@ -6,7 +5,6 @@ import Mail from "lucide-react-native/icons/mail";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ComponentType } from "react";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
@@ -18,26 +16,19 @@ import { approvalTiles } from "../approvals";
 import { useUnreadMailCount } from "../mail";
 import { useUnreadWorkLogCount } from "../work-logs";
 
-export const WORKBENCH_SECTIONS = [
-  "workday",
-  "requests",
-  "office",
-  "management"
-] as const;
+export const WORKBENCH_SECTIONS = ["workday", "office", "requests"] as const;
 
 export interface WorkbenchTile {
   section: (typeof WORKBENCH_SECTIONS)[number];
   labelKey: TranslationKey;
   icon: IconComponent;
   color: TileColor;
-  minimumRole?: Role;
   useBadgeCount?: () => number;
   onPress: (navigation: AppNavigation) => void;
 }
 
 /** In display order within each section. */
 export const workbenchTiles: WorkbenchTile[] = [
-  ...approvalTiles,
   {
     section: "workday",
     labelKey: "attendance.title",
@@ -49,8 +40,15 @@ export const workbenchTiles: WorkbenchTile[] = [
     section: "workday",
     labelKey: "checkIns.title",
     icon: MapPin,
-    color: "coral",
+    color: "amber",
     onPress: navigation => navigation.navigate("CheckIns")
+  },
+  {
+    section: "workday",
+    labelKey: "calendar.title",
+    icon: CalendarDays,
+    color: "coral",
+    onPress: navigation => navigation.navigate("Calendar")
   },
   {
     section: "workday",
@@ -60,11 +58,12 @@ export const workbenchTiles: WorkbenchTile[] = [
     useBadgeCount: useUnreadWorkLogCount,
     onPress: navigation => navigation.navigate("WorkLogs")
   },
+  ...approvalTiles,
   {
-    section: "workday",
+    section: "office",
     labelKey: "announcements.title",
     icon: Megaphone,
-    color: "amber",
+    color: "violet",
     useBadgeCount: useUnreadAnnouncementCount,
     onPress: navigation => navigation.navigate("Announcements")
   },
@@ -72,16 +71,9 @@ export const workbenchTiles: WorkbenchTile[] = [
     section: "office",
     labelKey: "mail.title",
     icon: Mail,
-    color: "blue",
+    color: "sky",
     useBadgeCount: useUnreadMailCount,
     onPress: navigation => navigation.navigate("Mail")
-  },
-  {
-    section: "office",
-    labelKey: "calendar.title",
-    icon: CalendarDays,
-    color: "coral",
-    onPress: navigation => navigation.navigate("Calendar")
   },
   {
     section: "office",
@@ -89,14 +81,6 @@ export const workbenchTiles: WorkbenchTile[] = [
     icon: HardDrive,
     color: "amber",
     onPress: navigation => navigation.navigate("Drive")
-  },
-  {
-    section: "management",
-    labelKey: "admin.title",
-    icon: ShieldCheck,
-    color: "violet",
-    minimumRole: "admin",
-    onPress: navigation => navigation.navigate("AdminConsole")
   }
 ];
 

@@ -6,6 +6,12 @@ export const attendance = {
       in: "Clock in",
       out: "Clock out"
     },
+    otherActions: { in: "Clock in instead", out: "Clock out instead" },
+    summary: {
+      title: "Today's attendance",
+      notClockedIn: "Not clocked in yet",
+      notRequired: "No need to clock in"
+    },
     punchTypes: {
       in: "Clocked in {{time}}",
       out: "Clocked out {{time}}"
@@ -123,7 +129,7 @@ export const attendance = {
       middayHint: "Divides morning leave from afternoon leave.",
       exceptions: "Holidays and extra working days",
       exceptionsHint:
-        "Tap a working day to make it a holiday, or a rest day to make it worked.",
+        "Tap a working day to make it a holiday, or a rest day to make it a working day.",
       extraWorkday: "Extra working day",
       workingDay: "Working day",
       restDayMark: "Off",

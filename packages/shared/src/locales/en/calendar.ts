@@ -20,6 +20,11 @@ export const calendar = {
     dayMarks: { holiday: "Off", extraWorkday: "Work" },
     eventCount_one: "{{count}} event",
     eventCount_other: "{{count}} events",
+    summary: {
+      title: "Today's events",
+      noneLeft: "No more events today",
+      seeOtherDays: "See other days"
+    },
     emptyDay: "Nothing planned for this day.",
     fields: {
       title: "Title",
@@ -57,7 +62,7 @@ export const calendar = {
     visibilities: {
       private: "Private",
       "busy-only": "Busy only",
-      unit: "Unit"
+      unit: "Visible to the unit"
     },
     visibilityHints: {
       private: "Only attendees see it. To others the time looks free.",

@@ -1,10 +1,10 @@
 export const workbench = {
   text: {
+    tapToCheck: "Tap to check",
     sections: {
       workday: "Working day",
-      requests: "Requests and approvals",
-      office: "Mail, calendar and files",
-      management: "Management"
+      office: "Office",
+      requests: "My requests"
     }
   }
 };

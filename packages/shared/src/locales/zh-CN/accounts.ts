@@ -31,7 +31,7 @@ export const accounts: typeof english = {
     forgotPassword: {
       link: "忘记密码？",
       title: "忘记密码",
-      description: "我们会向您账号的邮箱发送验证码。",
+      description: "我们会向你账号的邮箱发送验证码。",
       submit: "发送验证码",
       enterCode: "我已有验证码"
     },
@@ -44,7 +44,7 @@ export const accounts: typeof english = {
     confirmEmail: {
       title: "确认新邮箱",
       description:
-        "管理员修改您的邮箱后，验证码会发送至原邮箱。请确认邮件中的新邮箱属于您本人，再输入验证码。",
+        "管理员修改你的邮箱后，验证码会发送至原邮箱。请确认邮件中的新邮箱属于你本人，再输入验证码。",
       confirmed: "新邮箱已确认。"
     }
   },

@@ -95,7 +95,7 @@ export const admin: typeof english = {
       successor: "接手人",
       chooseSuccessor: "选择接手人",
       nextInLine: "默认由上级接手",
-      namedByYou: "由您指定",
+      namedByYou: "由你指定",
       duties: "移交事项",
       pendingStepCount_one: "1 个待处理的审批环节",
       pendingStepCount_other: "{{count, number}} 个待处理的审批环节",
@@ -107,7 +107,7 @@ export const admin: typeof english = {
       passesTo: "移交给 {{name}}",
       leftWithoutHead: "暂时空缺，由上级负责人审批",
       exceptions:
-        "接手人本人的申请，以及您管理范围以外的申请，将转给上级负责人。",
+        "接手人本人的申请，以及你管理范围以外的申请，将转给上级负责人。",
       groups: "担任群主的群聊",
       noGroupSuccessor: "没有其他可接任的成员"
     }

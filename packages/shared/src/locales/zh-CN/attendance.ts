@@ -8,6 +8,12 @@ export const attendance: typeof english = {
       in: "上班打卡",
       out: "下班打卡"
     },
+    otherActions: { in: "改打上班卡", out: "改打下班卡" },
+    summary: {
+      title: "今日考勤",
+      notClockedIn: "尚未打卡",
+      notRequired: "今天无需打卡"
+    },
     punchTypes: {
       in: "上班打卡 {{time}}",
       out: "下班打卡 {{time}}"
@@ -59,7 +65,7 @@ export const attendance: typeof english = {
     normal: "正常",
     holiday: "节假日",
     restDay: "休息日",
-    noShift: "无需打卡",
+    noShift: "无班次",
     corrected: "补卡已通过",
     notCounted: "不计入",
     totals: "本月合计（天）",

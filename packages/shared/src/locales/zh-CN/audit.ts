@@ -66,7 +66,7 @@ export const audit: typeof english = {
       type: "申请类型",
       steps: "审批环节",
       successor: "接手人",
-      kind: "假期类型",
+      kind: "请假类型",
       fromYear: "起始年度",
       days: "天数",
       memberCount: "成员数",
@@ -110,8 +110,8 @@ export const audit: typeof english = {
     recordViews: {
       title: "谁查看过我的记录",
       explanation:
-        "您的部门负责人和管理员可以查看您的考勤和位置，查看记录会列在这里。",
-      empty: "还没有人查看过您的记录。",
+        "你的部门负责人和管理员可以查看你的考勤和位置，查看记录会列在这里。",
+      empty: "还没有人查看过你的记录。",
       checkAgain: "刷新",
       attendance_viewed: "考勤",
       locations_viewed: "位置"

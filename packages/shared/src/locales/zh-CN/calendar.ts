@@ -18,6 +18,11 @@ export const calendar: typeof english = {
     dayMarks: { holiday: "休", extraWorkday: "班" },
     eventCount_one: "{{count}} 个日程",
     eventCount_other: "{{count}} 个日程",
+    summary: {
+      title: "今日日程",
+      noneLeft: "今天没有待参加的日程",
+      seeOtherDays: "查看其他日期"
+    },
     emptyDay: "这一天没有日程。",
     fields: {
       title: "标题",

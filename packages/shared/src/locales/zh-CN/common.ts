@@ -56,7 +56,7 @@ export const common: typeof english = {
     unexpectedError: "出现问题，请重试。",
     discardChanges: {
       title: "放弃修改？",
-      message: "您输入的内容尚未保存。",
+      message: "你输入的内容尚未保存。",
       keepEditing: "继续编辑"
     },
     queue: {

@@ -19,7 +19,7 @@ export const directory: typeof english = {
     removeContact: "从联系人中移除",
     fields: {
       unit: "部门",
-      phone: "办公电话",
+      phone: "工作电话",
       email: "邮箱",
       workId: "工号"
     },

@@ -11,12 +11,12 @@ export const profile: typeof english = {
       remove: "移除头像"
     },
     emailChange: {
-      title: "这是您的新邮箱吗？",
+      title: "这是你的新邮箱吗？",
       explanation:
-        "管理员申请更换您的邮箱 {{email}}。重置密码的验证码将发送至新邮箱，请确认它属于您本人后再接受。",
+        "管理员申请更换你的邮箱 {{email}}。重置密码的验证码将发送至新邮箱，请确认它属于你本人后再接受。",
       accept: "接受",
       decline: "拒绝",
-      declined: "您的邮箱保持不变。"
+      declined: "你的邮箱保持不变。"
     },
     preferences: "偏好设置",
     language: {
@@ -30,7 +30,7 @@ export const profile: typeof english = {
     notifications: {
       title: "通知",
       categoriesTitle: "接收以下通知",
-      categoriesHint: "已设为免打扰的聊天仅在有人提到您时通知。",
+      categoriesHint: "已设为免打扰的聊天仅在有人提到你时通知。",
       remindersOnlyHint:
         "当前版本仅提供日程提醒。请打开 Chancery 查看新的消息、审批和邮件。",
       categories: {
@@ -42,19 +42,19 @@ export const profile: typeof english = {
         workLog: "工作日志"
       },
       hiddenBodies: {
-        chat: "您有一条新消息。",
+        chat: "你有一条新消息。",
         approval: "审批有新动态。",
-        mail: "您有一封新邮件。",
+        mail: "你有一封新邮件。",
         announcement: "有一则公告待阅读。",
         calendar: "日程有新动态。",
         workLog: "工作日志有新动态。"
       },
       previews: "显示通知详情",
-      previewsHint: "通知详情包含姓名和内容，他人可能会在您的屏幕上看到。",
+      previewsHint: "通知详情包含姓名和内容，他人可能会在你的屏幕上看到。",
       blocked: "手机已禁止 Chancery 发送通知。",
       allow: "去开启",
       groupMessage: "{{name}}：{{text}}",
-      mention: "{{name}}提到了您：{{text}}"
+      mention: "{{name}}提到了你：{{text}}"
     },
     security: "安全与隐私",
     lock: {
@@ -66,7 +66,7 @@ export const profile: typeof english = {
       },
       offerTitle: "开启生物识别锁？",
       offerMessage:
-        "每次打开 Chancery 时需验证面容或指纹，也可以使用密码。您可以随时在“我”页面中更改。",
+        "每次打开 Chancery 时需验证面容或指纹，也可以使用密码。你可以随时在“我”页面中更改。",
       turnOn: "开启",
       notNow: "暂不开启",
       prompt: "请验证身份",
@@ -82,14 +82,14 @@ export const profile: typeof english = {
       title: "登录设备",
       current: "本机",
       others: "其他设备",
-      noOthers: "您没有在其他设备上登录。",
+      noOthers: "你没有在其他设备上登录。",
       hint: "如有不认识的设备，请将其退出并修改密码。",
       unnamed: "未命名设备",
       signedInAt: "登录时间：{{time}}",
       activeAt: "最近活跃：{{time}}",
       signOut: "退出 {{name}}",
       signOutTitle: "让 {{name}} 退出登录？",
-      signOutMessage: "该设备将立即无法访问您的账号。"
+      signOutMessage: "该设备将立即无法访问你的账号。"
     },
     unsent: {
       title: "未发送内容",

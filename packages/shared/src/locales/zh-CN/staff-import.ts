@@ -91,7 +91,7 @@ export const staffImport: typeof english = {
     staff_row_formula_error: "此单元格的公式有错误。",
     staff_row_unknown_role: "请填写员工、审批人或管理员。",
     staff_row_unknown_status: "请填写正常或已停用。",
-    staff_row_member_outside_scope: "该工号属于您管理范围以外的成员。",
-    staff_row_unit_outside_scope: "该部门不在您的管理范围内。"
+    staff_row_member_outside_scope: "该工号属于你管理范围以外的成员。",
+    staff_row_unit_outside_scope: "该部门不在你的管理范围内。"
   }
 };

@@ -2,11 +2,11 @@ import type { workbench as english } from "../en/workbench";
 
 export const workbench: typeof english = {
   text: {
+    tapToCheck: "点按查看",
     sections: {
-      workday: "日常办公",
-      requests: "申请与审批",
-      office: "邮件、日程与文件",
-      management: "管理"
+      workday: "我的一天",
+      office: "协同办公",
+      requests: "我的申请"
     }
   }
 };

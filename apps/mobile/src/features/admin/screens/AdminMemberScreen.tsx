@@ -1,4 +1,5 @@
 import type { Member } from "@chancery/shared";
+import Pencil from "lucide-react-native/icons/pencil";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import UserCheck from "lucide-react-native/icons/user-check";
 import UserX from "lucide-react-native/icons/user-x";
@@ -36,6 +37,7 @@ export function AdminMemberScreen({
       title={t("admin.member.title")}
       actions={[
         loadedMember && {
+          icon: Pencil,
           label: t("common.edit"),
           onPress: () =>
             navigation.navigate("AdminEditMember", { member: loadedMember })

@@ -86,7 +86,7 @@ function PunchCard({
       />
       <Button
         variant="text"
-        label={t(`attendance.actions.${otherType}`)}
+        label={t(`attendance.otherActions.${otherType}`)}
         isDisabled={!isOnline || isPending}
         onPress={() => recordPunch(otherType)}
       />

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import FileDown from "lucide-react-native/icons/file-down";
+import Download from "lucide-react-native/icons/download";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -39,7 +39,7 @@ export function AuditLogScreen({
       title={t("audit.title")}
       actions={[
         {
-          icon: FileDown,
+          icon: Download,
           label: t("audit.export"),
           isDisabled: isExporting || !query.data?.items.length,
           onPress: () => exportEvents()

@@ -1,7 +1,7 @@
 import type { CalendarEvent } from "@chancery/shared";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Row, RowGroup } from "../../../components/ui";
+import { Row, RowGroup, StatusPill } from "../../../components/ui";
 import { useAppNavigation } from "../../../navigation";
 import { PersonRow, useUsers } from "../../directory";
 
@@ -31,8 +31,10 @@ export function ParticipantList({
         <PersonRow
           key={user.id}
           person={user}
-          value={
-            user.id === event.ownerId ? t("calendar.organizer") : undefined
+          trailing={
+            user.id === event.ownerId && (
+              <StatusPill tone="success" label={t("calendar.organizer")} />
+            )
           }
           onPress={() => navigation.navigate("Person", { userId: user.id })}
         />

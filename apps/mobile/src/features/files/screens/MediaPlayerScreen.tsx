@@ -1,8 +1,11 @@
+import { getFileKind } from "@chancery/shared";
 import Film from "lucide-react-native/icons/film";
+import Music from "lucide-react-native/icons/music";
 import { useState, type ReactNode } from "react";
 import type { FormFile } from "@chancery/client";
 import { useTranslation } from "react-i18next";
-import { EmptyState, ErrorState } from "../../../components/ui";
+import { StyleSheet, View } from "react-native";
+import { EmptyState, ErrorState, IconTile } from "../../../components/ui";
 import { useCachedFile } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
 import { usePlatform } from "../../../platform";
@@ -10,6 +13,8 @@ import { DarkTheme } from "../DarkTheme";
 import { LoadingState } from "../LoadingState";
 import { useShareFile } from "../use-share-file";
 import { ViewerScreen } from "../ViewerScreen";
+
+const ARTWORK_SIZE = 96;
 
 function Player({ file }: { file: FormFile }): ReactNode {
   const { t } = useTranslation();
@@ -33,11 +38,18 @@ function Player({ file }: { file: FormFile }): ReactNode {
       />
     );
   return (
-    <VideoPlayer
-      file={data.file}
-      accessibilityLabel={file.name}
-      onError={() => setIsUnplayable(true)}
-    />
+    <>
+      <VideoPlayer
+        file={data.file}
+        accessibilityLabel={file.name}
+        onError={() => setIsUnplayable(true)}
+      />
+      {getFileKind(file.name) === "audio" && (
+        <View style={styles.artwork}>
+          <IconTile icon={Music} color="violet" size={ARTWORK_SIZE} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -53,3 +65,13 @@ export function MediaPlayerScreen({
     </DarkTheme>
   );
 }
+
+const styles = StyleSheet.create({
+  // Above the centre, where the system's player draws its controls.
+  artwork: {
+    position: "absolute",
+    top: "20%",
+    alignSelf: "center",
+    pointerEvents: "none"
+  }
+});

@@ -27,11 +27,11 @@ const CATEGORY_ICONS: Record<
   Pick<RowProps, "icon" | "iconColor">
 > = {
   chat: { icon: MessageCircle, iconColor: "green" },
-  approval: { icon: Stamp, iconColor: "amber" },
-  mail: { icon: Mail, iconColor: "blue" },
-  announcement: { icon: Megaphone, iconColor: "coral" },
-  calendar: { icon: CalendarDays, iconColor: "sky" },
-  workLog: { icon: NotebookPen, iconColor: "violet" }
+  approval: { icon: Stamp, iconColor: "blue" },
+  mail: { icon: Mail, iconColor: "sky" },
+  announcement: { icon: Megaphone, iconColor: "violet" },
+  calendar: { icon: CalendarDays, iconColor: "coral" },
+  workLog: { icon: NotebookPen, iconColor: "green" }
 };
 
 /** Reminders are scheduled on the phone, so they need no `PushService`. */

@@ -1,8 +1,8 @@
-import { hasMinimumRole } from "@chancery/shared";
 import Search from "lucide-react-native/icons/search";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile, Screen } from "../../../components/ui";
+import { IconTile, Row, RowGroup, Screen } from "../../../components/ui";
 import { useCurrentUser } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
 import { Tile, TILE_ICON_SIZE, TileGrid } from "../TileGrid";
@@ -12,18 +12,12 @@ import {
   workbenchTiles,
   type WorkbenchTile
 } from "../tiles";
+import { TodayCard } from "../TodayCard";
 
 export function WorkbenchScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role } = useCurrentUser();
-  const sections = WORKBENCH_SECTIONS.map(name => ({
-    name,
-    tiles: workbenchTiles.filter(
-      ({ section, minimumRole = "staff" }) =>
-        section === name && hasMinimumRole(role, minimumRole)
-    )
-  })).filter(({ tiles }) => tiles.length > 0);
 
   return (
     <Screen
@@ -38,11 +32,24 @@ export function WorkbenchScreen(): ReactNode {
         }
       ]}
     >
-      {sections.map(({ name, tiles }) => (
+      <TodayCard />
+      {role === "admin" && (
+        <RowGroup>
+          <Row
+            title={t("admin.title")}
+            icon={ShieldCheck}
+            iconColor="violet"
+            onPress={() => navigation.navigate("AdminConsole")}
+          />
+        </RowGroup>
+      )}
+      {WORKBENCH_SECTIONS.map(name => (
         <TileGrid key={name} title={t(`workbench.sections.${name}`)}>
-          {tiles.map(tile => (
-            <BuiltInTile key={tile.labelKey} tile={tile} />
-          ))}
+          {workbenchTiles
+            .filter(tile => tile.section === name)
+            .map(tile => (
+              <BuiltInTile key={tile.labelKey} tile={tile} />
+            ))}
         </TileGrid>
       ))}
       {dynamicSections.map((Section, index) => (
