@@ -15,5 +15,5 @@ export {
   useConversationTitle,
   useUnreadMessageCount
 } from "./use-chat-records";
-export { messagePersonAction, useOpenDirectChat } from "./use-start-chat";
+export { messagePersonAction } from "./use-start-chat";
 export { useIsAppActive } from "./use-app-state";

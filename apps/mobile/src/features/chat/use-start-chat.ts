@@ -12,7 +12,7 @@ import { useSession } from "../../hooks";
 import { useAppNavigation } from "../../navigation";
 import { useDirectoryPicker, type PersonAction } from "../directory";
 
-export function useOpenDirectChat(): (userId: string) => Promise<void> {
+function useOpenDirectChat(): (userId: string) => Promise<void> {
   const { chat } = useSession();
   const navigation = useAppNavigation();
   return async userId => {

@@ -1,8 +1,6 @@
 import Copy from "lucide-react-native/icons/copy";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { DetailRow, useToast } from "../../../components/ui";
-import { usePlatform } from "../../../platform";
+import { DetailRow, useCopyText } from "../../../components/ui";
 
 interface CopyableRowProps {
   label: string;
@@ -10,21 +8,13 @@ interface CopyableRowProps {
 }
 
 export function CopyableRow({ label, value }: CopyableRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { clipboard } = usePlatform();
-  const { showToast } = useToast();
-
-  function copyValue(): void {
-    clipboard.copyText(value);
-    showToast(t("common.copied"));
-  }
-
+  const copyText = useCopyText();
   return (
     <DetailRow
       label={label}
       value={value}
       actionIcon={Copy}
-      onPress={copyValue}
+      onPress={() => copyText(value)}
     />
   );
 }

@@ -1,28 +1,19 @@
-import { appInputSchema, type AppInput } from "@chancery/shared";
+import { appInputSchema } from "@chancery/shared";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { shallow } from "zustand/shallow";
-import { FormScreen, useSchemaForm } from "../../../components/form";
+import {
+  FormScreen,
+  pickChangedFields,
+  useSchemaForm
+} from "../../../components/form";
 import { Row, RowGroup, useConfirm, useToast } from "../../../components/ui";
 import { useApiMutation } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
 import { AppFields } from "../editor/AppFields";
 import { CopyableRow } from "../editor/CopyableRow";
 import { useSecretDialog } from "../editor/use-secret-dialog";
-
-/** Sending only these keeps a stale form from undoing another admin's change, such as disabling the app. */
-function pickChangedFields(
-  values: AppInput,
-  original: AppInput
-): Partial<AppInput> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([key, value]) => !shallow(value, original[key as keyof AppInput])
-    )
-  );
-}
 
 export function AdminEditAppScreen({
   navigation,
