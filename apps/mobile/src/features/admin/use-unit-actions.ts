@@ -16,6 +16,41 @@ type UnitActions = Record<
   () => unknown
 >;
 
+function useChangeHead(
+  hasHead: boolean,
+  saveUnit: (body: UpdateUnitInput) => Promise<unknown>
+): () => unknown {
+  const { t } = useTranslation();
+  const withinUnitId = useCurrentUser().unitId;
+  const openPicker = useDirectoryPicker();
+  const showActionSheet = useActionSheet();
+
+  async function pickHead(): Promise<void> {
+    const selection = await openPicker({
+      title: t("admin.unit.chooseHead"),
+      minimumRole: "approver",
+      withinUnitId
+    });
+    if (selection) await saveUnit({ headId: selection.people[0]?.id });
+  }
+
+  function showHeadMenu(): void {
+    showActionSheet({
+      title: t("admin.unit.head"),
+      actions: [
+        { label: t("admin.unit.chooseHead"), onPress: pickHead },
+        {
+          label: t("admin.unit.removeHead"),
+          isDestructive: true,
+          onPress: () => saveUnit({ headId: null })
+        }
+      ]
+    });
+  }
+
+  return hasHead ? showHeadMenu : pickHead;
+}
+
 /** Each action asks for its input, then saves it. */
 export function useUnitActions({
   id,
@@ -29,7 +64,6 @@ export function useUnitActions({
   const prompt = usePrompt();
   const confirm = useConfirm();
   const openPicker = useDirectoryPicker();
-  const showActionSheet = useActionSheet();
   const update = useOrganizationMutation("updateUnit");
   const deletion = useOrganizationMutation("deleteUnit");
 
@@ -65,29 +99,6 @@ export function useUnitActions({
     if (isConfirmed) await saveUnit({ parentId: parent.id });
   }
 
-  async function pickHead(): Promise<void> {
-    const selection = await openPicker({
-      title: t("admin.unit.chooseHead"),
-      minimumRole: "approver",
-      withinUnitId
-    });
-    if (selection) await saveUnit({ headId: selection.people[0]?.id });
-  }
-
-  function showHeadMenu(): void {
-    showActionSheet({
-      title: t("admin.unit.head"),
-      actions: [
-        { label: t("admin.unit.chooseHead"), onPress: pickHead },
-        {
-          label: t("admin.unit.removeHead"),
-          isDestructive: true,
-          onPress: () => saveUnit({ headId: null })
-        }
-      ]
-    });
-  }
-
   async function deleteUnit(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("admin.unit.deleteTitle", { name }),
@@ -104,7 +115,7 @@ export function useUnitActions({
   return {
     renameUnit,
     moveUnit,
-    changeHead: headId ? showHeadMenu : pickHead,
+    changeHead: useChangeHead(headId !== null, saveUnit),
     deleteUnit
   };
 }

@@ -20,7 +20,6 @@ export function SignInScreen({
   route
 }: SignedOutScreenProps<"SignIn">): ReactNode {
   const { t } = useTranslation();
-  const { presetServerUrl } = usePlatform();
   const { sessionManager } = useConnection();
   const isFocused = useIsFocused();
   const [signInError, setSignInError] = useState<ApiError | null>(null);
@@ -43,28 +42,7 @@ export function SignInScreen({
     <WelcomeLayout
       title={t("accounts.signIn")}
       isFocused={isFocused}
-      footer={
-        <>
-          <View style={styles.links}>
-            <Button
-              variant="text"
-              label={t("accounts.activation.title")}
-              onPress={() =>
-                navigation.navigate("SetPassword", {
-                  login,
-                  purpose: "activation"
-                })
-              }
-            />
-            <Button
-              variant="text"
-              label={t("accounts.confirmEmail.title")}
-              onPress={() => navigation.navigate("ConfirmEmail", { login })}
-            />
-          </View>
-          {!presetServerUrl && <ChangeServerButton />}
-        </>
-      }
+      footer={<SignInLinks navigation={navigation} login={login} />}
     >
       {signInError && <PasswordErrorBanner error={signInError} />}
       {!signInError && route.params.hasExpired && (
@@ -100,6 +78,40 @@ export function SignInScreen({
         />
       </View>
     </WelcomeLayout>
+  );
+}
+
+interface SignInLinksProps extends Pick<
+  SignedOutScreenProps<"SignIn">,
+  "navigation"
+> {
+  login: string;
+}
+
+function SignInLinks({ navigation, login }: SignInLinksProps): ReactNode {
+  const { t } = useTranslation();
+  const { presetServerUrl } = usePlatform();
+  return (
+    <>
+      <View style={styles.links}>
+        <Button
+          variant="text"
+          label={t("accounts.activation.title")}
+          onPress={() =>
+            navigation.navigate("SetPassword", {
+              login,
+              purpose: "activation"
+            })
+          }
+        />
+        <Button
+          variant="text"
+          label={t("accounts.confirmEmail.title")}
+          onPress={() => navigation.navigate("ConfirmEmail", { login })}
+        />
+      </View>
+      {!presetServerUrl && <ChangeServerButton />}
+    </>
   );
 }
 

@@ -1,7 +1,8 @@
 import {
   createUnitInputSchema,
   memberStateSchema,
-  type Member
+  type Member,
+  type MemberState
 } from "@chancery/shared";
 import Network from "lucide-react-native/icons/network";
 import Plus from "lucide-react-native/icons/plus";
@@ -73,16 +74,7 @@ export function AdminUnitScreen({
             value={searchText}
             onChangeText={setSearchText}
           />
-          <ChipGroup isScrollable>
-            {memberStateSchema.options.map(option => (
-              <Chip
-                key={option}
-                label={t(`admin.states.${option}`)}
-                isSelected={option === state}
-                onPress={() => setState(option === state ? undefined : option)}
-              />
-            ))}
-          </ChipGroup>
+          <StateFilter state={state} onChange={setState} />
         </>
       }
     >
@@ -124,6 +116,27 @@ export function AdminUnitScreen({
         }
       />
     </Screen>
+  );
+}
+
+interface StateFilterProps {
+  state: MemberState | undefined;
+  onChange: (state: MemberState | undefined) => void;
+}
+
+function StateFilter({ state, onChange }: StateFilterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChipGroup isScrollable>
+      {memberStateSchema.options.map(option => (
+        <Chip
+          key={option}
+          label={t(`admin.states.${option}`)}
+          isSelected={option === state}
+          onPress={() => onChange(option === state ? undefined : option)}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 

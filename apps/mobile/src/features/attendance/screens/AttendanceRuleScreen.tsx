@@ -1,4 +1,8 @@
-import { attendanceRuleInputSchema, isOvernightShift } from "@chancery/shared";
+import {
+  attendanceRuleInputSchema,
+  isOvernightShift,
+  type AttendanceRuleInput
+} from "@chancery/shared";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -7,7 +11,8 @@ import {
   FieldRow,
   NumberField,
   TimeField,
-  useSchemaForm
+  useSchemaForm,
+  type SchemaForm
 } from "../../../components/form";
 import { Banner, Button, Card, useToast } from "../../../components/ui";
 import { useApiMutation, useCurrentUser } from "../../../hooks";
@@ -28,7 +33,6 @@ const COORDINATE_DECIMALS = 6;
 function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { location } = usePlatform();
   const { showToast } = useToast();
   const adminUnitId = useCurrentUser().unitId;
   const setRule = useApiMutation("setAttendanceRule");
@@ -54,11 +58,39 @@ function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
       navigation.goBack();
     }
   });
+
+  return (
+    <SettingFormScreen
+      kind="rule"
+      unitId={unitId}
+      settings={settings}
+      form={form}
+    >
+      <OfficeCard form={form} />
+      <Card
+        title={t("attendance.rule.shift")}
+        footnote={t(
+          calendarUnit
+            ? "attendance.timesInZone"
+            : "attendance.rule.createsCalendar",
+          { timeZone: calendar.timeZone }
+        )}
+      >
+        <ShiftFields form={form} />
+      </Card>
+    </SettingFormScreen>
+  );
+}
+
+interface RuleFieldsProps {
+  form: SchemaForm<AttendanceRuleInput, AttendanceRuleInput>;
+}
+
+function OfficeCard({ form }: RuleFieldsProps): ReactNode {
   const { control } = form;
-  const [shiftStart, shiftEnd] = useWatch({
-    control,
-    name: ["shiftStart", "shiftEnd"]
-  });
+  const { t } = useTranslation();
+  const { location } = usePlatform();
+  const { showToast } = useToast();
 
   function setCoordinate(name: "lat" | "lng", degrees: number): void {
     form.setValue(name, Number(degrees.toFixed(COORDINATE_DECIMALS)), {
@@ -75,71 +107,67 @@ function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
   }
 
   return (
-    <SettingFormScreen
-      kind="rule"
-      unitId={unitId}
-      settings={settings}
-      form={form}
+    <Card
+      title={t("attendance.rule.office")}
+      footnote={t("attendance.rule.coordinatesHint")}
     >
-      <Card
-        title={t("attendance.rule.office")}
-        footnote={t("attendance.rule.coordinatesHint")}
-      >
-        <Button
-          isCompact
-          variant="secondary"
-          icon={LocateFixed}
-          label={t("attendance.rule.useMyLocation")}
-          onPress={fillCurrentLocation}
-        />
-        <FieldRow>
-          <NumberField
-            control={control}
-            name="lat"
-            keypad="signed"
-            label={t("attendance.rule.lat")}
-          />
-          <NumberField
-            control={control}
-            name="lng"
-            keypad="signed"
-            label={t("attendance.rule.lng")}
-          />
-        </FieldRow>
+      <Button
+        isCompact
+        variant="secondary"
+        icon={LocateFixed}
+        label={t("attendance.rule.useMyLocation")}
+        onPress={fillCurrentLocation}
+      />
+      <FieldRow>
         <NumberField
           control={control}
-          name="radiusM"
-          keypad="integer"
-          label={t("attendance.rule.radius")}
-          unit={t("attendance.rule.radiusUnit")}
+          name="lat"
+          keypad="signed"
+          label={t("attendance.rule.lat")}
         />
-      </Card>
-      <Card
-        title={t("attendance.rule.shift")}
-        footnote={t(
-          calendarUnit
-            ? "attendance.timesInZone"
-            : "attendance.rule.createsCalendar",
-          { timeZone: calendar.timeZone }
-        )}
-      >
-        <FieldRow>
-          <TimeField
-            control={control}
-            name="shiftStart"
-            label={t("attendance.rule.start")}
-          />
-          <TimeField
-            control={control}
-            name="shiftEnd"
-            label={t("attendance.rule.end")}
-          />
-        </FieldRow>
-        {isOvernightShift({ shiftStart, shiftEnd }) && (
-          <Banner message={t("attendance.rule.overnight")} />
-        )}
-      </Card>
-    </SettingFormScreen>
+        <NumberField
+          control={control}
+          name="lng"
+          keypad="signed"
+          label={t("attendance.rule.lng")}
+        />
+      </FieldRow>
+      <NumberField
+        control={control}
+        name="radiusM"
+        keypad="integer"
+        label={t("attendance.rule.radius")}
+        unit={t("attendance.rule.radiusUnit")}
+      />
+    </Card>
+  );
+}
+
+function ShiftFields({ form }: RuleFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { control } = form;
+  const [shiftStart, shiftEnd] = useWatch({
+    control,
+    name: ["shiftStart", "shiftEnd"]
+  });
+  return (
+    <>
+      <FieldRow>
+        <TimeField
+          control={control}
+          name="shiftStart"
+          label={t("attendance.rule.start")}
+        />
+        <TimeField
+          control={control}
+          name="shiftEnd"
+          label={t("attendance.rule.end")}
+        />
+      </FieldRow>
+      {isOvernightShift({ shiftStart, shiftEnd }) && (
+        <Banner message={t("attendance.rule.overnight")} />
+      )}
+    </>
   );
 }
 

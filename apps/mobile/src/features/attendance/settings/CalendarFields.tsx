@@ -5,6 +5,7 @@ import {
   listLocalDates,
   type WorkCalendar
 } from "@chancery/shared";
+import type { TFunction } from "i18next";
 import { useState, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -93,48 +94,12 @@ export function DateExceptionsField({
     if (date < today)
       return showToast(t("attendance.calendar.pastDate"), { tone: "info" });
     const isWorked = !isWorkingDay(calendar, date);
-    const isUsuallyWorked = weekdays.includes(getLocalWeekday(date));
+    const isWorkingWeekday = weekdays.includes(getLocalWeekday(date));
     holidays.field.onChange(
-      setMembership(calendar.holidays, date, isUsuallyWorked && !isWorked)
+      setMembership(calendar.holidays, date, isWorkingWeekday && !isWorked)
     );
     extraWorkdays.field.onChange(
-      setMembership(calendar.extraWorkdays, date, !isUsuallyWorked && isWorked)
-    );
-  }
-
-  function renderMark(date: string): ReactNode {
-    const textProps = {
-      maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-      numberOfLines: 1
-    };
-    if (calendar.holidays.includes(date))
-      return (
-        <Text variant="label" color="danger" {...textProps}>
-          {t("attendance.calendar.holidayMark")}
-        </Text>
-      );
-    if (calendar.extraWorkdays.includes(date))
-      return (
-        <Text variant="label" color="accent" {...textProps}>
-          {t("attendance.calendar.extraWorkdayMark")}
-        </Text>
-      );
-    if (isWorkingDay(calendar, date)) return null;
-    return (
-      <Text variant="footnote" color="textSecondary" {...textProps}>
-        {t("attendance.calendar.restDayMark")}
-      </Text>
-    );
-  }
-
-  function describeDay(date: string): string {
-    if (calendar.holidays.includes(date)) return t("attendance.holiday");
-    if (calendar.extraWorkdays.includes(date))
-      return t("attendance.calendar.extraWorkday");
-    return t(
-      isWorkingDay(calendar, date)
-        ? "attendance.calendar.workingDay"
-        : "attendance.restDay"
+      setMembership(calendar.extraWorkdays, date, !isWorkingWeekday && isWorked)
     );
   }
 
@@ -150,11 +115,62 @@ export function DateExceptionsField({
         today={today}
         selectedDate={null}
         onSelectDate={toggleDate}
-        renderDay={renderMark}
-        describeDay={describeDay}
+        renderDay={date => <DayMark calendar={calendar} date={date} />}
+        describeDay={date => describeDay(t, calendar, date)}
       />
       <FieldErrorText error={error} />
     </Card>
+  );
+}
+
+type WorkingDays = Pick<
+  WorkCalendar,
+  "weekdays" | "holidays" | "extraWorkdays"
+>;
+
+interface DayMarkProps {
+  calendar: WorkingDays;
+  date: string;
+}
+
+function DayMark({ calendar, date }: DayMarkProps): ReactNode {
+  const { t } = useTranslation();
+  const textProps = {
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+    numberOfLines: 1
+  };
+  if (calendar.holidays.includes(date))
+    return (
+      <Text variant="label" color="danger" {...textProps}>
+        {t("attendance.calendar.holidayMark")}
+      </Text>
+    );
+  if (calendar.extraWorkdays.includes(date))
+    return (
+      <Text variant="label" color="accent" {...textProps}>
+        {t("attendance.calendar.extraWorkdayMark")}
+      </Text>
+    );
+  if (isWorkingDay(calendar, date)) return null;
+  return (
+    <Text variant="footnote" color="textSecondary" {...textProps}>
+      {t("attendance.calendar.restDayMark")}
+    </Text>
+  );
+}
+
+function describeDay(
+  t: TFunction,
+  calendar: WorkingDays,
+  date: string
+): string {
+  if (calendar.holidays.includes(date)) return t("attendance.holiday");
+  if (calendar.extraWorkdays.includes(date))
+    return t("attendance.calendar.extraWorkday");
+  return t(
+    isWorkingDay(calendar, date)
+      ? "attendance.calendar.workingDay"
+      : "attendance.restDay"
   );
 }
 

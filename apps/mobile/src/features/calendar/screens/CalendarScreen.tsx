@@ -36,7 +36,6 @@ export function CalendarScreen({
 }: StackScreenProps<"Calendar">): ReactNode {
   const colleagueId = route.params?.userId;
   const { t } = useTranslation();
-  const { formatDate, formatDateWithWeekday, formatMonth } = useFormatters();
   const { userId } = useSession();
   const colleague = useApiQuery(
     "getUser",
@@ -44,11 +43,6 @@ export function CalendarScreen({
   ).data;
   const [view, setView] = useStoredView();
   const [date, setDate] = useState(() => toLocalDate(new Date()));
-  const periodTitles = {
-    day: formatDateWithWeekday(date),
-    week: getWeekBounds(date).map(formatDate).join(" – "),
-    month: formatMonth(date)
-  };
 
   const openEditorAt = useCallback(
     (start: Date) =>
@@ -85,27 +79,12 @@ export function CalendarScreen({
         }
       ]}
       toolbar={
-        <>
-          <SegmentedTabs
-            tabs={CALENDAR_VIEWS.map(value => ({
-              value,
-              label: t(`calendar.views.${value}`)
-            }))}
-            value={view}
-            onChange={setView}
-          />
-          <PeriodSwitcher
-            title={periodTitles[view]}
-            previous={{
-              label: t(`calendar.previous.${view}`),
-              onPress: () => shiftPeriod(-1)
-            }}
-            next={{
-              label: t(`calendar.next.${view}`),
-              onPress: () => shiftPeriod(1)
-            }}
-          />
-        </>
+        <CalendarToolbar
+          view={view}
+          date={date}
+          onViewChange={setView}
+          onShiftPeriod={shiftPeriod}
+        />
       }
     >
       <SwipeArea onSwipe={shiftPeriod}>
@@ -119,5 +98,50 @@ export function CalendarScreen({
         />
       </SwipeArea>
     </Screen>
+  );
+}
+
+interface CalendarToolbarProps {
+  view: CalendarView;
+  date: string;
+  onViewChange: (view: CalendarView) => void;
+  onShiftPeriod: (periodCount: number) => void;
+}
+
+function CalendarToolbar({
+  view,
+  date,
+  onViewChange,
+  onShiftPeriod
+}: CalendarToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDateWithWeekday, formatMonth } = useFormatters();
+  const periodTitles = {
+    day: formatDateWithWeekday(date),
+    week: getWeekBounds(date).map(formatDate).join(" – "),
+    month: formatMonth(date)
+  };
+  return (
+    <>
+      <SegmentedTabs
+        tabs={CALENDAR_VIEWS.map(value => ({
+          value,
+          label: t(`calendar.views.${value}`)
+        }))}
+        value={view}
+        onChange={onViewChange}
+      />
+      <PeriodSwitcher
+        title={periodTitles[view]}
+        previous={{
+          label: t(`calendar.previous.${view}`),
+          onPress: () => onShiftPeriod(-1)
+        }}
+        next={{
+          label: t(`calendar.next.${view}`),
+          onPress: () => onShiftPeriod(1)
+        }}
+      />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { DirectoryUnit } from "@chancery/shared";
+import type { DirectoryUnit, User } from "@chancery/shared";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement, ReactNode } from "react";
@@ -25,7 +25,8 @@ import { SelectionFooter } from "./SelectionFooter";
 import {
   groupByKind,
   useSelection,
-  type SelectableItem
+  type SelectableItem,
+  type Selection
 } from "./use-selection";
 
 interface DirectoryPickerProps {
@@ -33,21 +34,15 @@ interface DirectoryPickerProps {
   onConfirm: (selection: DirectorySelection) => void;
 }
 
-export function DirectoryPicker({
-  options,
-  onConfirm
-}: DirectoryPickerProps): ReactNode {
-  const {
-    title,
-    kind = "people",
-    isMultiple,
-    excludedIds = [],
-    withinUnitId,
-    minimumRole
-  } = options;
-  const { t } = useTranslation();
+/** Returns a function that gives a row the props with which a press selects its item. */
+function useChoiceProps(
+  {
+    options: { isMultiple, excludedIds = [] },
+    onConfirm
+  }: DirectoryPickerProps,
+  selection: Selection
+): (item: SelectableItem) => Partial<RowProps> {
   const tree = useUnitTree().data;
-  const selection = useSelection(options);
 
   function isExcluded(item: SelectableItem): boolean {
     if ("status" in item)
@@ -57,7 +52,7 @@ export function DirectoryPicker({
     );
   }
 
-  function getChoiceProps(item: SelectableItem): Partial<RowProps> {
+  return item => {
     const isChecked = selection.isSelected(item.id);
     const isDisabled = isExcluded(item) && !isChecked;
     if (!isMultiple)
@@ -74,6 +69,29 @@ export function DirectoryPicker({
       leading: <SelectionMark shape="checkbox" isChecked={isChecked} />,
       onPress: () => selection.toggleItem(item)
     };
+  };
+}
+
+export function DirectoryPicker({
+  options,
+  onConfirm
+}: DirectoryPickerProps): ReactNode {
+  const {
+    title,
+    kind = "people",
+    isMultiple,
+    withinUnitId,
+    minimumRole
+  } = options;
+  const { t } = useTranslation();
+  const tree = useUnitTree().data;
+  const selection = useSelection(options);
+  const getChoiceProps = useChoiceProps({ options, onConfirm }, selection);
+
+  function renderPerson(user: User, subtitle: string): ReactElement {
+    return (
+      <PersonRow person={user} subtitle={subtitle} {...getChoiceProps(user)} />
+    );
   }
 
   function renderUnit({ onOpen, ...entry }: UnitEntry): ReactElement {
@@ -137,17 +155,7 @@ export function DirectoryPicker({
         minimumRole={minimumRole}
         renderUnit={renderUnit}
         renderUnitHeader={renderUnitHeader}
-        renderPerson={
-          kind === "units"
-            ? undefined
-            : (user, subtitle) => (
-                <PersonRow
-                  person={user}
-                  subtitle={subtitle}
-                  {...getChoiceProps(user)}
-                />
-              )
-        }
+        renderPerson={kind === "units" ? undefined : renderPerson}
       />
     </FullScreenPanel>
   );

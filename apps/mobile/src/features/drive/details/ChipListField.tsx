@@ -43,13 +43,6 @@ export function ChipListField<Values extends FieldValues, Output>({
     error: mapIssueToFieldError
   });
   const textError = hasText ? parsedText.error?.issues[0]?.message : undefined;
-  const matchingSuggestions = suggestions
-    .filter(
-      entry =>
-        !chips.includes(entry) &&
-        entry.toLowerCase().includes(text.trim().toLowerCase())
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
 
   function updateEntries(newChips: string[], newText: string): void {
     setText(newText);
@@ -102,18 +95,40 @@ export function ChipListField<Values extends FieldValues, Output>({
           />
         }
       />
-      {matchingSuggestions.length > 0 && (
-        <ChipGroup>
-          {matchingSuggestions.map(entry => (
-            <Chip
-              key={entry}
-              icon={Plus}
-              label={entry}
-              onPress={() => addChip(entry)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <SuggestionChips
+        suggestions={suggestions.filter(entry => !chips.includes(entry))}
+        text={text}
+        onSelect={addChip}
+      />
     </FieldFrame>
+  );
+}
+
+interface SuggestionChipsProps {
+  suggestions: string[];
+  text: string;
+  onSelect: (entry: string) => void;
+}
+
+function SuggestionChips({
+  suggestions,
+  text,
+  onSelect
+}: SuggestionChipsProps): ReactNode {
+  const matches = suggestions
+    .filter(entry => entry.toLowerCase().includes(text.trim().toLowerCase()))
+    .slice(0, MAX_SUGGESTION_COUNT);
+  if (matches.length === 0) return null;
+  return (
+    <ChipGroup>
+      {matches.map(entry => (
+        <Chip
+          key={entry}
+          icon={Plus}
+          label={entry}
+          onPress={() => onSelect(entry)}
+        />
+      ))}
+    </ChipGroup>
   );
 }

@@ -103,24 +103,48 @@ export function PageViewer({
         onMessage={handleMessage}
         onLoadError={() => setHtml(null)}
       />
-      <ViewerControls
-        positionText={t("files.pagePosition", {
-          number: pageNumber,
-          total: pages.length
-        })}
-        startButton={{
-          label: t("files.zoomOut"),
-          icon: ZoomOut,
-          isDisabled: zoom <= 1,
-          onPress: () => changeZoom(zoom - ZOOM_STEP)
-        }}
-        endButton={{
-          label: t("files.zoomIn"),
-          icon: ZoomIn,
-          isDisabled: zoom >= MAX_ZOOM,
-          onPress: () => changeZoom(zoom + ZOOM_STEP)
-        }}
+      <ZoomControls
+        pageNumber={pageNumber}
+        pageCount={pages.length}
+        zoom={zoom}
+        onZoomChange={changeZoom}
       />
     </>
+  );
+}
+
+interface ZoomControlsProps {
+  pageNumber: number;
+  pageCount: number;
+  zoom: number;
+  onZoomChange: (zoom: number) => void;
+}
+
+function ZoomControls({
+  pageNumber,
+  pageCount,
+  zoom,
+  onZoomChange
+}: ZoomControlsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ViewerControls
+      positionText={t("files.pagePosition", {
+        number: pageNumber,
+        total: pageCount
+      })}
+      startButton={{
+        label: t("files.zoomOut"),
+        icon: ZoomOut,
+        isDisabled: zoom <= 1,
+        onPress: () => onZoomChange(zoom - ZOOM_STEP)
+      }}
+      endButton={{
+        label: t("files.zoomIn"),
+        icon: ZoomIn,
+        isDisabled: zoom >= MAX_ZOOM,
+        onPress: () => onZoomChange(zoom + ZOOM_STEP)
+      }}
+    />
   );
 }
