@@ -47,6 +47,27 @@ const partialGlobals = ["URL", "URLSearchParams"].map(name => ({
   name,
   message: "React Native implements only part of it."
 }));
+const anyFeature = {
+  regex: "/features/",
+  message: "Code that features share must not depend on a feature."
+};
+const featureInternals = {
+  regex: "/features/[^/]+/(?!navigation$|screens/)",
+  message: "Import only a feature's index.ts, navigation.ts or screens."
+};
+const appRestrictions = [serverPackage, nativeLibraries, barrelModules];
+
+/** `depth` is the number of directories between features/ and the importing file. */
+function restrictFeatureImports(depth) {
+  return restrictImports(
+    `apps/mobile/src/features/${"*/".repeat(depth)}*`,
+    ...appRestrictions,
+    {
+      regex: `^(\\.\\./){${depth}}[^./]+/`,
+      message: "Import another feature only through its index.ts."
+    }
+  );
+}
 
 function restrictLayers(...layers) {
   return {
@@ -140,12 +161,13 @@ export default defineConfig(
     userInterface,
     barrelModules
   ),
+  restrictImports("apps/mobile/src/**", ...appRestrictions, anyFeature),
   restrictImports(
-    "apps/mobile/src/**",
-    serverPackage,
-    nativeLibraries,
-    barrelModules
+    "apps/mobile/src/{app,navigation}/**",
+    ...appRestrictions,
+    featureInternals
   ),
+  [1, 2, 3].map(restrictFeatureImports),
   restrictImports(
     "apps/mobile/src/platform/native/**",
     serverPackage,

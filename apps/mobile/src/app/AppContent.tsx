@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { ServerAddressScreen } from "../features/accounts/screens/ServerAddressScreen";
-import { SignedOutApp } from "../features/accounts/SignedOutApp";
+import { SignedOutApp } from "./SignedOutApp";
 import { usePlatform } from "../platform";
 import { usePreference } from "../preferences";
 import { ConnectionContext, createConnection } from "../session/connection";

@@ -1,6 +1,7 @@
 export * from "./AttachmentRow";
 export * from "./fields/AttachmentsField";
 export * from "./fields/PhotoGridField";
+export * from "./FileCacheMaintenance";
 export { PhotoGrid } from "./pictures/PhotoGrid";
 export * from "./use-file-chooser";
 export * from "./use-file-picker";

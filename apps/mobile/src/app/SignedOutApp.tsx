@@ -1,13 +1,13 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
-import { OverlayProvider } from "../../components/ui";
-import { renderRouteFrame } from "../../navigation/route-frame";
-import { ThemedNavigationContainer } from "../../navigation/ThemedNavigationContainer";
-import type { SignedOutParamList } from "./navigation";
-import { ConfirmEmailScreen } from "./screens/ConfirmEmailScreen";
-import { ForgotPasswordScreen } from "./screens/ForgotPasswordScreen";
-import { SetPasswordScreen } from "./screens/SetPasswordScreen";
-import { SignInScreen } from "./screens/SignInScreen";
+import { OverlayProvider } from "../components/ui";
+import { renderRouteFrame } from "../navigation/route-frame";
+import { ThemedNavigationContainer } from "../navigation/ThemedNavigationContainer";
+import type { SignedOutParamList } from "../features/accounts/navigation";
+import { ConfirmEmailScreen } from "../features/accounts/screens/ConfirmEmailScreen";
+import { ForgotPasswordScreen } from "../features/accounts/screens/ForgotPasswordScreen";
+import { SetPasswordScreen } from "../features/accounts/screens/SetPasswordScreen";
+import { SignInScreen } from "../features/accounts/screens/SignInScreen";
 
 const Stack = createNativeStackNavigator<SignedOutParamList>();
 
