@@ -4,10 +4,9 @@ import { subHours } from "date-fns/subHours";
 import type { SignedInUser } from "../server/route_caller";
 import { generatePdf } from "./documents/pdf";
 import type { SampleOffice } from "./sample_office";
-import { FEATURED_WORK_IDS } from "./staff";
+import { FEATURED_WORK_IDS, FINANCE_ADMIN_WORK_ID } from "./staff";
 
 const { staff, colleague, approver, admin } = FEATURED_WORK_IDS;
-const FINANCE_ADMIN = "0202";
 
 interface SampleAnnouncement {
   authorWorkId: string;
@@ -29,7 +28,7 @@ const ANNOUNCEMENTS: SampleAnnouncement[] = [
     body: "Permits, payments and records requests are now handled at one set of counters, from 09:00 to 17:00 on working days.\n\nThank you to everyone who worked on the move."
   },
   {
-    authorWorkId: FINANCE_ADMIN,
+    authorWorkId: FINANCE_ADMIN_WORK_ID,
     hoursAgo: 216,
     unitPaths: ["Finance"],
     unreadWorkIds: ["0233"],
@@ -49,7 +48,7 @@ const ANNOUNCEMENTS: SampleAnnouncement[] = [
     }
   },
   {
-    authorWorkId: FINANCE_ADMIN,
+    authorWorkId: FINANCE_ADMIN_WORK_ID,
     hoursAgo: 24,
     unitPaths: ["Finance/Budget", "Finance/Accounts"],
     unreadWorkIds: [staff, colleague, approver],

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   addLocalDays,
-  getLocalWeekday,
+  getFirstDateOfWeek,
   getWaitingStep,
   type ChainStepInput,
   type RequestFormData,
@@ -133,7 +133,7 @@ export async function loadSampleApprovals(office: SampleOffice): Promise<void> {
       endDate: addLocalDays(today, 7)
     }
   });
-  const monday = addLocalDays(today, 1 - getLocalWeekday(today));
+  const monday = getFirstDateOfWeek(today);
   for (const sample of listSampleRequests(dayCount =>
     addLocalDays(monday, dayCount)
   ))

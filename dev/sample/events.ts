@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { convertToInstant, convertToLocal } from "@chancery/server/time_zones";
 import {
   addLocalDays,
-  getLocalWeekday,
+  getFirstDateOfWeek,
   type EventInput,
   type TimeSpan
 } from "@chancery/shared";
@@ -123,9 +123,7 @@ function resolveSlot(
 ): TimeSpan & { date: string } {
   const today = convertToLocal(now, SAMPLE_TIME_ZONE).date;
   const date =
-    day === "today"
-      ? today
-      : addLocalDays(today, day + 1 - getLocalWeekday(today));
+    day === "today" ? today : addLocalDays(getFirstDateOfWeek(today), day);
   const start = convertToInstant(date, time, SAMPLE_TIME_ZONE);
   return {
     date,

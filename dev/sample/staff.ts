@@ -105,3 +105,6 @@ export const FEATURED_WORK_IDS = {
   approver: "0211",
   admin: "0001"
 } as const;
+
+/** An admin whose scope is one department. */
+export const FINANCE_ADMIN_WORK_ID = "0202";

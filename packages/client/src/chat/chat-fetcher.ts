@@ -1,6 +1,8 @@
 import {
   ApiError,
   MAX_CACHED_MESSAGES,
+  MAX_IDS_PER_URL,
+  splitIntoBatches,
   type CatchUpInput,
   type ConversationState,
   type ConversationSummary,
@@ -17,7 +19,6 @@ import type { ChatPeople } from "./chat-people";
 import type { ChatReplica } from "./chat-replica";
 import type { MessagePatch } from "./message-patches";
 import { SerialTasks } from "./serial-tasks";
-import { splitIntoBatches } from "./split-into-batches";
 
 // With more changed conversations, one request updates the whole list before each is caught up.
 const MAX_CHANGES_WITHOUT_LIST_REQUEST = 2;
@@ -145,7 +146,7 @@ export class ChatFetcher {
   }
 
   private async requestSummaries(conversationIds: string[]): Promise<void> {
-    for (const ids of splitIntoBatches(conversationIds)) {
+    for (const ids of splitIntoBatches(conversationIds, MAX_IDS_PER_URL)) {
       const { items, people } = await this.api.call("listConversations", {
         query: { ids, limit: ids.length }
       });

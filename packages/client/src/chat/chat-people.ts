@@ -1,9 +1,13 @@
-import { chatPersonSchema, type ChatPerson } from "@chancery/shared";
+import {
+  chatPersonSchema,
+  MAX_IDS_PER_URL,
+  splitIntoBatches,
+  type ChatPerson
+} from "@chancery/shared";
 import type { ApiClient } from "../api/api-client";
 import type { JsonStore } from "../storage/json-store";
 import { RecordStore } from "../storage/record-store";
 import { SerialTasks } from "./serial-tasks";
-import { splitIntoBatches } from "./split-into-batches";
 
 const MAX_PERSON_AGE_MS = 10 * 60_000;
 
@@ -50,7 +54,7 @@ export class ChatPeople {
   }
 
   private async fetchPendingPeople(): Promise<void> {
-    for (const ids of splitIntoBatches([...this.pendingIds])) {
+    for (const ids of splitIntoBatches([...this.pendingIds], MAX_IDS_PER_URL)) {
       const { items } = await this.api.call("listUsers", {
         query: { ids, limit: ids.length, includeDisabled: true }
       });

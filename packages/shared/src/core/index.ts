@@ -1,3 +1,4 @@
+export * from "./collections";
 export * from "./errors";
 export * from "./local-dates";
 export * from "./notifications";

@@ -37,6 +37,11 @@ export function getLocalWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;
 }
 
+/** The Monday on or before `date`. */
+export function getFirstDateOfWeek(date: string): string {
+  return addLocalDays(date, 1 - getLocalWeekday(date));
+}
+
 /** Includes both ends. */
 export function listLocalDates(from: string, to: string): string[] {
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) =>

@@ -68,6 +68,9 @@ interface UrlParts {
   query?: Record<string, unknown>;
 }
 
+/** A URL with this many ids stays below the 8 KB that proxies commonly allow. */
+export const MAX_IDS_PER_URL = 100;
+
 /** Builds the path and query string. An array value repeats its query key. */
 export function buildRouteUrl(
   route: RouteDefinition,

@@ -1,8 +1,8 @@
 import {
   addLocalDays,
+  getFirstDateOfWeek,
   getLastDateOfMonth,
-  getLocalMonth,
-  getLocalWeekday
+  getLocalMonth
 } from "../core";
 import type { WorkLogContent } from "./schemas";
 
@@ -17,7 +17,7 @@ export function getWorkLogDateRange({ period, date }: WorkLogPeriod): {
     case "day":
       return { firstDate: date, lastDate: date };
     case "week": {
-      const firstDate = addLocalDays(date, 1 - getLocalWeekday(date));
+      const firstDate = getFirstDateOfWeek(date);
       return { firstDate, lastDate: addLocalDays(firstDate, 6) };
     }
     case "month": {

@@ -1,12 +1,12 @@
 import {
   ApiError,
   createFieldError,
+  groupBy,
   type AccountCodeInput,
   type EmailChangeDecision
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
 import { runInTransaction, type Transaction } from "../../db/database";
-import { groupBy } from "../../group_by";
 import {
   clearPendingEmail,
   lockCredentials,

@@ -1,10 +1,10 @@
 import {
   endsApprovalDuties,
+  groupBy,
   type MemberHandover,
   type User
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
-import { groupBy } from "../../group_by";
 import { selectUnitsByHeadIds } from "../../repository/admin/units";
 import type { UnitRow } from "../../repository/directory/units";
 import {

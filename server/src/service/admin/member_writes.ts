@@ -1,4 +1,8 @@
-import type { AuditAction, User } from "@chancery/shared";
+import {
+  splitIntoBatches,
+  type AuditAction,
+  type User
+} from "@chancery/shared";
 import { deleteCodes } from "../../repository/accounts/codes";
 import { selectUnitsByIds } from "../../repository/admin/units";
 import { recordMembershipChanges } from "../../repository/attendance/memberships";
@@ -8,7 +12,6 @@ import {
   updateUsers,
   type UserRow
 } from "../../repository/directory/users";
-import { splitIntoBatches } from "../../split_into_batches";
 import { enqueueAccountCodes } from "../accounts/codes";
 import { requestEmailChanges } from "../accounts/email_change";
 import { rethrowLoginConflict } from "../accounts/login_conflicts";

@@ -3,7 +3,9 @@ import {
   createForbiddenError,
   createNotFoundError,
   getDayAbsence,
+  groupBy,
   listDatesOfMonth,
+  splitIntoBatches,
   sumAttendanceTotals,
   type AttendanceDay,
   type AttendanceMonth,
@@ -13,7 +15,6 @@ import {
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
 import type { Queryable } from "../../db/database";
-import { groupBy } from "../../group_by";
 import { selectAbsences } from "../../repository/attendance/absences";
 import { selectPunchFacts } from "../../repository/attendance/punches";
 import {
@@ -24,7 +25,6 @@ import {
   type ReportMember
 } from "../../repository/attendance/supervision";
 import { selectUnit, type UnitRow } from "../../repository/directory/units";
-import { splitIntoBatches } from "../../split_into_batches";
 import { isInAdminScope } from "../admin/scope";
 import { recordRecordViews } from "../audit/record_views";
 import { createMonthFilter, loadAttendanceMonth } from "./days";

@@ -1,11 +1,11 @@
 import {
+  groupBy,
   isWorkingDay,
   type DayPlan,
   type ShiftBounds,
   type WorkCalendar
 } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
-import { groupBy } from "../../group_by";
 import { selectMembershipVersions } from "../../repository/attendance/memberships";
 import { selectSettingVersions } from "../../repository/attendance/unit_settings";
 import { getShiftInstants } from "./shift_instants";

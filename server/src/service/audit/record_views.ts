@@ -1,8 +1,9 @@
-import type {
-  AuditDetails,
-  Page,
-  PageQuery,
-  RecordView
+import {
+  splitIntoBatches,
+  type AuditDetails,
+  type Page,
+  type PageQuery,
+  type RecordView
 } from "@chancery/shared";
 import { subMinutes } from "date-fns/subMinutes";
 import type { Actor, ServerContext } from "../../context";
@@ -15,7 +16,6 @@ import {
   selectRecentlyViewedUserIds,
   selectRecordViews
 } from "../../repository/audit/record_views";
-import { splitIntoBatches } from "../../split_into_batches";
 import { loadAuditPage } from "./audit_pages";
 
 /** An open screen refetches its data; within this interval that counts as one view. */

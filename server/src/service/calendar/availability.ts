@@ -4,6 +4,7 @@ import {
   DEFAULT_WORK_CALENDAR,
   isWorkingDay,
   listLocalDates,
+  splitIntoBatches,
   type Availability,
   type AvailabilityInput,
   type TimeSpan,
@@ -16,7 +17,6 @@ import {
   selectEventsInRange,
   type EventRow
 } from "../../repository/calendar/events";
-import { splitIntoBatches } from "../../split_into_batches";
 import {
   convertToInstant,
   convertToLocal,

@@ -2,10 +2,10 @@ import {
   getLastDateOfMonth,
   getLocalMonth,
   getLocalWeekday,
-  getMonthDay
+  getMonthDay,
+  groupBy
 } from "@chancery/shared";
 import { millisecondsInWeek } from "date-fns/constants";
-import { groupBy } from "../../group_by";
 import { getOffsetMs } from "../../time_zones";
 
 // Derives a VTIMEZONE from the zone data that also expands events, so the two cannot disagree.

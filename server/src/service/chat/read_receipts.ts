@@ -1,13 +1,13 @@
 import {
   createForbiddenError,
   createNotFoundError,
+  groupBy,
   type List,
   type MessageRecipient,
   type ReadMessagesInput,
   type ServerFrame
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
-import { groupBy } from "../../group_by";
 import { selectMessageRecipients } from "../../repository/chat/people";
 import {
   insertReadMarks,

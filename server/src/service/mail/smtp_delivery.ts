@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from "@chancery/shared";
+import { BYTES_PER_MEGABYTE, splitIntoBatches } from "@chancery/shared";
 import type { SendMailOptions } from "nodemailer";
 import type { ServerContext } from "../../context";
 import type { Transaction } from "../../db/database";
@@ -12,7 +12,6 @@ import {
   selectPendingRecipients,
   type SmtpBatch
 } from "../../repository/mail/smtp_recipients";
-import { splitIntoBatches } from "../../split_into_batches";
 import {
   buildContentWithFileNames,
   buildContentWithFiles,

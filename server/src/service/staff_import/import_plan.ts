@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
+  splitIntoBatches,
   UNIT_PATH_SEPARATOR,
   type ErrorCode,
   type Member,
@@ -8,7 +9,6 @@ import {
 import type { Actor } from "../../context";
 import type { Queryable } from "../../db/database";
 import { selectMembersByLogins } from "../../repository/admin/members";
-import { splitIntoBatches } from "../../split_into_batches";
 import type { StaffFile } from "../../spreadsheets/read_staff_file";
 import { cleanCellText } from "../../spreadsheets/sheet_rows";
 import type { StaffRow, StaffRowError } from "../../spreadsheets/staff_rows";

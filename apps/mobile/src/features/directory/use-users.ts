@@ -1,9 +1,7 @@
-import type { User } from "@chancery/shared";
+import { MAX_IDS_PER_URL, splitIntoBatches, type User } from "@chancery/shared";
 import { useApiQueries, useSession } from "../../hooks";
 import { DIRECTORY_STALE_TIME_MS } from "./unit-tree";
 
-/** Keeps a request's URL under the 8 KB that proxies allow by default. */
-const IDS_PER_REQUEST = 100;
 const CACHE_KEY_PREFIX = "users/";
 
 /** Stores picked people for `useUsers`, so that a draft that is reopened offline still names them. */
@@ -17,19 +15,9 @@ export function useCacheUsers(): (users: User[]) => void {
 export function useUsers(ids: readonly string[]): Map<string, User> {
   const { cache } = useSession().stores;
   const sortedIds = [...new Set(ids)].sort();
-  const inputs = Array.from(
-    { length: Math.ceil(sortedIds.length / IDS_PER_REQUEST) },
-    (_, index) => ({
-      query: {
-        ids: sortedIds.slice(
-          index * IDS_PER_REQUEST,
-          (index + 1) * IDS_PER_REQUEST
-        ),
-        limit: IDS_PER_REQUEST,
-        includeDisabled: true
-      }
-    })
-  );
+  const inputs = splitIntoBatches(sortedIds, MAX_IDS_PER_URL).map(batch => ({
+    query: { ids: batch, limit: MAX_IDS_PER_URL, includeDisabled: true }
+  }));
   const queries = useApiQueries("listUsers", inputs, {
     staleTime: DIRECTORY_STALE_TIME_MS
   });

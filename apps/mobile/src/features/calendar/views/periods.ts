@@ -1,22 +1,22 @@
 import {
   addLocalDays,
   addLocalMonths,
+  getFirstDateOfWeek,
   getLastDateOfMonth,
   getLocalMonth,
-  getLocalWeekday,
   getMonthDay,
   getMonthlyDate,
   listLocalDates,
   type TimeSpan
 } from "@chancery/shared";
 import { daysInWeek } from "date-fns/constants";
-import { getDaySpan, WEEK_STARTS_ON } from "../../../i18n";
+import { getDaySpan } from "../../../i18n";
 
 export const CALENDAR_VIEWS = ["day", "week", "month"] as const;
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
 
 export function getWeekBounds(date: string): [first: string, last: string] {
-  const firstDate = addLocalDays(date, WEEK_STARTS_ON - getLocalWeekday(date));
+  const firstDate = getFirstDateOfWeek(date);
   return [firstDate, addLocalDays(firstDate, daysInWeek - 1)];
 }
 

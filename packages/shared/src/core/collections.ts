@@ -12,3 +12,13 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+export function splitIntoBatches<Item>(
+  items: readonly Item[],
+  batchSize: number
+): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / batchSize) },
+    (_value, index) => items.slice(index * batchSize, (index + 1) * batchSize)
+  );
+}

@@ -1,9 +1,0 @@
-export function splitIntoBatches<Item>(
-  items: readonly Item[],
-  batchSize: number
-): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / batchSize) },
-    (_value, index) => items.slice(index * batchSize, (index + 1) * batchSize)
-  );
-}
