@@ -11,8 +11,7 @@ import {
   runDeviceCall,
   UNKNOWN_MIME,
   type PrivateFiles,
-  type StoredFile,
-  type TextFileContent
+  type StoredFile
 } from "@chancery/mobile/platform";
 import { hmac } from "@noble/hashes/hmac.js";
 import { sha256 } from "@noble/hashes/sha2.js";
@@ -121,14 +120,6 @@ export class BrowserFiles implements PrivateFiles {
       sha256: bytesToHex(hash.digest()),
       hmacSha256: bytesToHex(keyedHash.digest())
     };
-  }
-
-  writeTextFile({ name, mime, text }: TextFileContent): Promise<LocalFile> {
-    return this.importBlob(new Blob([text], { type: mime }), name);
-  }
-
-  async copyFile(file: LocalFile): Promise<LocalFile> {
-    return this.importBlob(await this.readBlob(file), file.name);
   }
 
   async listFiles(): Promise<StoredFile[]> {

@@ -54,7 +54,7 @@ async function openLongChat(context, onResponse = async () => {}) {
 
 function recordEvents(view) {
   const events = [];
-  for (const type of ["messageReceived", "messagesRead", "messageRecalled"])
+  for (const type of ["messageReceived", "messageRecalled"])
     view.chat.events.subscribe(type, () => events.push(type));
   return events;
 }
@@ -158,17 +158,13 @@ test("after a jump, new messages appear only once paging reaches them", async co
   assert.deepEqual(getShownSeqs(tablet), listSeqs(6, 101));
 });
 
-test("a received and then recalled message emits the events for its notification", async context => {
+test("a received and then recalled message emits both events in order", async context => {
   const { ann, bo } = await startPair(context);
   const events = recordEvents(bo);
   await sendTexts(ann, 1);
   await ann.chat.recallMessage(ann.messages[0].id);
   await flushPromises();
-  assert.deepEqual(events, [
-    "messageReceived",
-    "messageRecalled",
-    "messagesRead"
-  ]);
+  assert.deepEqual(events, ["messageReceived", "messageRecalled"]);
 });
 
 test("an own message emits no event", async context => {

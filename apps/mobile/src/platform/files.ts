@@ -1,12 +1,5 @@
 import type { FileTransport, LocalFile } from "@chancery/client";
 
-export interface TextFileContent {
-  name: string;
-  mime: string;
-  /** Written as UTF-8. */
-  text: string;
-}
-
 /** Storage keeps no MIME type, so `mime` is application/octet-stream. */
 export interface StoredFile extends LocalFile {
   /** Milliseconds since the epoch. */
@@ -17,9 +10,6 @@ export interface StoredFile extends LocalFile {
 export interface PrivateFiles extends FileTransport {
   /** A URI for `<Image>`. It may change between launches, so do not store it. Rejects if the file is missing. */
   getFileUri(file: LocalFile): Promise<string>;
-  writeTextFile(content: TextFileContent): Promise<LocalFile>;
-  /** The copy has a new id. */
-  copyFile(file: LocalFile): Promise<LocalFile>;
   listFiles(): Promise<StoredFile[]>;
 }
 

@@ -1,4 +1,4 @@
-import { createPrivateFile, readPrivateFile } from "./support/native-device";
+import { createPrivateFile } from "./support/native-device";
 import { createHash, createHmac, randomBytes } from "node:crypto";
 import { HASH_CHUNK_BYTES } from "../../src/platform/native/hash-file";
 import { privateFiles } from "../../src/platform/native/private-files";
@@ -8,13 +8,6 @@ test("a text file's size is its UTF-8 byte count", async () => {
     name: "会议.ics",
     size: 6
   });
-});
-
-test("a copy outlives its original", async () => {
-  const original = await createPrivateFile();
-  const copy = await privateFiles.copyFile(original);
-  await privateFiles.deleteFile(original);
-  expect(readPrivateFile(copy)).toBe("content");
 });
 
 test("a listed file can be deleted", async () => {

@@ -4,8 +4,7 @@ import { MemoryFileTransport } from "@chancery/test/support/memory_device";
 import {
   DeviceError,
   UNKNOWN_MIME,
-  type PrivateFiles,
-  type TextFileContent
+  type PrivateFiles
 } from "../../src/platform";
 
 export class MemoryFiles extends MemoryFileTransport implements PrivateFiles {
@@ -25,14 +24,6 @@ export class MemoryFiles extends MemoryFileTransport implements PrivateFiles {
   async getFileUri(file: LocalFile) {
     const base64 = Buffer.from(this.readBytes(file)).toString("base64");
     return `data:${file.mime};base64,${base64}`;
-  }
-
-  async writeTextFile({ name, mime, text }: TextFileContent) {
-    return this.addFile(name, mime, text);
-  }
-
-  async copyFile(file: LocalFile) {
-    return this.addFile(file.name, file.mime, this.readBytes(file));
   }
 
   async listFiles() {

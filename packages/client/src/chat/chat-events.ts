@@ -17,8 +17,6 @@ import {
 export interface ChatEvents {
   /** An unread message arrived, live or by catch-up. Not emitted for what the first load after sign-in finds. */
   messageReceived: { message: Message; conversation: ChatConversation };
-  /** The badge decreased: by a read on any device, a recall, a cleared badge or leaving. */
-  messagesRead: { conversationId: string; unreadCount: number };
   messageRecalled: {
     conversationId: string;
     messageId: string;
@@ -26,7 +24,7 @@ export interface ChatEvents {
   };
 }
 
-/** The events from which the app shows and removes notifications. */
+/** The events from which the app shows notifications and refreshes search results. */
 export function createChatEvents(
   services: ChatServices
 ): EventEmitter<ChatEvents> {
@@ -60,9 +58,6 @@ export function createChatEvents(
     "conversationRemoved",
     ({ conversationId }) =>
       void evictConversationFiles(services, conversationId)
-  );
-  replica.events.subscribe("unreadCountDecreased", event =>
-    events.emit("messagesRead", event)
   );
   replica.events.subscribe("messageErased", message => {
     const fileNames = getMessageFiles([message]);

@@ -25,7 +25,6 @@ interface ReplicaEvents {
   messagesPatched: { conversationId: string; patch: MessagePatch };
   /** The message as it was before the recall. */
   messageErased: Message;
-  unreadCountDecreased: { conversationId: string; unreadCount: number };
   conversationRemoved: { conversationId: string };
 }
 
@@ -60,12 +59,6 @@ export class ChatReplica {
     if (!previous) return;
     const conversation = computeBadge(update(previous));
     this.conversations.saveRecords({ [id]: conversation });
-    const { unreadCount } = conversation;
-    if (unreadCount < previous.unreadCount)
-      this.events.emit("unreadCountDecreased", {
-        conversationId: id,
-        unreadCount
-      });
   }
 
   updateCursor(id: string, changes: Partial<CacheCursor>): void {
@@ -106,10 +99,6 @@ export class ChatReplica {
     this.messageCache.deleteMessages(conversationId, conversation.cursor);
     this.conversations.deleteRecord(conversationId);
     this.events.emit("conversationRemoved", { conversationId });
-    this.events.emit("unreadCountDecreased", {
-      conversationId,
-      unreadCount: 0
-    });
   }
 
   /** The cached part of `window`. */

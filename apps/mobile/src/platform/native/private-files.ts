@@ -1,21 +1,14 @@
 import type { LocalFile } from "@chancery/client";
 import BlobUtil from "react-native-blob-util";
 import { runDeviceCall } from "../device-error";
-import {
-  UNKNOWN_MIME,
-  type PrivateFiles,
-  type StoredFile,
-  type TextFileContent
-} from "../files";
+import { UNKNOWN_MIME, type PrivateFiles, type StoredFile } from "../files";
 import {
   convertPathToUri,
   createDirectory,
   deletePath,
   FILES_DIRECTORY,
   getFilePath,
-  importFile,
-  TEMPORARY_DIRECTORY,
-  withTemporaryPath
+  TEMPORARY_DIRECTORY
 } from "./file-system";
 import { downloadFile, uploadFile } from "./file-transfer";
 import { hashFile } from "./hash-file";
@@ -27,24 +20,6 @@ async function getFileUri(file: LocalFile): Promise<string> {
   if (!(await fs.exists(path)))
     throw new Error(`Local file ${file.id} does not exist`);
   return convertPathToUri(path);
-}
-
-function writeTextFile({
-  name,
-  mime,
-  text
-}: TextFileContent): Promise<LocalFile> {
-  return withTemporaryPath(async path => {
-    await fs.writeFile(path, text, "utf8");
-    return importFile(path, { name, mime });
-  });
-}
-
-function copyFile(file: LocalFile): Promise<LocalFile> {
-  return withTemporaryPath(async path => {
-    await fs.cp(getFilePath(file), path);
-    return importFile(path, { name: file.name, mime: file.mime });
-  });
 }
 
 async function listFiles(): Promise<StoredFile[]> {
@@ -75,8 +50,5 @@ export const privateFiles: PrivateFiles = {
   getFileUri: file => runDeviceCall("files", () => getFileUri(file)),
   hashFile: (file, options) =>
     runDeviceCall("files", () => hashFile(file, options)),
-  writeTextFile: content =>
-    runDeviceCall("files", () => writeTextFile(content)),
-  copyFile: file => runDeviceCall("files", () => copyFile(file)),
   listFiles: () => runDeviceCall("files", listFiles)
 };

@@ -4,7 +4,10 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { pathToFileURL } from "node:url";
 import { Platform } from "react-native";
 import { requestMultiple } from "react-native-permissions";
-import { getFilePath } from "../../../src/platform/native/file-system";
+import {
+  getFilePath,
+  importFile
+} from "../../../src/platform/native/file-system";
 import { privateFiles } from "../../../src/platform/native/private-files";
 import { deviceDirectory } from "./blob-util-mock";
 
@@ -38,7 +41,10 @@ export function createLibraryOutput(name: string, content = name) {
 }
 
 export function createPrivateFile(name = "notes.txt", text = "content") {
-  return privateFiles.writeTextFile({ name, mime: "text/plain", text });
+  return importFile(createLibraryOutput("source.txt", text), {
+    name,
+    mime: "text/plain"
+  });
 }
 
 export function readPrivateFile(file: { id: string; name: string }) {
