@@ -3,6 +3,7 @@ import { subHours } from "date-fns/subHours";
 import type { SignedInUser } from "../server/route_caller";
 import type { SampleOffice } from "./sample_office";
 import { FEATURED_WORK_IDS, FINANCE_ADMIN_WORK_ID } from "./staff";
+
 const ADDED_MEMBERS = [
   {
     workId: "0291",

@@ -28,14 +28,20 @@ test("an access token expires after 15 minutes", async () => {
   );
 });
 
-test("refresh tokens rotate and are stored hashed", async () => {
+test("a refresh rotates the token", async () => {
+  const first = await signInNewUser();
+  const second = await refreshSession(first.refreshToken);
+
+  assert.notEqual(second.refreshToken, first.refreshToken);
+});
+
+test("refresh tokens are stored hashed", async () => {
   const first = await signInNewUser();
   const second = await refreshSession(first.refreshToken);
 
   const storedText = JSON.stringify(
     await server.context.database.any("SELECT * FROM sessions")
   );
-  assert.notEqual(second.refreshToken, first.refreshToken);
   assert.ok(
     !storedText.includes(first.refreshToken) &&
       !storedText.includes(second.refreshToken)

@@ -213,10 +213,16 @@ test("concurrent reads of the tree each include the unit created just before", a
   assert.equal(units.filter(Boolean).length, 20);
 });
 
-test("an admin names and removes a unit's head", async () => {
+test("an admin assigns a unit's head", async () => {
   const { team, admin, createApprover } = await createDepartment(server);
   const { id } = await createApprover();
   assert.equal((await updateUnit(admin, team, { headId: id })).headId, id);
+});
+
+test("an admin removes a unit's head", async () => {
+  const { team, admin, createApprover } = await createDepartment(server);
+  const { id } = await createApprover();
+  await updateUnit(admin, team, { headId: id });
   assert.equal((await updateUnit(admin, team, { headId: null })).headId, null);
 });
 

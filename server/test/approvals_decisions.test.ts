@@ -54,14 +54,18 @@ test("an approver sees a request and its files only once it reaches them", async
   assert.deepEqual(await getReadStatuses(second, request), [200, 200]);
 });
 
-test("the applicant's admin sees a request, and another unit's admin does not", async () => {
+test("the applicant's admin can read a request", async () => {
+  const { request } = await createPendingRequest();
+  assert.deepEqual(await getReadStatuses(server.admin, request), [200, 200]);
+});
+
+test("another unit's admin cannot read a request", async () => {
   const { request } = await createPendingRequest();
   const otherUnit = await server.createUnit();
   const otherAdmin = await server.createUser({
     unitId: otherUnit.id,
     role: "admin"
   });
-  assert.deepEqual(await getReadStatuses(server.admin, request), [200, 200]);
   assert.deepEqual(await getReadStatuses(otherAdmin, request), [404, 404]);
 });
 

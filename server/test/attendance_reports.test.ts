@@ -124,7 +124,7 @@ test("a head cannot read an outsider through their own unit", async () => {
   );
 });
 
-test("the unit's head sees locations, and the person is told", async () => {
+test("the unit's head sees locations", async () => {
   const { team, member } = await createTeam();
   const { days } = await getMemberMonth(
     await createHead(team.id),
@@ -132,6 +132,11 @@ test("the unit's head sees locations, and the person is told", async () => {
     member
   );
   assert.equal(days[0].punches[0].lat, EXAMPLE_RULE.lat);
+});
+
+test("a view of locations is recorded for their subject", async () => {
+  const { team, member } = await createTeam();
+  await getMemberMonth(await createHead(team.id), team.id, member);
   assert.deepEqual(await listViewActions(member), [
     "attendance_viewed",
     "locations_viewed"

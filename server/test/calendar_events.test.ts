@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { listLocalDates } from "@chancery/shared";
 import { testInServerTimeZones } from "@chancery/test/support/server_time_zones";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import { disableUser } from "@chancery/test/support/test_admin";
 import {
   buildEventInput,
   buildSpan,
@@ -14,13 +15,6 @@ import {
 } from "@chancery/test/support/test_calendar";
 
 const server = await startSuiteServer();
-
-function disableUser({ id }) {
-  return server.admin.call("updateUser", {
-    params: { id },
-    body: { status: "disabled" }
-  });
-}
 
 async function collectNotifications(user, action) {
   const socket = await user.openSocket();
@@ -153,7 +147,7 @@ test("a change is validated together with the stored fields", async () => {
 
 test("a disabled person cannot be invited", async () => {
   const attendee = await server.createUser();
-  await disableUser(attendee);
+  await disableUser(server, attendee);
   await assert.rejects(
     createTestEvent(server.admin, { attendeeIds: [attendee.id] }),
     { details: { fields: { attendeeIds: "user_disabled" } } }
@@ -165,7 +159,7 @@ test("an event stays editable after an attendee is disabled", async () => {
   const { id } = await createWeeklySeries(server.admin, {
     attendeeIds: [attendee.id]
   });
-  await disableUser(attendee);
+  await disableUser(server, attendee);
   const event = await updateTestEvent(
     server.admin,
     id,

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import { disableUser } from "@chancery/test/support/test_admin";
 import {
   createChatUser,
   createTestChat
@@ -11,11 +12,6 @@ import { listGroupTransfers } from "../src/service/chat/group_ownership";
 
 const server = await startSuiteServer();
 const { database } = server.context;
-const disableUser = ({ id }) =>
-  server.admin.call("updateUser", {
-    params: { id },
-    body: { status: "disabled" }
-  });
 const getOwnerId = async (user, id) =>
   (await user.call("getConversation", { params: { id } })).ownerId;
 const createGroup = memberIds =>
@@ -108,9 +104,9 @@ test("a leaving owner passes the group to the longest-standing member", async ()
 
 test("a disabled owner's group passes to the active member that the preview names", async () => {
   const [id, ann, bo, cy] = await createTestChat(server, 3);
-  await disableUser(bo);
+  await disableUser(server, bo);
   const [transfer] = await listGroupTransfers(database, ann.id);
-  await disableUser(ann);
+  await disableUser(server, ann);
   assert.deepEqual(
     [transfer.successor.id, await getOwnerId(cy, id)],
     [cy.id, cy.id]
@@ -120,7 +116,7 @@ test("a disabled owner's group passes to the active member that the preview name
 test("a disabled user's messages stay readable", async () => {
   const [id, ann, bo] = await createTestChat(server);
   const message = await ann.chat.sendMessage(id, "hello");
-  await disableUser(ann);
+  await disableUser(server, ann);
   assert.equal((await bo.getMessage(message)).body, "hello");
 });
 

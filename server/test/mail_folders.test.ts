@@ -142,7 +142,7 @@ test("pages keep the sending order of mails with one timestamp", async () => {
   }
 });
 
-test("a recipient's notification is shown on arrival and dismissed when read", async () => {
+test("a new mail notifies its recipient", async () => {
   const [ann, bo] = await createMailUsers(server, 2);
   const socket = await bo.openSocket();
   const mail = await sendTestMail(ann, [bo]);
@@ -152,6 +152,14 @@ test("a recipient's notification is shown on arrival and dismissed when read", a
     template: "mail_received",
     params: { name: ann.name, subject: mail.subject }
   });
+});
+
+test("reading a mail dismisses its notification", async () => {
+  const [ann, bo] = await createMailUsers(server, 2);
+  const socket = await bo.openSocket();
+  const mail = await sendTestMail(ann, [bo]);
+  const target = { category: "mail", recordId: mail.id };
+  await socket.takeFrame("notification.show");
   await updateMail(bo, mail, { read: true });
   assert.deepEqual(await socket.takeFrame("notification.dismiss"), target);
 });

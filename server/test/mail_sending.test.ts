@@ -2,11 +2,11 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import { disableUser } from "@chancery/test/support/test_admin";
 import { uploadTestFile } from "@chancery/test/support/test_files";
 import {
   createMailUsers,
   deleteMailPermanently,
-  disableUser,
   listFolder,
   sendTestMail
 } from "@chancery/test/support/test_mail";

@@ -5,10 +5,10 @@ import { createSmtpMailer } from "@chancery/server/mailer";
 import { BYTES_PER_MEGABYTE } from "@chancery/shared";
 import { startSmtpServer } from "@chancery/test/support/smtp_server";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import { disableUser } from "@chancery/test/support/test_admin";
 import { uploadTestFile } from "@chancery/test/support/test_files";
 import {
   createMailUsers,
-  disableUser,
   listFolder,
   listIds,
   sendTestMail

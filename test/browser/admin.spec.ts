@@ -15,7 +15,7 @@ import {
   expectAccessible,
   fillField,
   getVisibleText,
-  openTab,
+  openTile,
   pressButton,
   test
 } from "./support";
@@ -23,8 +23,7 @@ import { chooseStaffFile } from "./support/admin_actions";
 
 async function openConsole(openApp, admin) {
   const page = await openApp(admin);
-  await openTab(page, "Workbench");
-  await pressButton(page, "Admin Console");
+  await openTile(page, "Admin Console");
   return page;
 }
 

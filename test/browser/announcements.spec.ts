@@ -5,24 +5,20 @@ import {
   publishAnnouncement
 } from "../support/test_announcements";
 import {
+  chooseFile,
+  confirmAction,
   expect,
   expectAccessible,
   fillField,
   getVisibleText,
-  openTab,
+  openTile,
   pressButton,
   signInAndWaitForSocket,
   test
 } from "./support";
 
 async function openAnnouncements(page) {
-  await openTab(page, "Workbench");
-  await pressButton(page, /^Announcements/);
-}
-
-async function pressAndConfirm(page, name: string) {
-  await pressButton(page, name);
-  await pressButton(page.getByRole("dialog"), name);
+  await openTile(page, /^Announcements/);
 }
 
 async function composeForTeam(page) {
@@ -43,23 +39,18 @@ test("a member previews the attachment that an admin published", async ({
   const adminPage = await openApp(admin);
   await composeForTeam(adminPage);
   await pressButton(adminPage, "Attach a file");
-  const fileChooser = adminPage.waitForEvent("filechooser");
-  await pressButton(adminPage, "Choose a file");
-  await (
-    await fileChooser
-  ).setFiles({
+  await chooseFile(adminPage, "Choose a file", {
     name: "plan.pdf",
     mimeType: "application/pdf",
     buffer: await generatePdf(["Evacuation plan"])
   });
   await expect(getVisibleText(adminPage, "plan.pdf")).toBeVisible();
   await expectAccessible(adminPage);
-  await pressAndConfirm(adminPage, "Publish");
+  await confirmAction(adminPage, "Publish");
   await expect(getVisibleText(adminPage, "Read by 0 of 1")).toBeVisible();
 
   const page = await openApp(member);
-  await openTab(page, "Workbench");
-  await pressButton(page, "Announcements, 1 new");
+  await openTile(page, "Announcements, 1 new");
   await pressButton(page, /^Fire drill/);
   await pressButton(page, /^plan\.pdf/);
   await expect(
@@ -80,14 +71,14 @@ test("a draft whose response was lost is published once after a restart", async 
     await route.fetch();
     await route.abort();
   });
-  await pressAndConfirm(page, "Publish");
+  await confirmAction(page, "Publish");
   await expect(page.getByText(/^Cannot reach the server/)).toBeVisible();
   await page.unrouteAll();
   await page.reload();
 
   await openAnnouncements(page);
   await pressButton(page, "Continue draft");
-  await pressAndConfirm(page, "Publish");
+  await confirmAction(page, "Publish");
   await expect(getVisibleText(page, "Read by 0 of 1")).toBeVisible();
   expect(await countUnreadAnnouncements(member)).toBe(1);
 });
@@ -125,10 +116,10 @@ test("a withdrawn announcement is corrected and published again", async ({
   const page = await openApp(admin);
   await openAnnouncements(page);
   await pressButton(page, /^Fire drill/);
-  await pressAndConfirm(page, "Withdraw");
+  await confirmAction(page, "Withdraw");
   await pressButton(page, "Edit and publish again");
   await fillField(page, "Title", "Fire drill postponed");
-  await pressAndConfirm(page, "Publish");
+  await confirmAction(page, "Publish");
   await expect(
     page.getByRole("heading", { name: "Fire drill postponed" })
   ).toBeVisible();

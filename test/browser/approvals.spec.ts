@@ -9,20 +9,18 @@ import {
   submitRequest
 } from "../support/test_approvals";
 import {
+  chooseFile,
+  confirmAction,
   expect,
   expectAccessible,
   fillField,
   getVisibleText,
   openTab,
+  openTile,
   pressButton,
   signInAndWaitForSocket,
   test
 } from "./support";
-
-async function openTile(page: Page, name: string | RegExp) {
-  await openTab(page, "Workbench");
-  await pressButton(page, name);
-}
 
 async function openForm(page: Page, tileName: string) {
   await openTile(page, tileName);
@@ -39,11 +37,6 @@ async function pickDate(page: Page, label: string, date: string) {
 async function pickOption(page: Page, label: string, option: string) {
   await pressButton(page, new RegExp(`^${label}`));
   await page.getByRole("dialog", { name: label }).getByText(option).click();
-}
-
-async function confirmDecision(page: Page, action: string) {
-  await pressButton(page, action);
-  await pressButton(page.getByRole("dialog"), action);
 }
 
 test("acceptance 7: step 2 rejects 1.5 days of leave with a voice opinion that plays in the history", async ({
@@ -66,7 +59,7 @@ test("acceptance 7: step 2 rejects 1.5 days of leave with a voice opinion that p
   const firstPage = await openApp(first);
   await openTile(firstPage, "Approvals, 1 new");
   await pressButton(firstPage, /Annual leave · 1.5 days/);
-  await confirmDecision(firstPage, "Approve");
+  await confirmAction(firstPage, "Approve");
 
   const secondPage = await openApp(second, { permissions: ["microphone"] });
   await openTile(secondPage, "Approvals, 1 new");
@@ -79,7 +72,7 @@ test("acceptance 7: step 2 rejects 1.5 days of leave with a voice opinion that p
     secondPage.getByRole("button", { name: /^Play voice clip/ })
   ).toBeVisible();
   await expectAccessible(secondPage);
-  await confirmDecision(secondPage, "Reject");
+  await confirmAction(secondPage, "Reject");
 
   await expect(getVisibleText(applicantPage, "Rejected")).toHaveCount(2);
   await applicantPage.evaluate(() => {
@@ -108,11 +101,7 @@ test("acceptance 8: an expense item of amount 0 blocks Submit and shows an error
   await pickOption(page, "Category", "Meals");
   await fillField(page, "Amount", "0");
   await page.getByRole("button", { name: "Attach a file" }).first().click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
-  await (
-    await fileChooser
-  ).setFiles({
+  await chooseFile(page, "Choose a file", {
     name: "lunch.pdf",
     mimeType: "application/pdf",
     buffer: await generatePdf(["Lunch"])
@@ -174,7 +163,7 @@ test("a decision opens the next waiting request", async ({
   await openTile(page, "Approvals, 2 new");
   await pressButton(page, /Hangzhou/);
   await fillField(page, "Comment", "Agreed");
-  await confirmDecision(page, "Approve");
+  await confirmAction(page, "Approve");
 
   await expect(getVisibleText(page, "Suzhou · 3 days")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Comment" })).toBeEmpty();
@@ -265,7 +254,7 @@ test("the applicant cancels an approved trip, and its history keeps the approval
   const page = await openApp(applicant);
   await openTile(page, "Trips");
   await pressButton(page, /Hangzhou/);
-  await confirmDecision(page, "Cancel request");
+  await confirmAction(page, "Cancel request");
   await expect(getVisibleText(page, /^Cancelled /)).toBeVisible();
   await expect(getVisibleText(page, "Approved")).toHaveCount(2);
 });

@@ -7,6 +7,7 @@ import {
   fillField,
   getVisibleText,
   openTab,
+  openTile,
   pressButton,
   test
 } from "./support";
@@ -21,11 +22,6 @@ function locateNorthOfOffice(distanceM: number) {
       longitude: EXAMPLE_RULE.lng
     }
   };
-}
-
-async function openTile(page, name: string) {
-  await openTab(page, "Workbench");
-  await pressButton(page, name);
 }
 
 async function listTodaysPunches(user) {

@@ -13,6 +13,7 @@ import {
   fillField,
   getVisibleText,
   openTab,
+  openTile,
   pressButton,
   test as base
 } from "./support";
@@ -32,8 +33,7 @@ const test = base.extend({
 });
 
 async function openCalendar(page: Page, view: string) {
-  await openTab(page, "Workbench");
-  await pressButton(page, "Calendar");
+  await openTile(page, "Calendar");
   await openTab(page, view);
 }
 

@@ -4,7 +4,13 @@ import { uploadToDrive } from "@chancery/dev/server/drive_caller";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { createTestChat } from "../support/test_chat";
-import { expect, expectAccessible, pressButton, test } from "./support";
+import {
+  chooseFile,
+  expect,
+  expectAccessible,
+  pressButton,
+  test
+} from "./support";
 import {
   getChatHistory,
   getHistoryText,
@@ -28,9 +34,7 @@ async function openChatPair(server, openApp, senderOptions = {}) {
 
 async function attachFile(page: Page, tileLabel: string, file) {
   await pressButton(page, "Attach");
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, tileLabel);
-  await (await fileChooser).setFiles(file);
+  await chooseFile(page, tileLabel, file);
 }
 
 async function attachPicture(page: Page) {

@@ -13,11 +13,13 @@ import {
 } from "../support/test_drive";
 import { generateRandomHex } from "../support/test_environment";
 import {
+  chooseFile,
   expect,
   expectAccessible,
   fillField,
   getVisibleText,
   openTab,
+  openTile,
   pressButton,
   test
 } from "./support";
@@ -25,15 +27,16 @@ import {
 const BAND_COUNT = 4;
 
 async function openDrive(page: Page) {
-  await openTab(page, "Workbench");
-  await pressButton(page, "Drive");
+  await openTile(page, "Drive");
   return page;
 }
 
 async function uploadThroughApp(page: Page, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Upload");
-  await (await chooser).setFiles({ name, buffer, mimeType: "application/pdf" });
+  await chooseFile(page, "Upload", {
+    name,
+    buffer,
+    mimeType: "application/pdf"
+  });
 }
 
 function getItemRow(page: Page, name: string) {

@@ -1,17 +1,19 @@
 import type { Page } from "@playwright/test";
+import { disableUser } from "../support/test_admin";
 import {
   createMailUsers,
-  disableUser,
   listFolder,
   sendTestMail
 } from "../support/test_mail";
 import { uploadTestFile } from "../support/test_files";
 import {
+  chooseFile,
   expect,
   expectAccessible,
   fillField,
   getVisibleText,
   openTab,
+  openTile,
   pressButton,
   signInAndWaitForSocket,
   test
@@ -20,8 +22,7 @@ import {
 const OFFLINE_ERROR = /ERR_INTERNET_DISCONNECTED/;
 
 async function openMail(page: Page, folder = "Inbox") {
-  await openTab(page, "Workbench");
-  await pressButton(page, /^Mail/);
+  await openTile(page, /^Mail/);
   await openTab(page, folder);
 }
 
@@ -34,11 +35,11 @@ async function composeFromPersonPage(page: Page, name: string) {
 
 async function attachFile(page: Page, name: string) {
   await pressButton(page, "Attach a file");
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose a file");
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(name) });
+  await chooseFile(page, "Choose a file", {
+    name,
+    mimeType: "text/plain",
+    buffer: Buffer.from(name)
+  });
 }
 
 async function listAttachmentNames(user, folder) {

@@ -2,6 +2,7 @@ import { generatePicture } from "@chancery/dev/sample/documents/picture";
 import type { Page } from "@playwright/test";
 import { createTestChat } from "../support/test_chat";
 import {
+  chooseFile,
   expect,
   expectAccessible,
   fillField,
@@ -21,11 +22,11 @@ function getAvatarImage(page: Page) {
 async function chooseAvatar(page: Page, width: number) {
   const buffer = await generatePicture({ width, height: width });
   await pressButton(page, "Change photo");
-  const chooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Choose from photos");
-  await (
-    await chooser
-  ).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  await chooseFile(page, "Choose from photos", {
+    name: "photo.jpg",
+    mimeType: "image/jpeg",
+    buffer
+  });
   await expect(getAvatarImage(page)).toHaveJSProperty("naturalWidth", width);
 }
 

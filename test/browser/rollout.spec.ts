@@ -20,7 +20,7 @@ import { waitUntil } from "../support/wait_until";
 import {
   expect,
   fillField,
-  openTab,
+  openTile,
   pressButton,
   test as base
 } from "./support";
@@ -117,8 +117,7 @@ test("a department goes from an empty database to a signed-in third-party app", 
   const app =
     await test.step("the admin imports staff and registers the app", async () => {
       const page = await openApp(installation.admin, { serverUrl });
-      await openTab(page, "Workbench");
-      await pressButton(page, "Admin Console");
+      await openTile(page, "Admin Console");
       await importStaffInConsole(page);
       expect((await admin.call("getMemberCounts")).invited).toBe(STAFF.length);
       return registerAppInConsole(
@@ -143,8 +142,7 @@ test("a department goes from an empty database to a signed-in third-party app", 
       );
       const page = await openApp(null, { serverUrl });
       await activateAccount(page, member.workId, findAccountCode(mail.text));
-      await openTab(page, "Workbench");
-      await pressButton(page, "Example app");
+      await openTile(page, "Example app");
 
       const frame = page.locator("iframe");
       await expect(frame.contentFrame().getByRole("heading")).toHaveText(

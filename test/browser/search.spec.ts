@@ -4,7 +4,7 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
-  openTab,
+  openTile,
   pressButton,
   test
 } from "./support";
@@ -55,8 +55,7 @@ test("an outsider finds no message, mail or file", async ({
 }) => {
   const { word } = await createSearchableRecords(server);
   const page = await openApp(await server.createUser());
-  await openTab(page, "Workbench");
-  await pressButton(page, "Search");
+  await openTile(page, "Search");
   await page.getByRole("searchbox").fill(word);
 
   await expect(page.getByRole("group").getByRole("heading")).toHaveText([

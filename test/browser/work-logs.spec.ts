@@ -5,13 +5,13 @@ import {
   fillField,
   getVisibleText,
   openTab,
+  openTile,
   pressButton,
   test
 } from "./support";
 
 async function openWorkLogs(page) {
-  await openTab(page, "Workbench");
-  await pressButton(page, /^Work logs/);
+  await openTile(page, /^Work logs/);
 }
 
 test("a log written offline reaches the last log's recipient after a reconnect", async ({
@@ -66,8 +66,7 @@ test("opening a received log clears the badge", async ({ server, openApp }) => {
     recipientIds: [recipient.id]
   });
   const page = await openApp(recipient);
-  await openTab(page, "Workbench");
-  await pressButton(page, "Work logs, 1 new");
+  await openTile(page, "Work logs, 1 new");
   await pressButton(page, /Checked the ledger/);
   await expect(getVisibleText(page, "Shared with")).toBeVisible();
   await expectAccessible(page);

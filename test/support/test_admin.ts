@@ -88,3 +88,7 @@ export function importStaff(
   const body = Buffer.from(Array.isArray(file) ? formatCsv(file) : file);
   return admin.call("importStaff", { query, body });
 }
+
+export function disableUser(server: TestServer, { id }: TestUser) {
+  return updateMember(server.admin, { id }, { status: "disabled" });
+}

@@ -38,10 +38,3 @@ export async function deleteMailPermanently(user: TestUser, mailId: string) {
   await user.call("updateMails", { body: { ids: [mailId], isTrashed: true } });
   await user.call("deleteTrashedMails", { body: { ids: [mailId] } });
 }
-
-export function disableUser(server: TestServer, { id }: TestUser) {
-  return server.admin.call("updateUser", {
-    params: { id },
-    body: { status: "disabled" }
-  });
-}

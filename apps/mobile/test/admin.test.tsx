@@ -3,7 +3,7 @@ import { FakeServer } from "@chancery/test/fake/fake_server";
 import { screen, waitFor } from "@testing-library/react-native";
 import {
   fillField,
-  openTab,
+  openTile,
   pressButton,
   renderSignedInApp
 } from "./support/render-app";
@@ -27,8 +27,7 @@ async function openConsole(memberFields = {}) {
     getMember: () => member
   });
   await renderSignedInApp({ server, user });
-  await openTab("Workbench");
-  await pressButton("Admin Console");
+  await openTile("Admin Console");
   return { server, user, member };
 }
 

@@ -6,7 +6,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setAppState } from "./support/app-state";
 import {
   fillField,
-  openTab,
+  openTile,
   pressButton,
   renderSignedInApp,
   restartApp
@@ -44,8 +44,7 @@ async function createOffice(status, formData = TRIP) {
 }
 
 async function openTrip() {
-  await openTab("Workbench");
-  await pressButton(/^Approvals/);
+  await openTile(/^Approvals/);
   await pressButton(/Hangzhou/);
 }
 

@@ -6,7 +6,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { DeviceError } from "../src/platform";
 import {
   fillField,
-  openTab,
+  openTile,
   pressButton,
   renderSignedInApp
 } from "./support/render-app";
@@ -34,7 +34,7 @@ const TODAY = {
   }
 };
 
-async function openTile(name: string, getCurrentFix) {
+async function renderTileScreen(name: string, getCurrentFix) {
   const server = new FakeServer();
   const saveRecord = jest.fn(({ body }) => ({
     ...body,
@@ -48,8 +48,7 @@ async function openTile(name: string, getCurrentFix) {
   });
   const { platform } = await renderSignedInApp({ server });
   platform.location.getCurrentFix.mockImplementation(getCurrentFix);
-  await openTab("Workbench");
-  await pressButton(name);
+  await openTile(name);
   return { platform, saveRecord };
 }
 
@@ -63,7 +62,10 @@ test.each([
 ])(
   "with location %s, clocking in explains why and saves nothing",
   async (reason, expectedMessage) => {
-    const { saveRecord } = await openTile("Attendance", rejectWith(reason));
+    const { saveRecord } = await renderTileScreen(
+      "Attendance",
+      rejectWith(reason)
+    );
     await pressButton("Clock in");
     await screen.findByText(expectedMessage);
     expect(saveRecord).not.toHaveBeenCalled();
@@ -71,13 +73,19 @@ test.each([
 );
 
 test("a denied permission links to the settings", async () => {
-  const { platform } = await openTile("Attendance", rejectWith("denied"));
+  const { platform } = await renderTileScreen(
+    "Attendance",
+    rejectWith("denied")
+  );
   await pressButton("Open settings");
   expect(platform.links.openSettings).toHaveBeenCalled();
 });
 
 test("offline, the screen explains that clocking in is unavailable", async () => {
-  const { platform } = await openTile("Attendance", async () => OFFICE_FIX);
+  const { platform } = await renderTileScreen(
+    "Attendance",
+    async () => OFFICE_FIX
+  );
   await screen.findByText(/^In range/);
   act(() => platform.network.setOnline(false));
   await screen.findByText(/needs a connection/);
@@ -85,10 +93,13 @@ test("offline, the screen explains that clocking in is unavailable", async () =>
 });
 
 test("a punch sends a new fix, not the one on screen", async () => {
-  const { platform, saveRecord } = await openTile("Attendance", async () => ({
-    ...OFFICE_FIX,
-    latitude: 0
-  }));
+  const { platform, saveRecord } = await renderTileScreen(
+    "Attendance",
+    async () => ({
+      ...OFFICE_FIX,
+      latitude: 0
+    })
+  );
   await screen.findByText(/^Out of range/);
   platform.location.getCurrentFix.mockResolvedValue({
     ...OFFICE_FIX,
@@ -103,7 +114,10 @@ test("a punch sends a new fix, not the one on screen", async () => {
 });
 
 test("a check-in without a fix saves nothing and keeps the text", async () => {
-  const { saveRecord } = await openTile("Check-in", rejectWith("unavailable"));
+  const { saveRecord } = await renderTileScreen(
+    "Check-in",
+    rejectWith("unavailable")
+  );
   await pressButton("New check-in");
   await fillField("Address", "North Bridge");
   await pressButton("Check in");

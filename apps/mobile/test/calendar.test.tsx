@@ -10,6 +10,7 @@ import { MemoryNotifications } from "./support/memory-notifications";
 import {
   fillField,
   openTab,
+  openTile,
   pressButton,
   renderSignedInApp
 } from "./support/render-app";
@@ -66,8 +67,7 @@ async function openEditor(handlers = {}) {
   const server = new FakeServer();
   server.setRouteHandlers({ listEvents: () => ({ items: [] }), ...handlers });
   await renderSignedInApp({ server });
-  await openTab("Workbench");
-  await pressButton("Calendar");
+  await openTile("Calendar");
   await pressButton("New event");
 }
 

@@ -6,6 +6,7 @@ import { AppState } from "react-native";
 import {
   fillField,
   openTab,
+  openTile,
   pressButton,
   renderSignedInApp,
   restartApp
@@ -37,8 +38,7 @@ function createMail(from, fields = {}) {
 }
 
 async function openMailScreen() {
-  await openTab("Workbench");
-  await pressButton("Mail");
+  await openTile("Mail");
 }
 
 /** Opens an inbox with one thread. `writes` records each write that the server accepts. */

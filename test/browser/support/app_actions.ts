@@ -49,3 +49,25 @@ export function getVisibleText(page: Page, text: string | RegExp) {
     .getByText(text, { exact: true })
     .and(page.locator(":visible:not([aria-hidden=true] *)"));
 }
+
+export async function openTile(page: Page, name: string | RegExp) {
+  await openTab(page, "Workbench");
+  await pressButton(page, name);
+}
+
+/** Presses the button `name`, then the button of the same name in the dialog that it opens. */
+export async function confirmAction(page: Page, name: string) {
+  await pressButton(page, name);
+  await pressButton(page.getByRole("dialog"), name);
+}
+
+/** Presses the button that opens the file chooser, and selects `file` there. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: { name: string; mimeType: string; buffer: Buffer }
+) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
+}

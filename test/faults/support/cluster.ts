@@ -3,7 +3,7 @@ import { createRouteCaller } from "@chancery/dev/server/route_caller";
 import { openDatabase } from "@chancery/server/db/database";
 import { findAccountCode } from "../../support/memory_mailer";
 import {
-  runServerCommand,
+  runCreateAdmin,
   startServerProcess
 } from "../../support/server_process";
 import { startSmtpServer } from "../../support/smtp_server";
@@ -67,21 +67,7 @@ export async function startCluster() {
 
   const password = generateRandomHex();
   const { workId, name, email } = generateIdentity();
-  runServerCommand(
-    variables,
-    [
-      "create-admin",
-      "--org",
-      "Test Office",
-      "--work-id",
-      workId,
-      "--name",
-      name,
-      "--email",
-      email
-    ],
-    password
-  );
+  runCreateAdmin(variables, { workId, name, email, password });
   const {
     accessToken,
     user: { unitId }

@@ -24,6 +24,11 @@ export async function openTab(name: string) {
   fireEvent.press(await screen.findByRole("tab", { name }));
 }
 
+export async function openTile(name: string | RegExp) {
+  await openTab("Workbench");
+  await pressButton(name);
+}
+
 export async function submitSignIn({ workId, password }: TestUser) {
   await fillField("Work ID or e-mail", workId);
   await fillField("Password", password);
