@@ -98,3 +98,22 @@ test("a refused upload can be retried", async () => {
   await pressButton("Retry uploading plan.pdf");
   expect(await screen.findByText("Instant")).toBeOnTheScreen();
 });
+
+test("the file picker uploads into the open folder", async () => {
+  const { server, platform, file } = await renderDrive();
+  const initDriveUpload = jest.fn().mockResolvedValue({ item: file });
+  server.setRouteHandlers({ initDriveUpload });
+  platform.documentPicker.pickDocuments.mockResolvedValue([
+    platform.files.addFile("notice.pdf", "application/pdf")
+  ]);
+  await pressButton("Back");
+  await pressButton("Documents");
+  await pressButton("New request");
+  await pressButton(/^Document:/);
+  await pressButton("Upload");
+  await waitFor(() => expect(initDriveUpload).toHaveBeenCalled());
+  expect(initDriveUpload.mock.lastCall[0].body).toMatchObject({
+    name: "notice.pdf",
+    parentId: file.parentId
+  });
+});

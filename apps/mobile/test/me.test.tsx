@@ -1,7 +1,7 @@
 import { createId } from "@chancery/client";
 import { FakeServer } from "@chancery/test/fake/fake_server";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { getItemText } from "../src/features/me/unsent-items";
+import { getItemLabel, getItemText } from "../src/features/me/unsent-items";
 import {
   fillField,
   openTab,
@@ -110,6 +110,15 @@ test("a queued form's text is what the user typed, without ids or states", () =>
   };
   const payload = { route: "saveApprovalRequest", input: { body } };
   expect(getItemText({ kind: "request", payload })).toBe("Lyon\n\nAudit");
+});
+
+test.each([
+  ["saveApprovalRequest", "approvals.types.leave"],
+  ["saveMailDraft", "profile.unsent.kinds.mailDraft"]
+])("a queued %s is labelled %s", (route, expectedKey) => {
+  const payload = { route, input: { body: { type: "leave" } } };
+  const label = getItemLabel(key => key, null, { kind: "request", payload });
+  expect(label).toBe(expectedKey);
 });
 
 describe("sign-out", () => {

@@ -1,6 +1,7 @@
 import {
   isDriveUpload,
   isQueuedMessage,
+  isQueuedRequest,
   type ChatClient,
   type QueuedRequest,
   type QueueItem
@@ -108,12 +109,17 @@ export function getItemText(item: QueueItem): string {
   return listTypedTexts(item.payload).join("\n\n");
 }
 
-/** A message is labelled with its chat, unless the user is no longer a member. */
+/** A request is labelled with its type, and a message with its chat unless the user is no longer a member. */
 export function getItemLabel(
   t: TFunction,
   chat: ChatClient,
   item: QueueItem
 ): string {
+  if (isQueuedRequest(item, "saveApprovalRequest"))
+    return t(`approvals.types.${item.payload.input.body.type}`);
+  if (isQueuedRequest(item, "saveMailDraft"))
+    return t("profile.unsent.kinds.mailDraft");
+  if (isQueuedRequest(item, "discardMailDraft")) return t("mail.discardDraft");
   const conversation =
     isQueuedMessage(item) &&
     chat.conversationStore.getState()[item.payload.input.conversationId];

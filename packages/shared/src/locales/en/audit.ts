@@ -110,7 +110,6 @@ export const audit = {
       explanation:
         "Your heads and admins can open your attendance and locations. When they do, it is listed here.",
       empty: "Nobody has looked at your records.",
-      checkAgain: "Check again",
       attendance_viewed: "Attendance",
       locations_viewed: "Locations"
     }

@@ -11,6 +11,7 @@ export const common = {
     add: "Add",
     back: "Back",
     cancel: "Cancel",
+    checkAgain: "Check again",
     choose: "Choose",
     clear: "Clear",
     close: "Close",

@@ -101,6 +101,7 @@ export const profile = {
         checkIns: "Check-in",
         drive: "Drive upload",
         mail: "Mail",
+        mailDraft: "Mail draft",
         other: "Change"
       }
     },

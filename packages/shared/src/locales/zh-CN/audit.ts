@@ -112,7 +112,6 @@ export const audit: typeof english = {
       explanation:
         "你的部门负责人和管理员可以查看你的考勤和位置，查看记录会列在这里。",
       empty: "还没有人查看过你的记录。",
-      checkAgain: "刷新",
       attendance_viewed: "考勤",
       locations_viewed: "位置"
     }

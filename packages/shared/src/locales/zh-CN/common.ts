@@ -13,6 +13,7 @@ export const common: typeof english = {
     add: "添加",
     back: "返回",
     cancel: "取消",
+    checkAgain: "刷新",
     choose: "请选择",
     clear: "清除",
     close: "关闭",

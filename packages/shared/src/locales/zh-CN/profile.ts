@@ -102,6 +102,7 @@ export const profile: typeof english = {
         checkIns: "外勤签到",
         drive: "云盘上传",
         mail: "邮件",
+        mailDraft: "邮件草稿",
         other: "更改"
       }
     },

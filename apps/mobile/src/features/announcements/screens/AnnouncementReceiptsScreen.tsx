@@ -75,7 +75,11 @@ export function AnnouncementReceiptsScreen({
         )}
         empty={{
           icon: Eye,
-          message: t(`announcements.noRecipients.${status}`)
+          message: t(`announcements.noRecipients.${status}`),
+          action: {
+            label: t("common.checkAgain"),
+            onPress: () => query.refetch()
+          }
         }}
       />
     </Screen>

@@ -52,7 +52,13 @@ export function AnnouncementsScreen({
         key={scope}
         query={query}
         renderItem={item => <AnnouncementRow announcement={item} />}
-        empty={{ icon: Megaphone, message: t(`announcements.empty.${scope}`) }}
+        empty={{
+          icon: Megaphone,
+          message: t(`announcements.empty.${scope}`),
+          action: isAdmin
+            ? undefined
+            : { label: t("common.checkAgain"), onPress: () => query.refetch() }
+        }}
       />
     </Screen>
   );

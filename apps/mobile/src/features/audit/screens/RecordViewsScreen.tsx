@@ -35,7 +35,7 @@ export function RecordViewsScreen(): ReactNode {
           icon: EyeOff,
           message: t("audit.recordViews.empty"),
           action: {
-            label: t("audit.recordViews.checkAgain"),
+            label: t("common.checkAgain"),
             onPress: () => query.refetch()
           }
         }}

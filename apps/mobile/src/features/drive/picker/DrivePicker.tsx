@@ -1,6 +1,7 @@
 import type { DriveItem } from "@chancery/shared";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
+import Upload from "lucide-react-native/icons/upload";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -15,6 +16,8 @@ import { SpaceList } from "../browser/SpaceList";
 import { useListing, type DriveTab } from "../browser/use-listing";
 import { DriveItemRow } from "../DriveItemRow";
 import { isMyFiles, type NamedDriveItem } from "../item-text";
+import { PendingUploads } from "../uploads/PendingUploads";
+import { useUploadPicker } from "../uploads/use-upload-picker";
 import { useCreateFolder } from "../use-create-folder";
 
 type OpenedFolder = Pick<DriveItem, "id" | "name">;
@@ -25,7 +28,7 @@ interface DrivePickerProps {
   initialPath?: NamedDriveItem[];
   /** By default, a press opens a folder and does nothing on a file. */
   getRowProps: (item: DriveItem) => Partial<RowProps>;
-  /** Makes this a picker of folders, which can also create one. `folder` is undefined outside any folder. */
+  /** Makes this a picker of folders, which offers New folder instead of Upload. `folder` is undefined outside any folder. */
   renderFooter?: (folder: DriveItem | undefined) => ReactNode;
 }
 
@@ -43,6 +46,7 @@ export function DrivePicker({
 }: DrivePickerProps): ReactNode {
   const { t } = useTranslation();
   const createFolder = useCreateFolder();
+  const { uploadDocuments } = useUploadPicker();
   const [tab, setTab] = useState(
     initialPath ? getTabOfPath(initialPath) : "personal"
   );
@@ -75,18 +79,25 @@ export function DrivePicker({
         onSelect={(_item, index) => setPath(path.slice(0, index))}
       />
     );
-  const newFolderAction = renderFooter &&
-    folder?.permissions.upload && {
-      label: t("drive.actions.newFolder"),
-      icon: FolderPlus,
-      onPress: () => createFolder(folder.id)
-    };
+  const isFolderPicker = renderFooter !== undefined;
+  const writableFolder = folder?.permissions.upload ? folder : undefined;
+  const newFolderAction = writableFolder && {
+    label: t("drive.actions.newFolder"),
+    icon: FolderPlus,
+    onPress: () => createFolder(writableFolder.id)
+  };
+  const uploadAction = writableFolder && {
+    label: t("drive.actions.upload"),
+    icon: Upload,
+    onPress: () => uploadDocuments({ parentId: writableFolder.id })
+  };
+  const addAction = isFolderPicker ? newFolderAction : uploadAction;
 
   return (
     <FullScreenPanel
       title={title}
       toolbar={toolbar}
-      actions={[newFolderAction]}
+      actions={[addAction]}
       footer={renderFooter?.(folder)}
     >
       {listing.kind === "spaces" ? (
@@ -96,9 +107,13 @@ export function DrivePicker({
           key={folderId ?? tab}
           query={listing.query}
           renderItem={renderItem}
+          header={
+            !isFolderPicker && folder && <PendingUploads targetId={folder.id} />
+          }
           empty={{
             icon: FolderOpen,
-            message: t(`drive.empty.${listing.kind}`)
+            message: t(`drive.empty.${listing.kind}`),
+            action: addAction
           }}
         />
       )}
