@@ -1,13 +1,14 @@
 import { stem } from "porter2";
 
 const CJK = "\\p{scx=Han}\\p{scx=Hiragana}\\p{scx=Katakana}\\p{scx=Hangul}";
-const CJK_CHARACTER = `(?=[\\p{L}\\p{Nl}])[${CJK}]`;
-const WORD_CHARACTER = `(?!${CJK_CHARACTER})[\\p{L}\\p{N}]`;
-// Group 1 is a run of CJK characters. The alternative is a word, with any accents and soft hyphens.
+const CJK_CHARACTER = `[[\\p{L}\\p{Nl}]&&[${CJK}]]`;
+const WORD_CHARACTER = `[[\\p{L}\\p{N}]--${CJK_CHARACTER}]`;
+// A run of CJK characters, or a word with any accents and soft hyphens.
 const SEGMENT_PATTERN = new RegExp(
-  `((?:${CJK_CHARACTER})+)|${WORD_CHARACTER}(?:${WORD_CHARACTER}|\\p{M}|\\u00AD)*`,
-  "gu"
+  `${CJK_CHARACTER}+|${WORD_CHARACTER}[${WORD_CHARACTER}\\p{M}\\u00AD]*`,
+  "gv"
 );
+const CJK_RUN_PATTERN = new RegExp(`^${CJK_CHARACTER}`, "v");
 const ASCII_PATTERN = /^[\x20-\x7E]*$/;
 // PostgreSQL limits a lexeme to 2 KB and a position to 16,383.
 const MAX_LEXEME_LENGTH = 100;
@@ -60,11 +61,11 @@ function tokenizeCjkRun(run: string, runStart: number): Token[] {
 }
 
 function tokenizeSegment(
-  { 0: text, 1: cjkRun, index }: RegExpExecArray,
+  { 0: text, index }: RegExpExecArray,
   mode: TokenizerMode
 ): Token[] {
-  const tokens = cjkRun
-    ? tokenizeCjkRun(cjkRun, index)
+  const tokens = CJK_RUN_PATTERN.test(text)
+    ? tokenizeCjkRun(text, index)
     : [
         {
           lexeme: createWordLexeme(text, mode),
@@ -75,11 +76,23 @@ function tokenizeSegment(
   return tokens.filter(token => token.lexeme !== "");
 }
 
+/** The lexemes of `tokenizeSegment`, without the cost of their offsets. */
+function listSegmentLexemes(segment: string, mode: TokenizerMode): string[] {
+  if (CJK_RUN_PATTERN.test(segment))
+    return tokenizeText(segment, mode).map(token => token.lexeme);
+  const lexeme = createWordLexeme(segment, mode);
+  return lexeme === "" ? [] : [lexeme];
+}
+
+function listSegments(text: string): string[] {
+  return text.match(SEGMENT_PATTERN) ?? [];
+}
+
 export function tokenizeText(
   text: string,
   mode: TokenizerMode = "prose"
 ): Token[] {
-  // This runs for every chat message, and flatMap is markedly slower than a loop.
+  // flatMap is markedly slower than a loop.
   const tokens: Token[] = [];
   for (const segment of text.matchAll(SEGMENT_PATTERN)) {
     for (const token of tokenizeSegment(segment, mode)) tokens.push(token);
@@ -91,9 +104,9 @@ export function parseQueryTerms(
   query: string,
   mode: TokenizerMode = "prose"
 ): QueryTerm[] {
-  const terms = [...query.matchAll(SEGMENT_PATTERN)].map(segment => {
-    const lexemes = tokenizeSegment(segment, mode).map(token => token.lexeme);
-    const isCjkRun = segment[1] !== undefined;
+  const terms = listSegments(query).map(segment => {
+    const lexemes = listSegmentLexemes(segment, mode);
+    const isCjkRun = CJK_RUN_PATTERN.test(segment);
     if (!isCjkRun) return { lexemes, isPrefix: mode === "names" };
     // In the indexed text the run may continue, so its last character is not a token of its own.
     return lexemes.length === 1
@@ -106,8 +119,8 @@ export function parseQueryTerms(
 }
 
 function quoteLexeme(lexeme: string): string {
-  // A replacer function is faster than the pattern "$&$&".
-  return `'${lexeme.replace(/['\\]/g, character => character + character)}'`;
+  // Almost no lexeme needs an escape, and the test is much cheaper than the replacement.
+  return `'${/['\\]/.test(lexeme) ? lexeme.replace(/['\\]/g, "$&$&") : lexeme}'`;
 }
 
 /** A literal for `$(value)::tsvector`. Split long text into chunks first: phrases need exact positions. */
@@ -115,12 +128,15 @@ export function buildSearchVector(
   text: string,
   mode: TokenizerMode = "prose"
 ): string {
-  return tokenizeText(text, mode)
-    .map(
-      ({ lexeme }, index) =>
-        `${quoteLexeme(lexeme)}:${Math.min(index + 1, MAX_POSITION)}`
-    )
-    .join(" ");
+  // This runs for every chat message, so it builds no tokens.
+  const entries: string[] = [];
+  for (const segment of listSegments(text)) {
+    for (const lexeme of listSegmentLexemes(segment, mode)) {
+      const position = Math.min(entries.length + 1, MAX_POSITION);
+      entries.push(`${quoteLexeme(lexeme)}:${position}`);
+    }
+  }
+  return entries.join(" ");
 }
 
 /** A literal for `$(value)::tsquery` that requires every term. Without terms it matches nothing. */
