@@ -7,7 +7,7 @@ import {
   type ReadMessagesInput,
   type SendMessageInput
 } from "@chancery/shared";
-import type { z } from "zod";
+import { z } from "zod";
 import type { ServerContext } from "../context";
 import { recallMessage } from "../service/chat/message_changes";
 import { sendPlainMessages } from "../service/chat/plain_messages";
@@ -25,6 +25,13 @@ type FrameHandlers = {
   [Type in ClientEventType]: FrameHandler<
     z.output<(typeof clientEventSchemas)[Type]>
   >;
+};
+
+/** The schemas of the frequent frames are compiled, which makes them several times faster. */
+const frameSchemas = {
+  ...clientEventSchemas,
+  "message.send": z.compile(clientEventSchemas["message.send"]),
+  "message.read": z.compile(clientEventSchemas["message.read"])
 };
 
 /** Rate-limits and validates the frames of authenticated sockets, and binds each type to its service. */
@@ -76,7 +83,7 @@ export class FrameDispatcher {
     const handleFrame = this.handlers[type] as FrameHandler<unknown>;
     await handleFrame({
       session,
-      input: parseInput(clientEventSchemas[type], data)
+      input: parseInput(frameSchemas[type], data)
     });
   }
 
