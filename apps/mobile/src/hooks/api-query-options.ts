@@ -15,9 +15,12 @@ export interface ApiQueryOptions {
   keepsPreviousData?: boolean;
   /** Whether the data is readable offline after a restart. Defaults to true unless the input has a `query.q`. */
   isPersisted?: boolean;
+  /** Marks data that the caller does not show. After a reconnect, it is refetched within 90 seconds instead of at once. */
+  isBackground?: boolean;
 }
 
-interface QueryDescription extends ApiQueryOptions, Required<QueryMeta> {
+interface QueryDescription
+  extends ApiQueryOptions, Required<Pick<QueryMeta, "persistAs">> {
   queryKey: QueryKey;
   input: object | null;
 }
@@ -45,6 +48,7 @@ export function buildCacheOptions<Data>(
     input,
     persistAs,
     keepsPreviousData,
+    isBackground,
     isPersisted = !isSearch(input),
     ...options
   }: QueryDescription
@@ -52,10 +56,10 @@ export function buildCacheOptions<Data>(
   return {
     ...options,
     enabled: input !== null,
+    meta: { persistAs: isPersisted ? persistAs : undefined, isBackground },
     ...(keepsPreviousData &&
       input !== null && { placeholderData: keepPreviousData }),
     ...(isPersisted && {
-      meta: { persistAs },
       // Storage is synchronous, so the first render already has the persisted data. It counts as stale.
       initialData: () =>
         responseCache.readResponse<Data>(hashKey(options.queryKey)),

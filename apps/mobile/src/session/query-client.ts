@@ -9,6 +9,8 @@ import {
   QueryCache,
   QueryClient,
   type InfiniteData,
+  type Query,
+  type QueryFilters,
   type QueryKey
 } from "@tanstack/react-query";
 import { AppState } from "react-native";
@@ -16,10 +18,12 @@ import type { ResponseCache } from "./response-cache";
 
 const MAX_PERSISTED_PAGES = 5;
 const API_KEY_PREFIX = "api";
+const MIN_BACKGROUND_DELAY_MS = 30_000;
+const BACKGROUND_JITTER_MS = 60_000;
 
 declare module "@tanstack/react-query" {
   interface Register {
-    queryMeta: { persistAs?: "response" | "pages" };
+    queryMeta: { persistAs?: "response" | "pages"; isBackground?: boolean };
   }
 }
 
@@ -74,17 +78,76 @@ export function createQueryClient(responseCache: ResponseCache): QueryClient {
   });
 }
 
-/** Refetches the mounted queries of `topic`, or of every topic, and marks the others stale. */
-export async function invalidateTopic(
+async function invalidateMatches(
   queryClient: QueryClient,
-  topic?: Topic
+  filters: QueryFilters
 ): Promise<void> {
-  const filters = {
-    queryKey: topic ? [API_KEY_PREFIX, topic] : [API_KEY_PREFIX]
-  };
   // Invalidation alone lets a first fetch finish, although its response may predate the change.
   await queryClient.cancelQueries({ ...filters, type: "active" });
   await queryClient.invalidateQueries(filters);
+}
+
+/** Refetches the mounted queries of `topic`, or of every topic, and marks the others stale. */
+export function invalidateTopic(
+  queryClient: QueryClient,
+  topic?: Topic
+): Promise<void> {
+  return invalidateMatches(queryClient, {
+    queryKey: topic ? [API_KEY_PREFIX, topic] : [API_KEY_PREFIX]
+  });
+}
+
+function isBackgroundObserver({
+  options
+}: Query["observers"][number]): boolean {
+  return options.meta?.isBackground ?? false;
+}
+
+function hasBackgroundObserver({ observers }: Query): boolean {
+  return observers.some(isBackgroundObserver);
+}
+
+function canDeferRefetch(query: Query): boolean {
+  return (
+    query.state.status === "success" &&
+    hasBackgroundObserver(query) &&
+    query.observers.every(isBackgroundObserver)
+  );
+}
+
+/** After a server restart all phones reconnect at once, so background queries wait until the chats have caught up. */
+function subscribeToReconnects(
+  queryClient: QueryClient,
+  realtime: UserSession["realtime"]
+): Unsubscribe {
+  let hasConnected = realtime.isReady;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function refetchBackgroundQueries(): void {
+    timer = undefined;
+    void invalidateMatches(queryClient, { predicate: hasBackgroundObserver });
+  }
+
+  function handleReconnect(): void {
+    void invalidateMatches(queryClient, {
+      queryKey: [API_KEY_PREFIX],
+      predicate: query => !canDeferRefetch(query)
+    });
+    timer ??= setTimeout(
+      refetchBackgroundQueries,
+      MIN_BACKGROUND_DELAY_MS + Math.random() * BACKGROUND_JITTER_MS
+    );
+  }
+
+  const unsubscribe = realtime.events.subscribe("session.ready", () => {
+    if (hasConnected) handleReconnect();
+    else void invalidateTopic(queryClient);
+    hasConnected = true;
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }
 
 /** Invalidates queries on every event after which their data may be stale. */
@@ -104,7 +167,7 @@ export function subscribeToInvalidations(
   const unsubscribers = [
     () => appStateSubscription.remove(),
     realtime.events.subscribe("topic.change", ({ topic }) => invalidate(topic)),
-    realtime.events.subscribe("session.ready", () => invalidate()),
+    subscribeToReconnects(queryClient, realtime),
     realtime.events.subscribe("session.resync", () => invalidate()),
     network.subscribe(isOnline => {
       if (isOnline) invalidate();

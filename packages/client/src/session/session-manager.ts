@@ -1,4 +1,4 @@
-import type { User } from "@chancery/shared";
+import type { Account } from "@chancery/shared";
 import { createStore } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
 import { ApiClient } from "../api/api-client";
@@ -36,7 +36,7 @@ export class SessionManager {
     this.pendingSignOuts.sendSignOuts();
     const tokens = await this.options.tokenStorage.loadTokens();
     // The iOS keychain survives a reinstall, so tokens without a cached user are not a session.
-    const user = this.stores.cache.readValue<User>(CACHED_USER_KEY);
+    const user = this.stores.cache.readValue<Account>(CACHED_USER_KEY);
     if (tokens && user) this.startSession(user, tokens, { isRestored: true });
     else this.store.setState({ status: "signedOut", hasExpired: false }, true);
   }
@@ -78,7 +78,7 @@ export class SessionManager {
   }
 
   private startSession(
-    user: User,
+    user: Account,
     tokens: Tokens,
     { isRestored }: { isRestored: boolean }
   ): void {

@@ -1,4 +1,4 @@
-import type { User } from "@chancery/shared";
+import type { Account } from "@chancery/shared";
 import { v4 as createId } from "uuid";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ClientOptions, Tokens } from "../adapters";
@@ -23,7 +23,7 @@ export class UserSession {
   /** Differs between two sessions of the same user. */
   readonly instanceId = createId();
   readonly userId: string;
-  readonly userStore: StoreApi<User>;
+  readonly userStore: StoreApi<Account>;
   readonly stores: UserStores;
   readonly tokens: AccessTokenProvider;
   readonly api: ApiClient;
@@ -37,7 +37,7 @@ export class UserSession {
 
   constructor(
     options: ClientOptions,
-    user: User,
+    user: Account,
     tokens: Tokens,
     onExpired: () => void
   ) {

@@ -13,8 +13,8 @@ export function OfflineRequestSupport(): null {
   const navigation = useAppNavigation();
   const { sendQueue } = useSession();
   const { showToast } = useToast();
-  useApiQuery("getApprovalPlans");
-  useOwnLeaveLedger();
+  useApiQuery("getApprovalPlans", {}, { isBackground: true });
+  useOwnLeaveLedger({ isBackground: true });
 
   useEffect(
     () =>

@@ -1,6 +1,8 @@
 import { useApiQuery, useCurrentUser, type ApiQuery } from "../../hooks";
 
-export function useOwnLeaveLedger(): ApiQuery<"getLeaveLedger"> {
+export function useOwnLeaveLedger({
+  isBackground = false
+} = {}): ApiQuery<"getLeaveLedger"> {
   const { id } = useCurrentUser();
-  return useApiQuery("getLeaveLedger", { params: { id } });
+  return useApiQuery("getLeaveLedger", { params: { id } }, { isBackground });
 }

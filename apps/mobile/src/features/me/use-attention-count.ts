@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { useApiQuery, useSession } from "../../hooks";
+import { useSession } from "../../hooks";
 
 export function useFailedItemCount(): number {
   return useStore(
@@ -10,6 +10,9 @@ export function useFailedItemCount(): number {
 
 /** The Me tab's badge: the items that failed to send, and a pending e-mail change. */
 export function useAttentionCount(): number {
-  const pendingEmail = useApiQuery("getAccount").data?.pendingEmail;
+  const pendingEmail = useStore(
+    useSession().userStore,
+    account => account.pendingEmail
+  );
   return useFailedItemCount() + (pendingEmail ? 1 : 0);
 }

@@ -18,8 +18,11 @@ export function EventReminders(): null {
   const { sessionManager } = useConnection();
   const [scheduler] = useState(() => new ReminderScheduler(notifications));
   // A failed fetch counts too, so the window also advances when the app is opened offline.
-  const { data, dataUpdatedAt, errorUpdatedAt } =
-    useApiQuery("listEventReminders");
+  const { data, dataUpdatedAt, errorUpdatedAt } = useApiQuery(
+    "listEventReminders",
+    {},
+    { isBackground: true }
+  );
 
   useEffect(() => {
     if (!data || isPermitted === undefined) return;
