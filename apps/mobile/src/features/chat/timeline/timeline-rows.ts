@@ -26,6 +26,18 @@ function continuesRun(previous: ChatMessage, message: ChatMessage): boolean {
   );
 }
 
+const rowsByMessage = new WeakMap<ChatMessage, TimelineRow>();
+
+/** An unchanged row keeps its identity, because FlashList re-renders every cell whose item is a new object. */
+function getMessageRow(message: ChatMessage, isRunStart: boolean): TimelineRow {
+  const cachedRow = rowsByMessage.get(message);
+  if (cachedRow?.isRunStart === isRunStart) return cachedRow;
+  const type = message.kind === "system" ? "system" : "bubble";
+  const row: TimelineRow = { key: message.id, type, message, isRunStart };
+  rowsByMessage.set(message, row);
+  return row;
+}
+
 export function buildTimelineRows(
   messages: ChatMessage[],
   { unreadDividerSeq, hasLeadingDate }: TimelineRowOptions
@@ -37,13 +49,9 @@ export function buildTimelineRows(
       rows.push({ key: `date/${message.id}`, type: "date", message });
     if (message.seq === unreadDividerSeq)
       rows.push({ key: "unread", type: "unread", message });
-    rows.push({
-      key: message.id,
-      type: message.kind === "system" ? "system" : "bubble",
-      message,
-      isRunStart:
-        !previous || rows.length > 0 || !continuesRun(previous, message)
-    });
+    const isRunStart =
+      !previous || rows.length > 0 || !continuesRun(previous, message);
+    rows.push(getMessageRow(message, isRunStart));
     return rows;
   });
 }
