@@ -140,12 +140,11 @@ test("an admin cannot read other people's chats", async () => {
     "listConversationMembers"
   ])
     await assert.rejects(server.admin.call(route, input), { status: 404 });
-  await assert.rejects(
-    server.admin.call("catchUpConversation", {
-      ...input,
-      body: { lastSeq: 0, revision: 0, readCounts: [] }
+  assert.deepEqual(
+    await server.admin.call("catchUpConversations", {
+      body: { cursors: [{ id, lastSeq: 0, revision: 0, readCounts: [] }] }
     }),
-    { status: 404 }
+    { items: [], people: [] }
   );
 });
 

@@ -2,12 +2,34 @@ import {
   getConversationTitle,
   getHistoryWindow,
   getMessageText,
-  MAX_PAGE_SIZE
+  MAX_PAGE_SIZE,
+  type CatchUpCursor
 } from "@chancery/shared";
 import type { FakeChatState } from "./fake_chat_state";
 import type { FakeRouteHandlers } from "./fake_context";
 import type { FakeConversation } from "./fake_conversation";
 import { createFakePage } from "./fake_pagination";
+
+function listChanges(
+  conversation: FakeConversation,
+  userId: string,
+  cursor: CatchUpCursor
+) {
+  const messages = conversation.listMessages(userId);
+  return {
+    conversation: conversation.getSummary(userId),
+    newMessages: messages
+      .filter(({ seq }) => seq > cursor.lastSeq)
+      .slice(0, MAX_PAGE_SIZE),
+    changedMessages: messages.filter(
+      ({ seq, revision }) =>
+        seq <= cursor.lastSeq &&
+        (revision > cursor.revision ||
+          cursor.readCounts.some(entry => entry.seq === seq))
+    ),
+    revision: conversation.revision
+  };
+}
 
 /** Search matches substrings, and `after` returns no earlier recalls; the client needs neither. */
 export function createHistoryRoutes(state: FakeChatState): FakeRouteHandlers {
@@ -57,24 +79,15 @@ export function createHistoryRoutes(state: FakeChatState): FakeRouteHandlers {
         people: state.listPeople()
       };
     },
-    catchUpConversation({ actor, params, body }) {
-      const conversation = state.requireConversation(actor.id, params.id);
-      const messages = conversation.listMessages(actor.id);
-      return {
-        conversation: conversation.getSummary(actor.id),
-        newMessages: messages
-          .filter(({ seq }) => seq > body.lastSeq)
-          .slice(0, MAX_PAGE_SIZE),
-        changedMessages: messages.filter(
-          ({ seq, revision }) =>
-            seq <= body.lastSeq &&
-            (revision > body.revision ||
-              body.readCounts.some(entry => entry.seq === seq))
-        ),
-        revision: conversation.revision,
-        people: state.listPeople()
-      };
-    },
+    catchUpConversations: ({ actor, body }) => ({
+      items: state.listConversations(actor.id).flatMap(conversation => {
+        const cursor = body.cursors.find(
+          ({ id }) => id === conversation.record.id
+        );
+        return cursor ? listChanges(conversation, actor.id, cursor) : [];
+      }),
+      people: state.listPeople()
+    }),
     searchMessages: ({ actor, query }) =>
       createFakePage(
         state

@@ -35,9 +35,10 @@ for (const target of [
         getConversation: { params },
         listConversationMembers: { params },
         listMessages: { params },
-        catchUpConversation: {
-          params,
-          body: { lastSeq: 0, revision: 0, readCounts: [] }
+        catchUpConversations: {
+          body: {
+            cursors: [{ id: ann.id, lastSeq: 0, revision: 0, readCounts: [] }]
+          }
         },
         searchMessages: { query: { q: "hello" } },
         listMessageRecipients: { params: { id: message.id } }

@@ -18,6 +18,10 @@ const listSeqs = (firstSeq, lastSeq) =>
     { length: lastSeq - firstSeq + 1 },
     (_value, index) => firstSeq + index
   );
+const listChatRequests = server =>
+  server.requests
+    .map(({ name }) => name)
+    .filter(name => /Conversation|Message/.test(name));
 const getShownSeqs = view => view.messages.map(({ seq }) => seq);
 
 /** The fake server uses no timers, so one `flushPromises` settles all its traffic. */
@@ -88,12 +92,26 @@ test("a reconnect without changes makes one chat request", async context => {
   ann.setOnline(false);
   ann.setOnline(true);
   await flushPromises();
-  assert.deepEqual(
-    server.requests
-      .map(({ name }) => name)
-      .filter(name => /Conversation|Message/.test(name)),
-    ["listConversationStates"]
-  );
+  assert.deepEqual(listChatRequests(server), ["listConversationStates"]);
+});
+
+test("a reconnect catches up several conversations with one request", async context => {
+  const { server, ann, bo } = await startPair(context);
+  const group = await ann.client.session.api.call("createConversation", {
+    body: { type: "group", memberIds: [bo.userId, server.createUser().id] }
+  });
+  await flushPromises();
+  bo.setOnline(false);
+  ann.chat.sendMessage(group.id, { kind: "text", body: "hello" });
+  await sendTexts(ann, 1);
+  server.requests.length = 0;
+  bo.setOnline(true);
+  await flushPromises();
+  assert.equal(bo.chat.listStore.getState().totalUnreadCount, 2);
+  assert.deepEqual(listChatRequests(server), [
+    "listConversationStates",
+    "catchUpConversations"
+  ]);
 });
 
 test("the newest 1,000 messages can be read offline after a restart", async context => {

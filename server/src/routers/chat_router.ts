@@ -1,5 +1,5 @@
 import type { chatRoutes } from "@chancery/shared";
-import { catchUpConversation } from "../service/chat/catch_up";
+import { catchUpConversations } from "../service/chat/catch_up";
 import {
   listConversations,
   listConversationStates
@@ -42,8 +42,8 @@ export const chatRouter: RouteHandlers<typeof chatRoutes> = {
     updateConversationSettings(context, actor, params.id, body),
   listMessages: ({ context, actor, params, query }) =>
     listMessages(context, actor, params.id, query),
-  catchUpConversation: ({ context, actor, params, body }) =>
-    catchUpConversation(context, actor, params.id, body),
+  catchUpConversations: ({ context, actor, body }) =>
+    catchUpConversations(context, actor, body),
   searchMessages: ({ context, actor, query }) =>
     searchMessages(context, actor, query),
   listMessageRecipients: ({ context, actor, params }) =>

@@ -1,9 +1,10 @@
 import {
-  ApiError,
   MAX_CACHED_MESSAGES,
   MAX_IDS_PER_URL,
   splitIntoBatches,
-  type CatchUpInput,
+  MAX_CONVERSATIONS_PER_CATCH_UP,
+  type CatchUpCursor,
+  type ConversationChanges,
   type ConversationState,
   type ConversationSummary,
   type Message,
@@ -20,9 +21,6 @@ import type { ChatReplica } from "./chat-replica";
 import type { MessagePatch } from "./message-patches";
 import { SerialTasks } from "./serial-tasks";
 
-// With more changed conversations, one request updates the whole list before each is caught up.
-const MAX_CHANGES_WITHOUT_LIST_REQUEST = 2;
-
 export type HistoryQuery = RouteInput<"listMessages">["query"];
 
 /** True if the user has left and rejoined, or the server was restored from a backup. */
@@ -34,6 +32,10 @@ function isCacheInvalid(
     state.joinedSeq !== beforeRequest.joinedSeq ||
     isBehind(state, beforeRequest)
   );
+}
+
+function needsReceipts({ cursor, receiptRevision }: ChatConversation): boolean {
+  return cursor.receiptRevision < receiptRevision;
 }
 
 /**
@@ -61,20 +63,17 @@ export class ChatFetcher {
     );
   }
 
-  /** One step of a conversation's catch-up. */
-  fetchConversationChanges(id: string): Promise<void> {
-    return this.tasks.runSharedTask(id, () =>
+  /** One step of the catch-up of up to `MAX_CONVERSATIONS_PER_CATCH_UP` conversations. */
+  fetchConversationChanges(ids: string[]): Promise<void> {
+    const { replica } = this;
+    return this.tasks.runSharedTask(ids.join(), () =>
       this.recordPatches(async () => {
-        const conversation = this.replica.getConversation(id);
-        try {
-          await (conversation
-            ? this.requestChanges(conversation)
-            : this.requestSummaries([id]));
-        } catch (error) {
-          if (!(error instanceof ApiError && error.code === "not_found"))
-            throw error;
-          this.replica.removeConversation(id);
-        }
+        await this.requestChanges(
+          ids.flatMap(id => replica.getConversation(id) ?? [])
+        );
+        await this.requestSummaries(
+          ids.filter(id => !replica.getConversation(id))
+        );
       })
     );
   }
@@ -138,8 +137,9 @@ export class ChatFetcher {
     const ids = [...statesById.keys()];
     const unknownIds = ids.filter(id => !replica.getConversation(id));
     const changedIds = ids.filter(id => replica.needsCatchUp(id));
+    // If the catch-up needs several requests, the whole list is updated first.
     await this.requestSummaries(
-      changedIds.length > MAX_CHANGES_WITHOUT_LIST_REQUEST
+      changedIds.length > MAX_CONVERSATIONS_PER_CATCH_UP
         ? [...changedIds, ...unknownIds]
         : unknownIds
     );
@@ -158,7 +158,7 @@ export class ChatFetcher {
   private listReadCounts({
     id,
     cursor
-  }: ChatConversation): CatchUpInput["readCounts"] {
+  }: ChatConversation): CatchUpCursor["readCounts"] {
     return this.replica
       .readMessages(id, cursor)
       .flatMap(({ seq, readBy, recipientCount }) =>
@@ -168,40 +168,62 @@ export class ChatFetcher {
       );
   }
 
-  private async requestChanges(beforeRequest: ChatConversation): Promise<void> {
-    const { replica } = this;
-    const { id } = beforeRequest;
-    const needsReceipts =
-      beforeRequest.cursor.receiptRevision < beforeRequest.receiptRevision;
-    const result = await this.api.call("catchUpConversation", {
-      params: { id },
+  private createCursor(conversation: ChatConversation): CatchUpCursor {
+    const { id, cursor, lastSeq } = conversation;
+    return {
+      id,
+      lastSeq: Math.max(cursor.lastSeq, lastSeq - MAX_CACHED_MESSAGES),
+      revision: cursor.revision,
+      readCounts: needsReceipts(conversation)
+        ? this.listReadCounts(conversation)
+        : []
+    };
+  }
+
+  /** Removes each conversation that the user has left or whose cache is invalid. */
+  private async requestChanges(
+    conversations: ChatConversation[]
+  ): Promise<void> {
+    if (conversations.length === 0) return;
+    const { items, people } = await this.api.call("catchUpConversations", {
       body: {
-        lastSeq: Math.max(
-          beforeRequest.cursor.lastSeq,
-          beforeRequest.lastSeq - MAX_CACHED_MESSAGES
-        ),
-        revision: beforeRequest.cursor.revision,
-        readCounts: needsReceipts ? this.listReadCounts(beforeRequest) : []
+        cursors: conversations.map(conversation =>
+          this.createCursor(conversation)
+        )
       }
     });
-    if (isCacheInvalid(beforeRequest, result.conversation))
-      replica.removeConversation(id);
-    const cursor = replica.getConversation(id)?.cursor;
-    if (!cursor) return this.requestSummaries([id]);
+    this.people.savePeople(people);
+    for (const beforeRequest of conversations) {
+      const changes = items.find(
+        ({ conversation }) => conversation.id === beforeRequest.id
+      );
+      if (!changes || isCacheInvalid(beforeRequest, changes.conversation))
+        this.replica.removeConversation(beforeRequest.id);
+      else this.saveChanges(beforeRequest, changes);
+    }
+  }
 
-    const messages = result.newMessages.map(this.replayPatches);
-    this.people.savePeople(result.people);
-    replica.updateMessages(id, [...result.changedMessages, ...messages]);
-    this.saveSummary(result.conversation);
+  private saveChanges(
+    beforeRequest: ChatConversation,
+    changes: ConversationChanges
+  ): void {
+    const { replica } = this;
+    const { id } = beforeRequest;
+    const cursor = replica.getConversation(id)?.cursor;
+    if (!cursor) return;
+
+    const messages = changes.newMessages.map(this.replayPatches);
+    replica.updateMessages(id, [...changes.changedMessages, ...messages]);
+    this.saveSummary(changes.conversation);
     replica.appendMessages(
       id,
       messages.filter(({ seq }) => seq > cursor.lastSeq)
     );
     replica.updateCursor(id, {
-      revision: Math.max(cursor.revision, result.revision),
+      revision: Math.max(cursor.revision, changes.revision),
       receiptRevision: Math.max(
         cursor.receiptRevision,
-        needsReceipts ? result.conversation.receiptRevision : 0
+        needsReceipts(beforeRequest) ? changes.conversation.receiptRevision : 0
       )
     });
   }

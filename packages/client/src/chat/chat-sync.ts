@@ -1,4 +1,8 @@
-import { listMessageUserIds } from "@chancery/shared";
+import {
+  listMessageUserIds,
+  MAX_CONVERSATIONS_PER_CATCH_UP,
+  splitIntoBatches
+} from "@chancery/shared";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ChatServices } from "./chat-services";
 import { RetryTimer } from "./retry-timer";
@@ -37,10 +41,16 @@ export class ChatSync {
     const { fetcher, replica, people, stores } = this.services;
     try {
       await fetcher.fetchConversationList();
-      // One at a time, so that a request for the open chat waits for at most one of these.
-      for (const { id } of replica.conversations.listRecords()) {
-        if (replica.needsCatchUp(id)) await this.catchUpConversation(id);
-      }
+      const changedIds = replica.conversations
+        .listRecords()
+        .map(({ id }) => id)
+        .filter(id => replica.needsCatchUp(id));
+      // One batch at a time, so that a request for the open chat waits for at most one of these.
+      for (const ids of splitIntoBatches(
+        changedIds,
+        MAX_CONVERSATIONS_PER_CATCH_UP
+      ))
+        await this.catchUpBatch(ids);
     } catch (error) {
       this.store.setState({ error: error as Error });
       throw error;
@@ -54,13 +64,21 @@ export class ChatSync {
   }
 
   /** Adds, updates or removes one conversation. */
-  async catchUpConversation(id: string): Promise<void> {
-    do await this.services.fetcher.fetchConversationChanges(id);
-    while (this.services.replica.needsCatchUp(id));
+  catchUpConversation(id: string): Promise<void> {
+    return this.catchUpBatch([id]);
   }
 
   scheduleCatchUp(id: string): void {
     this.catchUpConversation(id).catch(() => this.scheduleRetry());
+  }
+
+  private async catchUpBatch(ids: string[]): Promise<void> {
+    const { fetcher, replica } = this.services;
+    let pendingIds = ids;
+    while (pendingIds.length > 0) {
+      await fetcher.fetchConversationChanges(pendingIds);
+      pendingIds = pendingIds.filter(id => replica.needsCatchUp(id));
+    }
   }
 
   private scheduleRefresh(): void {

@@ -11,6 +11,7 @@ import {
 } from "../core";
 import {
   MAX_CACHED_MESSAGES,
+  MAX_CONVERSATIONS_PER_CATCH_UP,
   MAX_GROUP_MEMBERS,
   MAX_GROUP_NAME_LENGTH
 } from "./limits";
@@ -109,8 +110,9 @@ export type ConversationSettingsInput = z.infer<
   typeof conversationSettingsInputSchema
 >;
 
-/** What the phone already holds. */
-export const catchUpInputSchema = z.object({
+/** What the phone already holds of one conversation. */
+const catchUpCursorSchema = z.object({
+  id: idSchema,
   lastSeq: counterSchema,
   revision: counterSchema,
   /** The caller's cached messages that some recipient has not read. */
@@ -118,16 +120,30 @@ export const catchUpInputSchema = z.object({
     .array(z.object({ seq: counterSchema, count: counterSchema }))
     .max(MAX_CACHED_MESSAGES)
 });
+export type CatchUpCursor = z.infer<typeof catchUpCursorSchema>;
+
+export const catchUpInputSchema = z.object({
+  cursors: z
+    .array(catchUpCursorSchema)
+    .min(1)
+    .max(MAX_CONVERSATIONS_PER_CATCH_UP)
+});
 export type CatchUpInput = z.infer<typeof catchUpInputSchema>;
 
-export const catchUpResultSchema = z.object({
+const conversationChangesSchema = z.object({
   conversation: conversationSummarySchema,
   /** One page of the messages after `lastSeq`. */
   newMessages: z.array(messageSchema),
   /** Messages up to `lastSeq` that were recalled, reacted to or read since. */
   changedMessages: z.array(messageSchema),
   /** The revision up to which `changedMessages` is complete. */
-  revision: z.int(),
+  revision: z.int()
+});
+export type ConversationChanges = z.infer<typeof conversationChangesSchema>;
+
+export const catchUpResultSchema = z.object({
+  /** Omits each conversation of which the caller is not a member. */
+  items: z.array(conversationChangesSchema),
   people: z.array(chatPersonSchema)
 });
 export type CatchUpResult = z.infer<typeof catchUpResultSchema>;

@@ -113,13 +113,12 @@ export const chatRoutes = defineRoutes("chat", {
     query: messageHistoryQuerySchema,
     response: messageHistorySchema
   },
-  catchUpConversation: {
+  catchUpConversations: {
     summary:
       "Get the messages, recalls, reactions and reads that a phone has missed",
     method: "POST",
-    path: "/conversations/{id}/catch-up",
+    path: "/conversations/catch-up",
     access: "staff",
-    params: idParamsSchema,
     body: catchUpInputSchema,
     response: catchUpResultSchema
   },

@@ -5,6 +5,10 @@ import {
   type ConversationSummary
 } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
+import {
+  ID_ARRAY_PARAMETER,
+  prepareStatement
+} from "../../db/prepared_statements";
 
 /** Rewrites a multirange's text, `{[1,5),[7,9)}`, as the JSON `[[1,5],[7,9]]`. */
 function buildSeqRangesSql(multirangeSql: string): string {
@@ -14,23 +18,41 @@ function buildSeqRangesSql(multirangeSql: string): string {
 const STATE_COLUMNS = `id, joined_seq, last_seq, revision, receipt_revision,
   ${buildSeqRangesSql("seen_seqs * int8multirange(int8range(badge_cleared_seq + 1, NULL))")} AS seen_ranges,
   settings_revision, badge_cleared_seq, is_pinned, is_muted`;
+const SUMMARY_COLUMNS = `${STATE_COLUMNS}, type, name, owner_id, last_message_at, cardinality(member_ids) AS member_count,
+  CASE WHEN cardinality(member_ids) = 1 THEN member_ids
+    ELSE (array_remove(member_ids, user_id))[:${GROUP_PREVIEW_MEMBER_COUNT}] END AS preview_member_ids,
+  ${buildSeqRangesSql("mention_seqs - seen_seqs")} AS mention_ranges`;
 const MEMBERS_WITH_CONVERSATIONS =
   "current_members JOIN conversations ON id = conversation_id";
 
-/** Runs for every reconnect, so it is a prepared statement. */
+const bindConversationStates = prepareStatement<{ userId: string }>(
+  "select_conversation_states",
+  `SELECT ${STATE_COLUMNS} FROM ${MEMBERS_WITH_CONVERSATIONS}
+   WHERE user_id = $(userId) ORDER BY last_message_at DESC`
+);
+
 export function selectConversationStates(
   database: Queryable,
   userId: string
 ): Promise<ConversationState[]> {
-  return database.any({
-    name: "select_conversation_states",
-    text: `SELECT ${STATE_COLUMNS} FROM ${MEMBERS_WITH_CONVERSATIONS}
-           WHERE user_id = $1 ORDER BY last_message_at DESC`,
-    values: [userId]
-  });
+  return database.any(bindConversationStates({ userId }));
 }
 
 export type ConversationSummaryRow = Omit<ConversationSummary, "lastMessage">;
+
+const bindSummariesByIds = prepareStatement<{ userId: string; ids: string[] }>(
+  "select_conversation_summaries_by_ids",
+  `SELECT ${SUMMARY_COLUMNS} FROM ${MEMBERS_WITH_CONVERSATIONS}
+   WHERE user_id = $(userId) AND conversation_id = ANY(${ID_ARRAY_PARAMETER})`
+);
+
+export function selectSummariesByIds(
+  database: Queryable,
+  userId: string,
+  ids: string[]
+): Promise<ConversationSummaryRow[]> {
+  return database.any(bindSummariesByIds({ userId, ids }));
+}
 
 export interface SummaryFilter {
   ids?: string[];
@@ -45,11 +67,7 @@ export function selectConversationSummaries(
   { ids, after, limit }: SummaryFilter
 ): Promise<ConversationSummaryRow[]> {
   return database.any(
-    `SELECT ${STATE_COLUMNS}, type, name, owner_id, last_message_at, cardinality(member_ids) AS member_count,
-       CASE WHEN cardinality(member_ids) = 1 THEN member_ids
-         ELSE (array_remove(member_ids, user_id))[:${GROUP_PREVIEW_MEMBER_COUNT}] END AS preview_member_ids,
-       ${buildSeqRangesSql("mention_seqs - seen_seqs")} AS mention_ranges
-     FROM ${MEMBERS_WITH_CONVERSATIONS}
+    `SELECT ${SUMMARY_COLUMNS} FROM ${MEMBERS_WITH_CONVERSATIONS}
      WHERE user_id = $(userId)
        AND ($(ids)::uuid[] IS NULL OR conversation_id = ANY($(ids)::uuid[]))
        AND ($(afterId) IS NULL OR (last_message_at, id) < ($(afterTime), $(afterId)))

@@ -1,11 +1,12 @@
 import {
   createMessageQuote,
-  type CatchUpInput,
+  type CatchUpCursor,
   type Message,
   type QuoteSource,
   type SeqWindow
 } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
+import { prepareStatement } from "../../db/prepared_statements";
 import type { MessageDetails } from "./message_writes";
 
 /** A user and one of their conversations. */
@@ -33,6 +34,14 @@ const READERS = `conversation_members reader WHERE reader.conversation_id = mess
 const HAS_RECEIPTS = "sender_id = $(userId) AND kind <> 'system'";
 const STATE =
   "CASE WHEN recalled_at_seq IS NULL THEN 'sent' ELSE 'recalled' END";
+const SELECT_VISIBLE_MESSAGES = `
+  SELECT id, messages.conversation_id, sender_id, seq, kind, body, sent_at, ${STATE} AS state,
+    recipient_count, revision, details, joined_seq,
+    CASE WHEN ${HAS_RECEIPTS} THEN to_json(ARRAY(SELECT reader.user_id FROM ${READERS} ORDER BY 1)) END AS read_by,
+    (SELECT json_build_object('id', id, 'seq', seq, 'senderId', sender_id, 'state', ${STATE},
+       'kind', kind, 'body', body, 'media', details->'media')
+     FROM messages source WHERE source.id = messages.reply_to_id) AS quote_source
+  FROM ${VISIBLE_MESSAGES}`;
 
 function convertToMessage({
   details,
@@ -55,13 +64,7 @@ function selectVisibleMessages(
   values: { userId: string } & Record<string, unknown>
 ): Promise<Message[]> {
   return database.map(
-    `SELECT id, messages.conversation_id, sender_id, seq, kind, body, sent_at, ${STATE} AS state,
-       recipient_count, revision, details, joined_seq,
-       CASE WHEN ${HAS_RECEIPTS} THEN to_json(ARRAY(SELECT reader.user_id FROM ${READERS} ORDER BY 1)) END AS read_by,
-       (SELECT json_build_object('id', id, 'seq', seq, 'senderId', sender_id, 'state', ${STATE},
-          'kind', kind, 'body', body, 'media', details->'media')
-        FROM messages source WHERE source.id = messages.reply_to_id) AS quote_source
-     FROM ${VISIBLE_MESSAGES} ${clausesSql}`,
+    `${SELECT_VISIBLE_MESSAGES} ${clausesSql}`,
     values,
     convertToMessage
   );
@@ -79,15 +82,21 @@ export function selectMessagesByIds(
   );
 }
 
+const bindMessageWindow = prepareStatement<Viewer & SeqWindow>(
+  "select_message_window",
+  `${SELECT_VISIBLE_MESSAGES}
+   WHERE messages.conversation_id = $(conversationId) AND seq BETWEEN $(firstSeq) AND $(lastSeq) ORDER BY seq`
+);
+
 export function selectMessageWindow(
   database: Queryable,
   viewer: Viewer,
   window: SeqWindow
 ): Promise<Message[]> {
-  return selectVisibleMessages(
-    database,
-    "WHERE messages.conversation_id = $(conversationId) AND seq BETWEEN $(firstSeq) AND $(lastSeq) ORDER BY seq",
-    { ...viewer, ...window }
+  return database.map(
+    bindMessageWindow({ ...viewer, ...window }),
+    undefined,
+    convertToMessage
   );
 }
 
@@ -125,7 +134,7 @@ export function selectMessagesRecalledSince(
 export function selectRevisedMessages(
   database: Queryable,
   viewer: Viewer,
-  { lastSeq, revision }: CatchUpInput,
+  { lastSeq, revision }: CatchUpCursor,
   limit: number
 ): Promise<Message[]> {
   return selectVisibleMessages(
@@ -140,7 +149,7 @@ export function selectRevisedMessages(
 export function selectMessagesWithNewReaders(
   database: Queryable,
   viewer: Viewer,
-  { readCounts }: CatchUpInput
+  { readCounts }: CatchUpCursor
 ): Promise<Message[]> {
   return selectVisibleMessages(
     database,

@@ -1,19 +1,25 @@
 import type { ChatPerson, Message, MessageRecipient } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
+import {
+  ID_ARRAY_PARAMETER,
+  prepareStatement
+} from "../../db/prepared_statements";
 import { USERS_WITH_UNITS } from "../directory/users";
 
 const PERSON_COLUMNS =
   "users.id, users.name, users.avatar_url, users.title, units.name AS unit_name, users.status";
 
+const bindChatPeople = prepareStatement<{ ids: string[] }>(
+  "select_chat_people",
+  `SELECT ${PERSON_COLUMNS} FROM ${USERS_WITH_UNITS}
+   WHERE users.id = ANY(${ID_ARRAY_PARAMETER}) ORDER BY users.sort_name, users.id`
+);
+
 export function selectChatPeople(
   database: Queryable,
   ids: string[]
 ): Promise<ChatPerson[]> {
-  return database.any(
-    `SELECT ${PERSON_COLUMNS} FROM ${USERS_WITH_UNITS}
-     WHERE users.id = ANY($(ids)::uuid[]) ORDER BY users.sort_name, users.id`,
-    { ids: [...new Set(ids)] }
-  );
+  return database.any(bindChatPeople({ ids: [...new Set(ids)] }));
 }
 
 /** The other members at the time that `message` was sent. */

@@ -14,6 +14,7 @@ import { createPage, decodeCursor } from "../../db/pagination";
 import {
   selectConversationStates,
   selectConversationSummaries,
+  selectSummariesByIds,
   type ConversationSummaryRow
 } from "../../repository/chat/conversation_states";
 import {
@@ -64,9 +65,7 @@ export async function requireSummaryRow(
   database: Queryable,
   { userId, conversationId }: Viewer
 ): Promise<ConversationSummaryRow> {
-  const [row] = await selectConversationSummaries(database, userId, {
-    ids: [conversationId]
-  });
+  const [row] = await selectSummariesByIds(database, userId, [conversationId]);
   if (!row) throw createNotFoundError("Conversation", conversationId);
   return row;
 }
