@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import http from "node:http";
 import https from "node:https";
 import type { AddressInfo } from "node:net";
+import type { Express } from "express";
 import { joinCluster } from "./cluster/join_cluster";
 import type { ServerContext } from "./context";
 import { DocumentConverter } from "./converter/document_converter";
@@ -13,6 +14,7 @@ import type { JobHandler } from "./outbox/job_definitions";
 import { JobQueue } from "./outbox/job_queue";
 import { RateLimiter } from "./rate_limiter";
 import { createHttpApp } from "./routers/http/app";
+import { installMessageClasses } from "./routers/http/message_classes";
 import type { Settings } from "./settings";
 import { DiskBlobStore } from "./storage/disk_blob_store";
 import { openS3BlobStore } from "./storage/s3_blob_store";
@@ -41,10 +43,11 @@ export interface RunningServer {
 
 function createListener(
   { TLS_CERT_FILE, TLS_KEY_FILE }: Settings,
-  app: http.RequestListener
+  app: Express
 ): http.Server {
   // A large upload on a slow link has no upper duration; the idle timeout ends stalled ones.
   const options = {
+    ...installMessageClasses(app),
     requestTimeout: 0,
     headersTimeout: 30_000,
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS

@@ -17,10 +17,16 @@ export interface Transaction extends ITask<object> {
   afterCommit(callback: () => void): void;
 }
 
+const propertyNamesByColumn = new Map<string, string>();
+
 function convertToCamelCase(columnName: string): string {
-  return columnName.replace(/_([a-z0-9])/g, (_match, letter: string) =>
+  const cachedName = propertyNamesByColumn.get(columnName);
+  if (cachedName) return cachedName;
+  const name = columnName.replace(/_([a-z0-9])/g, (_match, letter: string) =>
     letter.toUpperCase()
   );
+  propertyNamesByColumn.set(columnName, name);
+  return name;
 }
 
 function renameColumnsInPlace(rows: Record<string, unknown>[]): void {
