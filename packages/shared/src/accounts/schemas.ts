@@ -59,18 +59,18 @@ export const emailChangeDecisionSchema = z.object({
 });
 export type EmailChangeDecision = z.infer<typeof emailChangeDecisionSchema>;
 
-export const sessionTokensSchema = z.object({
-  accessToken: z.string(),
-  refreshToken: z.string(),
-  user: userSchema
-});
-export type SessionTokens = z.infer<typeof sessionTokensSchema>;
-
 export const accountSchema = userSchema.extend({
   /** An address requested by an admin that awaits this user's confirmation. */
   pendingEmail: z.string().nullable()
 });
 export type Account = z.infer<typeof accountSchema>;
+
+export const sessionTokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: accountSchema
+});
+export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 
 export const deviceSessionSchema = z.object({
   id: idSchema,
