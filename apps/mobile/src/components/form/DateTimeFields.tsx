@@ -170,7 +170,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.sm },
-  date: { flex: 3 },
-  time: { flex: 2, minWidth: 108 }
+  // The time moves below the date where the date would not fit on one line.
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  date: { flexGrow: 3, flexBasis: 156 },
+  time: { flexGrow: 2, flexBasis: 108 }
 });

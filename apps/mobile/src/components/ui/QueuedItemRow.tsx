@@ -103,7 +103,7 @@ export function QueuedItemRow({
     <Row
       {...rowProps}
       subtitle={item.failure ? translateFailure(t, item.failure) : subtitle}
-      trailing={<QueueStatusPill item={item} />}
+      footer={<QueueStatusPill item={item} />}
       onPress={showActions}
     />
   );

@@ -12,6 +12,8 @@ export interface RowProps extends AccessibilityProps {
   /** A string, or text elements such as `HighlightedText`. */
   title: ReactNode;
   subtitle?: ReactNode;
+  /** Below the subtitle, such as a pill that is too wide for `trailing`. */
+  footer?: ReactNode;
   /** Secondary text at the right. */
   value?: string;
   icon?: IconComponent;
@@ -34,6 +36,7 @@ export interface RowProps extends AccessibilityProps {
 export function Row({
   title,
   subtitle,
+  footer,
   value,
   icon,
   iconColor = "green",
@@ -62,15 +65,16 @@ export function Row({
           <Text
             variant="bodyStrong"
             color={isDestructive ? "danger" : "text"}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            <Text variant="caption" color="textSecondary" numberOfLines={4}>
               {subtitle}
             </Text>
           ) : null}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
         {value ? (
           <Text
@@ -139,6 +143,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.divider
   },
   texts: { flex: 1, gap: spacing.xxs },
+  footer: { flexDirection: "row", marginTop: spacing.xxs },
   value: { maxWidth: "50%" },
   accessory: {
     flexDirection: "row",

@@ -75,7 +75,8 @@ export function ScreenHeader({
             role="heading"
             variant={isTab ? "tabTitle" : "pageTitle"}
             numberOfLines={isTab || subtitle ? 1 : 2}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            // A tab title is already large, and would be truncated if it grew.
+            maxFontSizeMultiplier={isTab ? 1 : COMPACT_FONT_SCALE}
           >
             {title}
           </Text>

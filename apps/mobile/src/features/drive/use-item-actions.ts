@@ -62,7 +62,7 @@ export function useItemActions(): (
         onPress: () => navigation.navigate("DriveItem", { itemId })
       },
       permissions.share && {
-        label: t("common.share"),
+        label: t("drive.actions.share"),
         icon: Users,
         onPress: () => navigation.navigate("DriveSharing", { itemId })
       },

@@ -13,7 +13,7 @@ import { COMPACT_FONT_SCALE, spacing } from "../../styles";
 export const TILE_ICON_SIZE = 48;
 
 /** Below this width, divided by the font scale, the longest label does not fit one of four columns. */
-const MIN_FOUR_COLUMN_WIDTH = 350;
+const MIN_FOUR_COLUMN_WIDTH = 315;
 
 export function TileGrid({
   title,
@@ -31,6 +31,8 @@ export function TileGrid({
 
 interface TileProps extends LabeledAction {
   badgeCount?: number;
+  /** Lets the label extend past its column. Only for labels whose neighbours are known to be short. */
+  canLabelOverhang?: boolean;
   /** The icon, TILE_ICON_SIZE wide. */
   children: ReactNode;
 }
@@ -38,6 +40,7 @@ interface TileProps extends LabeledAction {
 export function Tile({
   label,
   badgeCount: count = 0,
+  canLabelOverhang,
   onPress,
   children
 }: TileProps): ReactNode {
@@ -61,6 +64,7 @@ export function Tile({
         align="center"
         numberOfLines={label.includes(" ") ? 2 : 1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={canLabelOverhang && styles.overhangingLabel}
       >
         {label}
       </Text>
@@ -83,7 +87,8 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: spacing.sm
   },
-  wideTile: { width: "33.33%" },
+  wideTile: { width: "50%" },
+  overhangingLabel: { width: "120%", maxWidth: "120%" },
   badge: {
     position: "absolute",
     top: spacing.xxs,

@@ -55,7 +55,7 @@ function SummaryRow({
     <Touchable onPress={onPress} style={styles.row}>
       <Icon icon={icon} size={sizes.iconLarge} color="onAccent" />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
+        <Text variant="bodyStrong" color="onAccent" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="footnote" color="onAccent" numberOfLines={1}>

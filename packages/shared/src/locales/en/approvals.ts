@@ -128,7 +128,7 @@ export const approvals = {
       fileHint: "Approvers see the file as it is when you submit.",
       version: "Version {{number}}, as submitted",
       note: "Note to approvers",
-      approvers: "Your own route",
+      approvers: "Your own approvers",
       approversHint:
         "Optional. They decide in the order in which you pick them."
     },

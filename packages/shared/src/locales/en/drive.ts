@@ -30,6 +30,7 @@ export const drive = {
       newFolder: "New folder",
       create: "Create",
       details: "Details and history",
+      share: "Share",
       sendToChat: "Send to a chat",
       rename: "Rename",
       move: "Move"

@@ -44,7 +44,7 @@ export const approvals: typeof english = {
       },
       emptyAction: { pending: "查看已处理", processed: "查看待处理" }
     },
-    list: { incomplete: "尚未填完", waitingFor: "待{{name}}审批" },
+    list: { incomplete: "尚未填完", waitingFor: "待 {{name}} 审批" },
     form: {
       optional: "选填",
       route: "审批流程",
@@ -157,7 +157,7 @@ export const approvals: typeof english = {
       cancelled: "{{time}} 撤销",
       waitingSince: "{{time}} 送达",
       deputy: "代理人：{{name}}",
-      actedFor: "代{{name}}审批",
+      actedFor: "代 {{name}} 审批",
       upcoming: "后续审批",
       notReached: "未送达"
     },
@@ -165,7 +165,7 @@ export const approvals: typeof english = {
       comment: "审批意见",
       commentPlaceholder: "输入意见，或按住说话",
       needsConnection: "审批需要联网。",
-      actingFor: "你正在代{{name}}审批。",
+      actingFor: "你正在代 {{name}} 审批。",
       withVoice: "附语音意见（{{duration}}）。",
       approved: {
         action: "同意",
@@ -188,15 +188,15 @@ export const approvals: typeof english = {
       received: "你代理的审批人",
       saved: "已设置代理人",
       removed: "已取消代理",
-      actingBanner: "你代{{name}}审批至{{date}}。",
-      grantedBanner: "{{name}}代你审批至{{date}}。"
+      actingBanner: "你代 {{name}} 审批至 {{date}}。",
+      grantedBanner: "{{name}} 代你审批至 {{date}}。"
     },
     chains: {
       title: "审批流程",
       footnote: "未单独设置的下级部门沿用此流程。已提交的申请不受影响。",
       none: "未设置，由最近的部门负责人审批",
       inherited: "沿用上级",
-      inheritedFrom: "此流程沿用自{{unit}}，保存后本部门将使用自己的流程。",
+      inheritedFrom: "此流程沿用自“{{unit}}”，保存后本部门将使用自己的流程。",
       noSteps:
         "没有环节时沿用上级部门的流程；上级也未设置时，由最近的部门负责人审批。",
       decidedBy: "由谁审批",
@@ -209,7 +209,7 @@ export const approvals: typeof english = {
       },
       person: "审批人",
       unit: "部门",
-      headOf: "{{unit}}负责人",
+      headOf: "“{{unit}}”负责人",
       conditionalStep: "{{approver}}（超过 {{threshold}}）",
       aboveAmount: "仅当金额超过",
       aboveDays: "仅当天数超过",

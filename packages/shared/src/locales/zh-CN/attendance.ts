@@ -15,8 +15,8 @@ export const attendance: typeof english = {
       notRequired: "今天无需打卡"
     },
     punchTypes: {
-      in: "上班打卡 {{time}}",
-      out: "下班打卡 {{time}}"
+      in: "已打上班卡 {{time}}",
+      out: "已打下班卡 {{time}}"
     },
     shiftHours: "班次 {{shiftStart}}–{{shiftEnd}}",
     overnightShiftHours: "班次 {{shiftStart}}–次日 {{shiftEnd}}",

@@ -28,6 +28,7 @@ export const drive: typeof english = {
       newFolder: "新建文件夹",
       create: "创建",
       details: "详情与动态",
+      share: "共享",
       sendToChat: "发送到聊天",
       rename: "重命名",
       move: "移动"

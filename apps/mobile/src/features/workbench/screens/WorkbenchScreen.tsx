@@ -66,6 +66,7 @@ function BuiltInTile({ tile }: { tile: WorkbenchTile }): ReactNode {
   return (
     <Tile
       label={t(tile.labelKey)}
+      canLabelOverhang
       badgeCount={badgeCount}
       onPress={() => tile.onPress(navigation)}
     >
