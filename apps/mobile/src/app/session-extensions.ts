@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from "react";
 import { OfflineRequestSupport } from "../features/approvals";
 import { EventReminders } from "../features/calendar";
 import { ChatVisibilityProvider } from "../features/chat";
+import { OfflineDirectorySupport } from "../features/directory";
 import { DriveUploadNotices } from "../features/drive";
 import { FileCacheMaintenance } from "../features/files";
 import { MailDraftSync } from "../features/mail";
@@ -24,5 +25,6 @@ export const sessionComponents: ComponentType[] = [
   LockOffer,
   NotificationHandler,
   EventReminders,
+  OfflineDirectorySupport,
   OfflineRequestSupport
 ];

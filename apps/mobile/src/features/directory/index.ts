@@ -1,6 +1,8 @@
 export { describePosition, PersonRow, UnitRow } from "./DirectoryRows";
 export * from "./fields/PeopleField";
 export * from "./fields/UnitField";
+export * from "./name-filter";
+export * from "./OfflineDirectorySupport";
 export type {
   DirectoryPickerOptions,
   DirectorySelection

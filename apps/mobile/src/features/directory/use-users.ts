@@ -1,14 +1,21 @@
+import type { JsonStore } from "@chancery/client";
 import { MAX_IDS_PER_URL, splitIntoBatches, type User } from "@chancery/shared";
 import { useApiQueries, useSession } from "../../hooks";
 import { DIRECTORY_STALE_TIME_MS } from "./unit-tree";
 
 const CACHE_KEY_PREFIX = "users/";
 
-/** Stores picked people for `useUsers`, so that a draft that is reopened offline still names them. */
+/** Stores people, so that a draft still names them and a search still finds them offline. */
 export function useCacheUsers(): (users: User[]) => void {
   const { cache } = useSession().stores;
   return users =>
     users.forEach(user => cache.writeValue(CACHE_KEY_PREFIX + user.id, user));
+}
+
+export function listCachedUsers(cache: JsonStore): User[] {
+  return cache
+    .listKeys(CACHE_KEY_PREFIX)
+    .flatMap(key => cache.readValue<User>(key) ?? []);
 }
 
 /** Looks up people by id, disabled ones included. An id is absent from the result until it has loaded. */

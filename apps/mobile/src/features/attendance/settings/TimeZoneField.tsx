@@ -44,6 +44,10 @@ function TimeZonePanel({ value, onSelect }: TimeZonePanelProps): ReactNode {
         <EmptyState
           icon={Globe}
           message={t("common.noMatches", { text: searchText })}
+          action={{
+            label: t("common.clearSearch"),
+            onPress: () => setSearchText("")
+          }}
         />
       );
     return matches

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useSession } from "../../../hooks";
 import { createStyles, radius } from "../../../styles";
-import { PersonRow } from "../../directory";
-import { matchesName } from "../name-filter";
+import { PersonRow, matchesName } from "../../directory";
 
 const MAX_SUGGESTION_COUNT = 20;
 

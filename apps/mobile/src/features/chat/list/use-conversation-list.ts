@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import type { QueryState } from "../../../components/ui";
 import { useSession } from "../../../hooks";
-import { matchesName } from "../name-filter";
+import { matchesName } from "../../directory";
 
 interface ConversationList {
   /** The sync state, in the form that `PagedList` reads. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PagedList, Screen, SearchField } from "../../../components/ui";
 import type { StackScreenProps } from "../../../navigation";
 import { MemberRow } from "../details/MemberRow";
-import { matchesName } from "../name-filter";
+import { matchesName } from "../../directory";
 import { NotMemberState } from "../NotMemberState";
 import { useConversation, useConversationMembers } from "../use-chat-records";
 

@@ -2,10 +2,11 @@ import type { DirectoryUnit } from "@chancery/shared";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useApiPages, useDebouncedValue } from "../../../hooks";
+import { useDebouncedValue } from "../../../hooks";
 import { describePosition } from "../DirectoryRows";
 import type { BrowserListProps } from "./browser-options";
 import { EntryList } from "./EntryList";
+import { usePeopleSearch } from "./use-people-search";
 
 /** Keeps the people on screen when a short text matches many units. */
 const MAX_UNITS_ABOVE_PEOPLE = 3;
@@ -21,14 +22,10 @@ export function SearchResults({
   ...listProps
 }: SearchResultsProps): ReactNode {
   const { options, tree, rootUnit } = listProps;
-  const { renderPerson, withinUnitId, minimumRole } = options;
+  const { renderPerson } = options;
   const { t } = useTranslation();
   const q = useDebouncedValue(text);
-  const peopleQuery = useApiPages(
-    "listUsers",
-    renderPerson ? { query: { q, withinUnitId, minimumRole } } : null,
-    { keepsPreviousData: true }
-  );
+  const peopleQuery = usePeopleSearch(q, listProps);
   const units = tree.units.filter(
     ({ id, name }) =>
       name.toLowerCase().includes(q.toLowerCase()) &&

@@ -40,7 +40,14 @@ export function SpaceList({ onOpen }: SpaceListProps): ReactNode {
       query={query}
       items={spaces ?? []}
       renderItem={renderSpace}
-      empty={{ icon: Network, message: t("drive.empty.spaces") }}
+      empty={{
+        icon: Network,
+        message: t("drive.empty.spaces"),
+        action: {
+          label: t("common.checkAgain"),
+          onPress: () => query.refetch()
+        }
+      }}
     />
   );
 }

@@ -17,7 +17,14 @@ export function HistoryTab({ item }: { item: DriveItem }): ReactNode {
   return (
     <PagedList
       query={query}
-      empty={{ icon: Clock, message: t("drive.history.empty") }}
+      empty={{
+        icon: Clock,
+        message: t("drive.history.empty"),
+        action: {
+          label: t("common.checkAgain"),
+          onPress: () => query.refetch()
+        }
+      }}
       renderItem={({ actor, operation, itemName, at }) => (
         <PersonRow
           person={actor}
