@@ -60,10 +60,11 @@ export const chatRules: AccessRules = {
     body: { isPinned: true }
   })),
   listMessages: allowParticipants(createGroupRequest),
-  catchUpConversation: allowParticipants(async fixture => ({
-    ...(await createGroupRequest(fixture)),
-    body: { lastSeq: 1, revision: 0, readCounts: [{ seq: 2, count: 1 }] }
-  })),
+  catchUpConversations: allowOwnData(async fixture => {
+    const { conversationId: id } = await sendPrivateMessage(fixture);
+    const readCounts = [{ seq: 2, count: 1 }];
+    return { body: { cursors: [{ id, lastSeq: 1, revision: 0, readCounts }] } };
+  }),
   searchMessages: allowOwnData(async fixture => {
     await sendPrivateMessage(fixture);
     return { query: { q: PRIVATE_MARKER } };
