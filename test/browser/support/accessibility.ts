@@ -11,6 +11,9 @@ export async function listAxeViolations(
   const runOptions = {
     iframes: false,
     resultTypes: ["violations"],
+    // Both are slow, and neither affects a serious or critical result.
+    selectors: false,
+    rules: { region: { enabled: false } },
     ...options
   };
   const violations = await page.evaluate<axe.Result[]>(

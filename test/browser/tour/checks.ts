@@ -42,6 +42,26 @@ function listOverflowingElements() {
     .map(element => element.ariaLabel ?? element.textContent);
 }
 
+/** Leaves the page in the other theme, because each switch renders every mounted screen again. */
+async function checkBothThemes(page: Page, stopName: string) {
+  const isDark = await page.evaluate(
+    () => matchMedia("(prefers-color-scheme: dark)").matches
+  );
+  const [currentScheme, otherScheme] = isDark
+    ? (["dark", "light"] as const)
+    : (["light", "dark"] as const);
+  expect
+    .soft(await listAxeViolations(page), `${stopName}: axe, ${currentScheme}`)
+    .toEqual([]);
+
+  // Only the colour rules can differ between the themes.
+  await setColorScheme(page, otherScheme);
+  const violations = await listAxeViolations(page, {
+    runOnly: ["color-contrast", "link-in-text-block"]
+  });
+  expect.soft(violations, `${stopName}: axe, ${otherScheme}`).toEqual([]);
+}
+
 /** The assertions are soft, so that one run reports every faulty stop. */
 export async function checkScreen(
   page: Page,
@@ -63,19 +83,5 @@ export async function checkScreen(
       `${stopName}: horizontal overflow`
     )
     .toEqual([]);
-  expect
-    .soft(await listAxeViolations(page), `${stopName}: axe, light`)
-    .toEqual([]);
-
-  // Only the colour rules can differ between the themes.
-  await setColorScheme(page, "dark");
-  expect
-    .soft(
-      await listAxeViolations(page, {
-        runOnly: ["color-contrast", "link-in-text-block"]
-      }),
-      `${stopName}: axe, dark`
-    )
-    .toEqual([]);
-  await setColorScheme(page, "light");
+  await checkBothThemes(page, stopName);
 }

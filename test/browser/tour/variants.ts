@@ -45,6 +45,7 @@ export async function writeScreenshots(
   }
 
   await page.setViewportSize(REGULAR_PHONE);
+  await page.emulateMedia({ colorScheme: "light" });
   const styleTag = await page.addStyleTag({ content: buildLargeTextCss() });
   await writeVariant(`${REGULAR_PHONE.width}-large-text`);
   await styleTag.evaluate((element: Element) => element.remove());
