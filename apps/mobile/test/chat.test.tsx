@@ -26,10 +26,6 @@ sessionComponents.push(function CaptureHooks() {
   return null;
 });
 
-function setAppLocked(isAppLocked) {
-  act(() => app.visibility.setState({ isAppLocked }));
-}
-
 describe("the Messages tab", () => {
   it("counts unread messages on its badge", async () => {
     const { bo } = await renderChatApp();
@@ -71,11 +67,6 @@ describe("read state", () => {
       "in the background",
       () => setAppState("background"),
       () => setAppState("active")
-    ],
-    [
-      "under the biometric lock",
-      () => setAppLocked(true),
-      () => setAppLocked(false)
     ],
     [
       "under another screen",

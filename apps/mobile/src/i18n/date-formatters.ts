@@ -22,6 +22,8 @@ export interface DateFormatters {
   formatDateWithWeekday: DateFormatter;
   /** 5 Mar 09:05 */
   formatDateTime: DateFormatter;
+  /** 5 Mar – 7 Mar, or 5 Mar if both `yyyy-MM-dd` dates are equal */
+  formatDateRange: (firstDate: string, lastDate: string) => string;
   /** March 2027 */
   formatMonth: DateFormatter;
   /** Fri */
@@ -96,6 +98,10 @@ export function createDateFormatters(language: Language): DateFormatters {
     formatFullDate: createFormatter(patterns.fullDate),
     formatMonth: createFormatter(patterns.month),
     formatDateTime: value => `${formatDate(value)} ${formatTime(value)}`,
+    formatDateRange: (firstDate, lastDate) =>
+      firstDate === lastDate
+        ? formatDate(firstDate)
+        : `${formatDate(firstDate)} – ${formatDate(lastDate)}`,
     formatRelativeDay: value =>
       dayNamesByDaysAgo.get(countDaysAgo(value)) ??
       formatDateWithWeekday(value),

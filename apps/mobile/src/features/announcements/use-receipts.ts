@@ -1,5 +1,4 @@
-import { useApiQuery, type ApiQuery } from "../../hooks";
-import { useIsScreenVisible } from "../chat";
+import { useApiQuery, useIsScreenVisible, type ApiQuery } from "../../hooks";
 
 const POLL_INTERVAL_MS = 15_000;
 

@@ -31,7 +31,7 @@ export function AuditFilterBar({
   onChange
 }: AuditFilterBarProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const withinUnitId = useCurrentUser().unitId;
   const showActionSheet = useActionSheet();
   const openPicker = useDirectoryPicker();
@@ -85,10 +85,7 @@ export function AuditFilterBar({
   }
 
   const periodText =
-    period &&
-    [...new Set([period.firstDate, period.lastDate])]
-      .map(formatDate)
-      .join(" – ");
+    period && formatDateRange(period.firstDate, period.lastDate);
   return (
     <ChipGroup isScrollable>
       {renderChip(

@@ -2,7 +2,7 @@ import { getLocalMonth, hasEventDetails } from "@chancery/shared";
 import { isSameDay } from "date-fns/isSameDay";
 import { useTranslation } from "react-i18next";
 import { useSession } from "../../hooks";
-import { toLocalDate, useFormatters } from "../../i18n";
+import { joinParts, toLocalDate, useFormatters } from "../../i18n";
 import { useAppNavigation } from "../../navigation";
 import type { TodaySummary } from "../workbench";
 import { useEventText } from "./event-text";
@@ -43,7 +43,7 @@ export function useNextEventSummary(now: Date): TodaySummary {
     : describeSpan(event);
   return {
     title: event.title,
-    subtitle: [time, event.location].filter(Boolean).join(" · "),
+    subtitle: joinParts(time, event.location),
     onPress: () =>
       navigation.navigate("EventDetail", {
         eventId: event.id,

@@ -10,8 +10,6 @@ import { useRequiredContext } from "../../hooks";
 interface ChatVisibility {
   /** The chat whose screen is focused, while the app is in the foreground and unlocked. */
   visibleConversationId: string | null;
-  /** Set by the biometric lock, so that the messages under it stay unread. */
-  isAppLocked: boolean;
 }
 
 const ChatVisibilityContext = createContext<StoreApi<ChatVisibility> | null>(
@@ -22,10 +20,7 @@ export function ChatVisibilityProvider({
   children
 }: PropsWithChildren): ReactNode {
   const [store] = useState(() =>
-    createStore<ChatVisibility>(() => ({
-      visibleConversationId: null,
-      isAppLocked: false
-    }))
+    createStore<ChatVisibility>(() => ({ visibleConversationId: null }))
   );
   return (
     <ChatVisibilityContext value={store}>{children}</ChatVisibilityContext>

@@ -9,11 +9,9 @@ export {
 } from "./message-descriptions";
 export * from "./picker/use-conversation-picker";
 export * from "./picker/use-send-to-chats";
-export { useIsScreenVisible } from "./timeline/use-viewport-tracking";
 export {
   useConversationSubtitle,
   useConversationTitle,
   useUnreadMessageCount
 } from "./use-chat-records";
 export { messagePersonAction } from "./use-start-chat";
-export { useIsAppActive } from "./use-app-state";

@@ -3,12 +3,13 @@ import Network from "lucide-react-native/icons/network";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, IconTile, Row, type RowProps } from "../../components/ui";
+import { joinParts } from "../../i18n";
 import { sizes } from "../../styles";
 
 export type Person = UserSummary & Partial<Pick<User, "title" | "unitName">>;
 
 export function describePosition({ title, unitName }: Person): string {
-  return [title, unitName].filter(Boolean).join(" · ");
+  return joinParts(title, unitName);
 }
 
 /** `leading` precedes the avatar. Other props override the defaults of the `Row`. */

@@ -3,7 +3,7 @@ import Folder from "lucide-react-native/icons/folder";
 import type { ReactNode } from "react";
 import { FileIcon, IconTile, Row, type RowProps } from "../../components/ui";
 import { useCurrentUser } from "../../hooks";
-import { useFormatters } from "../../i18n";
+import { joinParts, useFormatters } from "../../i18n";
 import { sizes } from "../../styles";
 
 function DriveItemIcon({ item }: { item: DriveItem }): ReactNode {
@@ -30,7 +30,7 @@ export function DriveItemRow({
       title={item.name}
       leading={<DriveItemIcon item={item} />}
       {...rowProps}
-      subtitle={rowProps.subtitle ?? subtitleParts.filter(Boolean).join(" · ")}
+      subtitle={rowProps.subtitle ?? joinParts(...subtitleParts)}
     />
   );
 }

@@ -1,7 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
-import { getApiQueryKey, getCachedFileQueryKey, useSession } from "../../hooks";
+import {
+  getApiQueryKey,
+  getCachedFileQueryKey,
+  subscribeToAppState,
+  useSession
+} from "../../hooks";
 import { usePlatform } from "../../platform";
 import { pruneFiles } from "./prune-files";
 
@@ -18,10 +22,9 @@ export function FileCacheMaintenance(): null {
       );
     }
     startPruning();
-    const subscription = AppState.addEventListener("change", state => {
+    return subscribeToAppState(state => {
       if (state === "active") startPruning();
     });
-    return () => subscription.remove();
   }, [files, stores, crashReporter]);
 
   useEffect(

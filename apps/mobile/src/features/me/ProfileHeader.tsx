@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Avatar, Icon, Spinner, Text, Touchable } from "../../components/ui";
 import { createStyles, radius, sizes, spacing } from "../../styles";
+import { describePosition } from "../directory";
 import { useAvatarEditor } from "./use-avatar-editor";
 
 const BADGE_SIZE = 38;
@@ -38,7 +39,7 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
           {user.name}
         </Text>
         <Text color="textSecondary" align="center">
-          {[user.title, user.unitName].filter(Boolean).join(" · ")}
+          {describePosition(user)}
         </Text>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import type { NotificationTarget } from "@chancery/shared";
 import { useEffect } from "react";
+import { useIsScreenVisible } from "../../hooks";
 import { usePlatform } from "../../platform";
-import { useIsScreenVisible } from "../chat";
 import { getNotificationId } from "./notification-id";
 
 /** Removes this phone's notification of a record that has no read state, while its screen shows it. */

@@ -1,8 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useEffect } from "react";
-import { useUserSetting } from "../../hooks";
+import { useIsAppActive, useUserSetting } from "../../hooks";
 import { usePlatform } from "../../platform";
-import { useIsAppActive } from "../chat";
 
 interface NotificationPermission {
   /** Undefined until the system has answered. */

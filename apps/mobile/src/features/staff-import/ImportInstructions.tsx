@@ -3,8 +3,8 @@ import FileDown from "lucide-react-native/icons/file-down";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, DetailRow, RowGroup, Text } from "../../components/ui";
+import { useShareExport } from "../../hooks";
 import { useLanguage } from "../../i18n";
-import { useShareExport } from "../admin";
 
 export function ImportInstructions(): ReactNode {
   const { t } = useTranslation();

@@ -20,11 +20,12 @@ export const PERIOD_TILES: Record<
 };
 
 export function useFormatPeriod(): (value: WorkLogPeriod) => string {
-  const { formatDate, formatDateWithWeekday, formatMonth } = useFormatters();
+  const { formatDateRange, formatDateWithWeekday, formatMonth } =
+    useFormatters();
   return ({ period, date }) => {
     if (period === "day") return formatDateWithWeekday(date);
     if (period === "month") return formatMonth(getLocalMonth(date));
     const { firstDate, lastDate } = getWorkLogDateRange({ period, date });
-    return `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+    return formatDateRange(firstDate, lastDate);
   };
 }

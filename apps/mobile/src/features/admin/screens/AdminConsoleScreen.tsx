@@ -15,12 +15,11 @@ import {
   Screen,
   Spinner
 } from "../../../components/ui";
-import { useApiQuery, useCurrentUser } from "../../../hooks";
+import { useApiQuery, useCurrentUser, useShareExport } from "../../../hooks";
 import { useLanguage } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { CountTiles } from "../CountTiles";
 import { UnitPagesCard } from "../UnitPagesCard";
-import { useShareExport } from "../use-share-export";
 
 export function AdminConsoleScreen({
   navigation

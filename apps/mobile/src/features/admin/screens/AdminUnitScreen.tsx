@@ -25,6 +25,7 @@ import {
   useActionSheet
 } from "../../../components/ui";
 import { useApiPages, useDebouncedValue } from "../../../hooks";
+import { joinParts } from "../../../i18n";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
 import { sizes } from "../../../styles";
 import { PersonRow, UnitRow, useUser } from "../../directory";
@@ -202,9 +203,10 @@ function MemberRow({
   return (
     <PersonRow
       person={member}
-      subtitle={[member.workId, showsUnit ? member.unitName : member.title]
-        .filter(Boolean)
-        .join(" · ")}
+      subtitle={joinParts(
+        member.workId,
+        showsUnit ? member.unitName : member.title
+      )}
       trailing={<MemberTag member={member} />}
       onPress={() => navigation.navigate("AdminMember", { userId: member.id })}
     />

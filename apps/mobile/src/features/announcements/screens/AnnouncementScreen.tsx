@@ -10,9 +10,13 @@ import {
   useConfirm,
   useToast
 } from "../../../components/ui";
-import { useApiMutation, useApiQuery, useCurrentUser } from "../../../hooks";
+import {
+  useApiMutation,
+  useApiQuery,
+  useCurrentUser,
+  useMarkAsRead
+} from "../../../hooks";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
-import { useMarkAsRead } from "../../notifications";
 import { AnnouncementView } from "../AnnouncementView";
 
 export function AnnouncementScreen({

@@ -7,10 +7,11 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useDiscardGuard } from "../../../components/form";
 import { Button, ButtonRow, Text, useConfirm } from "../../../components/ui";
 import { useCurrentUser, useIsOnline } from "../../../hooks";
+import { joinParts } from "../../../i18n";
 import { usePlatform, type VoiceClip } from "../../../platform";
 import { useIsRecording, useVoiceRecorder } from "../../files";
 import { REQUEST_TYPE_VIEWS } from "../types";
-import { joinParts, useLocalizer } from "../types/request-type-view";
+import { useLocalizer } from "../types/request-type-view";
 import { OpinionInput } from "./OpinionInput";
 import { useDecideStep } from "./use-decide-step";
 

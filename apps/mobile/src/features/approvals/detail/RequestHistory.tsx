@@ -2,12 +2,13 @@ import type { ApprovalRequest, ApprovalStep } from "@chancery/shared";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "../../../components/ui";
+import { joinParts } from "../../../i18n";
 import { createStyles, radius, spacing } from "../../../styles";
 import { VoiceClipPlayer } from "../../files";
 import { findRequestFile } from "../form/form-values";
 import { RequestStatusPill } from "../RequestStatusPill";
 import { Timeline, TimelineItem } from "../Timeline";
-import { joinParts, useLocalizer } from "../types/request-type-view";
+import { useLocalizer } from "../types/request-type-view";
 
 interface StepProps {
   request: ApprovalRequest;

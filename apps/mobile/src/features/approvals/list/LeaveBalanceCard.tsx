@@ -9,8 +9,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, ProgressBar, Text } from "../../../components/ui";
+import { joinParts } from "../../../i18n";
 import { spacing } from "../../../styles";
-import { joinParts } from "../types/request-type-view";
 import { useOwnLeaveLedger } from "../use-leave-ledger";
 
 export function describeLeaveUsage(

@@ -2,12 +2,13 @@ import type { InboxEntry, InboxTab } from "@chancery/shared";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar, IconTile, Row, Text } from "../../../components/ui";
+import { joinParts } from "../../../i18n";
 import { useAppNavigation } from "../../../navigation";
 import { spacing } from "../../../styles";
 import { buildFormParams } from "../form/form-values";
 import { RequestStatusPill } from "../RequestStatusPill";
 import { REQUEST_TYPE_VIEWS, summarizeUnsubmittedRequest } from "../types";
-import { joinParts, useLocalizer } from "../types/request-type-view";
+import { useLocalizer } from "../types/request-type-view";
 
 interface RequestRowProps {
   entry: InboxEntry;

@@ -6,10 +6,11 @@ import {
   type EmptyStateProps
 } from "../../../components/ui";
 import { useApiPages, useQueuedRequests } from "../../../hooks";
+import { joinParts } from "../../../i18n";
 import { useAppNavigation } from "../../../navigation";
 import { buildFormParams } from "../form/form-values";
 import { REQUEST_TYPE_VIEWS, summarizeUnsubmittedRequest } from "../types";
-import { joinParts, useLocalizer } from "../types/request-type-view";
+import { useLocalizer } from "../types/request-type-view";
 import { RequestRow } from "./RequestRow";
 
 interface SubmittedRequestListProps {

@@ -8,15 +8,12 @@ import {
   StatusPill
 } from "../../../components/ui";
 import { useApiQuery } from "../../../hooks";
+import { joinParts } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { useUnit } from "../../directory";
 import { getStepSource } from "../admin/chain-form";
 import { REQUEST_TYPE_VIEWS } from "../types";
-import {
-  joinParts,
-  useLocalizer,
-  type Localizer
-} from "../types/request-type-view";
+import { useLocalizer, type Localizer } from "../types/request-type-view";
 
 function describeApprover(step: ChainStep, { t }: Localizer): string {
   if (step.approver) return step.approver.name;

@@ -24,7 +24,7 @@ function ReceivedDelegations({
   received
 }: Pick<Delegations, "received">): ReactNode {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const { formatDateRange } = useFormatters();
   if (received.length === 0) return null;
   return (
     <RowGroup title={t("approvals.deputy.received")}>
@@ -32,7 +32,7 @@ function ReceivedDelegations({
         <PersonRow
           key={approver.id}
           person={approver}
-          subtitle={formatDateRange(formatters, startDate, endDate)}
+          subtitle={formatDateRange(startDate, endDate)}
         />
       ))}
     </RowGroup>

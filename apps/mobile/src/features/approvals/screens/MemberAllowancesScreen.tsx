@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView, Screen } from "../../../components/ui";
 import { useApiMutation, useApiQuery } from "../../../hooks";
+import { joinParts } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { useUser } from "../../directory";
 import {
@@ -12,7 +13,6 @@ import {
   type AllowanceRow
 } from "../admin/AllowanceEditor";
 import { describeLeaveUsage } from "../list/LeaveBalanceCard";
-import { joinParts } from "../types/request-type-view";
 
 function buildRow(t: TFunction, balance: LeaveBalance): AllowanceRow {
   const { allowedDays, remainingDays } = balance;

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryView, Screen } from "../../../components/ui";
 import { useApiMutation, useApiQuery } from "../../../hooks";
+import { joinParts } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { useUnit } from "../../directory";
 import {
@@ -12,7 +13,6 @@ import {
   YearSwitcher,
   type AllowanceRow
 } from "../admin/AllowanceEditor";
-import { joinParts } from "../types/request-type-view";
 
 function buildRow(t: TFunction, tallies: AllowanceTally[]): AllowanceRow {
   const days = tallies[0]?.days ?? null;

@@ -18,12 +18,12 @@ import {
   TextField
 } from "../../../components/form";
 import { Button, Card, useToast } from "../../../components/ui";
-import { toLocalDate, useFormatters } from "../../../i18n";
+import { joinParts, toLocalDate, useFormatters } from "../../../i18n";
 import { FileField } from "../../files";
 import { CardHeading } from "../CardHeading";
 import { useFormData, type RequestFormProps } from "../form/form-values";
 import { TotalPanel } from "../form/TotalPanel";
-import { joinParts, type RequestTypeView } from "./request-type-view";
+import type { RequestTypeView } from "./request-type-view";
 
 const CATEGORIES = [
   "transport",

@@ -21,15 +21,12 @@ import {
   TextField
 } from "../../../components/form";
 import { Card } from "../../../components/ui";
+import { joinParts } from "../../../i18n";
 import { useFormData, type RequestFormProps } from "../form/form-values";
 import { useEndDateSync } from "../form/use-end-date-sync";
 import { useOwnLeaveLedger } from "../use-leave-ledger";
 import { LeaveCountSummary } from "./LeaveCountSummary";
-import {
-  formatDateRange,
-  joinParts,
-  type RequestTypeView
-} from "./request-type-view";
+import type { RequestTypeView } from "./request-type-view";
 
 type LeaveValues = LeaveSpan & { kind: LeaveKind; reason: string };
 
@@ -140,7 +137,7 @@ export const leaveView: RequestTypeView<
       days !== undefined && localizer.t("approvals.days", { count: days })
     ),
     caption:
-      startDate && endDate ? formatDateRange(localizer, startDate, endDate) : ""
+      startDate && endDate ? localizer.formatDateRange(startDate, endDate) : ""
   }),
   listDetails(form, { t, formatDateWithWeekday }) {
     const formatHalfDay = (date: string, half: DayHalf): string =>

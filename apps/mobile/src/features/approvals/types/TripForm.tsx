@@ -13,14 +13,11 @@ import {
   TextField
 } from "../../../components/form";
 import { Card } from "../../../components/ui";
+import { joinParts } from "../../../i18n";
 import { useFormData, type RequestFormProps } from "../form/form-values";
 import { TotalPanel } from "../form/TotalPanel";
 import { useEndDateSync } from "../form/use-end-date-sync";
-import {
-  formatDateRange,
-  joinParts,
-  type RequestTypeView
-} from "./request-type-view";
+import type { RequestTypeView } from "./request-type-view";
 
 type TripValues = {
   destination: string;
@@ -101,7 +98,7 @@ export const tripView: RequestTypeView<SubmittedForms["trip"]> = {
       destination,
       localizer.t("approvals.days", { count: days })
     ),
-    caption: formatDateRange(localizer, start, end)
+    caption: localizer.formatDateRange(start, end)
   }),
   listDetails: (form, { t, formatDateWithWeekday, formatMoney }) => [
     {

@@ -43,17 +43,3 @@ export interface RequestTypeView<Parsed = RequestFormData, Submitted = Parsed> {
   /** The rows of the detail page, which are also what is read aloud. */
   listDetails(form: Submitted, localizer: Localizer): RequestDetail[];
 }
-
-export function joinParts(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
-
-export function formatDateRange(
-  { formatDate }: Formatters,
-  start: string,
-  end: string
-): string {
-  return start === end
-    ? formatDate(start)
-    : `${formatDate(start)} – ${formatDate(end)}`;
-}

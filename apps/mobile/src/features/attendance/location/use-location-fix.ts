@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
+import { subscribeToAppState } from "../../../hooks";
 import {
   usePlatform,
   type DeviceError,
@@ -32,10 +32,9 @@ export function useLocationFix(): LocationState {
   useEffect(() => {
     // Android's permission dialog also leaves the foreground, so a retry after a failure would ask in a loop.
     if (!isSuccess || isFetching) return;
-    const subscription = AppState.addEventListener("change", state => {
+    return subscribeToAppState(state => {
       if (state === "active") void refetch();
     });
-    return () => subscription.remove();
   }, [isSuccess, isFetching, refetch]);
 
   return {

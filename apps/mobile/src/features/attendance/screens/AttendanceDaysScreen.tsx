@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, QueryView, Screen } from "../../../components/ui";
-import { useFormatters } from "../../../i18n";
+import { joinParts, useFormatters } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { getFigureStatus } from "../day-statuses";
 import { DayCard } from "../DayCard";
@@ -28,7 +28,7 @@ export function AttendanceDaysScreen({
             })
           : label
       }
-      subtitle={[member?.name, formatMonth(month)].filter(Boolean).join(" · ")}
+      subtitle={joinParts(member?.name, formatMonth(month))}
       onRefresh={() => query.refetch()}
     >
       <QueryView query={query}>

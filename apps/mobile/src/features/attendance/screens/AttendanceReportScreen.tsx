@@ -10,11 +10,10 @@ import {
   Screen,
   SearchField
 } from "../../../components/ui";
-import { useApiQuery } from "../../../hooks";
+import { useApiQuery, useShareExport } from "../../../hooks";
 import { toLocalMonth } from "../../../i18n";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
 import { spacing } from "../../../styles";
-import { useShareExport } from "../../admin";
 import { PersonRow, useUnit } from "../../directory";
 import { IRREGULAR_FIGURES } from "../day-statuses";
 import { FigureGrid } from "../month/FigureGrid";

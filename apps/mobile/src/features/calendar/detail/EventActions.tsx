@@ -4,9 +4,8 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, useConfirm, useToast } from "../../../components/ui";
-import { useApiMutation, useSession } from "../../../hooks";
+import { useApiMutation, useSession, useShareExport } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
-import { useShareExport } from "../../admin";
 import { useScopeQuestion, type ChangeScope } from "../use-scope-question";
 
 export function EventActions({ event }: { event: EventDetail }): ReactNode {

@@ -115,10 +115,11 @@ function CalendarToolbar({
   onShiftPeriod
 }: CalendarToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDateWithWeekday, formatMonth } = useFormatters();
+  const { formatDateRange, formatDateWithWeekday, formatMonth } =
+    useFormatters();
   const periodTitles = {
     day: formatDateWithWeekday(date),
-    week: getWeekBounds(date).map(formatDate).join(" – "),
+    week: formatDateRange(...getWeekBounds(date)),
     month: formatMonth(date)
   };
   return (

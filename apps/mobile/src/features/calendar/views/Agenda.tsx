@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, StatusPill, Text } from "../../../components/ui";
-import { useFormatters } from "../../../i18n";
+import { joinParts, useFormatters } from "../../../i18n";
 import { COMPACT_FONT_SCALE, radius, sizes, spacing } from "../../../styles";
 import { coversWholeDay } from "../day-layout";
 import { useEventText } from "../event-text";
@@ -60,9 +60,7 @@ function AgendaRow({
   const endsLater = entry.end > daySpan.end;
   const isAllDay = coversWholeDay(entry, daySpan);
   const location = getEntryLocation(entry);
-  const description = [location, describeSpan(entry)]
-    .filter(Boolean)
-    .join(" · ");
+  const description = joinParts(location, describeSpan(entry));
   const details = startsEarlier || endsLater ? description : location;
   return (
     <View style={styles.row}>

@@ -2,7 +2,7 @@ import type { CalendarEntry } from "@chancery/shared";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "../../../components/ui";
-import { useFormatters } from "../../../i18n";
+import { joinParts, useFormatters } from "../../../i18n";
 import { COMPACT_FONT_SCALE, spacing, typography } from "../../../styles";
 import type { Block } from "../day-layout";
 import { useEventText } from "../event-text";
@@ -38,12 +38,10 @@ export function EventBlock({ block, dayWidth }: EventBlockProps): ReactNode {
           (frame.height - spacing.sm) / typography[variant].lineHeight
         );
   const hasDetails = !isNarrow && lineCount > 1;
-  const details = [
+  const details = joinParts(
     `${formatTime(entry.start)} – ${formatTime(entry.end)}`,
     getEntryLocation(entry)
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 
   return (
     <EntryCard

@@ -1,9 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useHandlerRunner } from "../../../components/ui";
-import { useSession } from "../../../hooks";
+import { subscribeToAppState, useSession } from "../../../hooks";
 import { EMPTY_DRAFT, useChatScreen } from "../chat-screen-context";
-import { subscribeToAppState } from "../use-app-state";
 
 const SAVE_INTERVAL_MS = 500;
 

@@ -3,10 +3,10 @@ import SquarePen from "lucide-react-native/icons/square-pen";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedList, Screen, SearchButton } from "../../../components/ui";
+import { useDayKey } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
 import { ConversationRow } from "../list/ConversationRow";
 import { useConversationList } from "../list/use-conversation-list";
-import { useDayKey } from "../use-app-state";
 import { useConnectionHint } from "../use-connection-hint";
 import { useStartChat } from "../use-start-chat";
 

@@ -1,19 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
-import { useStore } from "zustand";
 import { useHandlerRunner, useHasOpenOverlay } from "../../../components/ui";
+import { useIsScreenVisible } from "../../../hooks";
 import { useChatScreen } from "../chat-screen-context";
 import { useChatVisibility } from "../chat-visibility";
-import { useIsAppActive } from "../use-app-state";
 
 const SAMPLE_INTERVAL_MS = 150;
-
-export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  const isAppLocked = useStore(useChatVisibility(), state => state.isAppLocked);
-  return isFocused && isAppActive && !isAppLocked;
-}
 
 /** Keeps `visibleConversationId` current. */
 export function usePublishVisibility(conversationId: string): void {

@@ -20,7 +20,7 @@ interface DateRangeSheetProps {
 
 export function DateRangeSheet({ onSelect }: DateRangeSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const form = useSchemaForm({
     schema: dateRangeSchema,
     defaultValues: {
@@ -29,7 +29,7 @@ export function DateRangeSheet({ onSelect }: DateRangeSheetProps): ReactNode {
     },
     onSubmit: ({ from, to }) =>
       onSelect({
-        label: `${formatDate(from)} – ${formatDate(to)}`,
+        label: formatDateRange(from, to),
         query: buildDateRangeQuery(from, to)
       })
   });

@@ -1,9 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppState } from "react-native";
 import { useStore } from "zustand";
 import { useHandlerRunner, useToast } from "../../../components/ui";
+import { subscribeToAppState } from "../../../hooks";
 import { usePlatform, type VoiceClip } from "../../../platform";
 import { VoiceRecorderController } from "./voice-recorder-controller";
 
@@ -21,11 +21,10 @@ export function useVoiceRecorder(
   );
 
   useEffect(() => {
-    const appStateSubscription = AppState.addEventListener("change", state => {
-      if (state === "background") recorder.interruptRecording();
-    });
     const unsubscribers = [
-      () => appStateSubscription.remove(),
+      subscribeToAppState(state => {
+        if (state === "background") recorder.interruptRecording();
+      }),
       recorder.events.subscribe("recorded", clip => void deliverClip(clip)),
       recorder.events.subscribe("failed", showError),
       recorder.events.subscribe("tooShort", () =>

@@ -1,7 +1,11 @@
 import type { Mail } from "@chancery/shared";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { useApiCall, useInvalidateTopic, type ApiPages } from "../../../hooks";
-import { useIsScreenVisible } from "../../chat";
+import {
+  useApiCall,
+  useInvalidateTopic,
+  useIsScreenVisible,
+  type ApiPages
+} from "../../../hooks";
 
 /** Marks each mail as read when it is first shown, so that marking it unread afterwards lasts. */
 export function useMarkRead(

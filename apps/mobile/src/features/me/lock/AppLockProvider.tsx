@@ -1,18 +1,13 @@
-import {
-  useLayoutEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode
-} from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { LaunchScreen } from "../../../app/LaunchScreen";
 import { OverlayProvider, ToastProvider } from "../../../components/ui";
 import {
   AppLockedContext,
   useConnection,
+  useIsAppActive,
   useUserSetting
 } from "../../../hooks";
-import { useChatVisibility, useIsAppActive } from "../../chat";
 import { LockScreen } from "./LockScreen";
 import { useBackgroundLock } from "./use-background-lock";
 
@@ -20,7 +15,6 @@ import { useBackgroundLock } from "./use-background-lock";
 export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
   const { sessionManager } = useConnection();
   const [isLockEnabled] = useUserSetting("isLockEnabled");
-  const chatVisibility = useChatVisibility();
   const isAppActive = useIsAppActive();
   const [isLocked, setIsLocked] = useState(() => {
     const state = sessionManager.store.getState();
@@ -28,10 +22,6 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
     return isLockEnabled && state.status === "signedIn" && state.isRestored;
   });
 
-  useLayoutEffect(
-    () => chatVisibility.setState({ isAppLocked: isLocked }),
-    [chatVisibility, isLocked]
-  );
   useBackgroundLock(isLockEnabled, () => {
     Keyboard.dismiss();
     setIsLocked(true);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
+import { subscribeToAppState } from "../../../hooks";
 import { usePlatform } from "../../../platform";
 
 export const SYSTEM_ACTIVITY_TIMEOUT_MS = 60_000;
@@ -22,7 +22,7 @@ export function useBackgroundLock(
     if (!isEnabled) return;
     let activityStartTime: number | null = null;
     // Locking on "inactive" would loop, because iOS's biometric prompt causes that state.
-    const subscription = AppState.addEventListener("change", appState => {
+    return subscribeToAppState(appState => {
       if (appState === "background") {
         if (hasOpenSystemActivity?.()) activityStartTime = Date.now();
         else lockApp();
@@ -31,6 +31,5 @@ export function useBackgroundLock(
         activityStartTime = null;
       }
     });
-    return () => subscription.remove();
   }, [isEnabled, hasOpenSystemActivity]);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { AppState } from "react-native";
+import { subscribeToAppState } from "../../../hooks";
 import { useVerifyUser } from "./use-biometrics";
 
 /** Prompts once each time that the locked app comes to the foreground. Returns a function that prompts again. */
@@ -36,9 +37,8 @@ export function useBiometricUnlock(onUnlock: () => void): () => Promise<void> {
       }
     }
 
-    const subscription = AppState.addEventListener("change", handleAppState);
     handleAppState();
-    return () => subscription.remove();
+    return subscribeToAppState(handleAppState);
   }, []);
 
   return unlockWithBiometrics;

@@ -3,9 +3,8 @@ import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
 import ScanFace from "lucide-react-native/icons/scan-face";
 import { useTranslation } from "react-i18next";
 import type { IconComponent } from "../../../components/ui";
-import { useUserSetting } from "../../../hooks";
+import { useIsAppActive, useUserSetting } from "../../../hooks";
 import { usePlatform, type BiometryType } from "../../../platform";
-import { useIsAppActive } from "../../chat";
 
 export function getBiometryIcon(type: BiometryType | null): IconComponent {
   return type === "faceId" ? ScanFace : FingerprintPattern;

@@ -17,10 +17,10 @@ import {
   useApiQuery,
   useCurrentUser,
   useDraftStore,
+  useMarkAsRead,
   useSession
 } from "../../../hooks";
 import type { StackScreenProps } from "../../../navigation";
-import { useMarkAsRead } from "../../notifications";
 import { getDraftKey, useQueuedLogs } from "../unsent-logs";
 import { WorkLogView } from "../WorkLogView";
 

@@ -6,8 +6,8 @@ import {
   type RouteInput,
   type RouteName
 } from "@chancery/shared";
-import { useSession } from "../../hooks";
-import { usePlatform } from "../../platform";
+import { usePlatform } from "../platform";
+import { useSession } from "./use-session";
 
 type ShareExport = <Name extends RouteName>(
   name: Name,

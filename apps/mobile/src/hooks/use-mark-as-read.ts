@@ -1,7 +1,8 @@
 import { routes } from "@chancery/shared";
 import { useEffect } from "react";
-import { useApiCall, useInvalidateTopic } from "../../hooks";
-import { useIsScreenVisible } from "../chat";
+import { useApiCall } from "./use-api-call";
+import { useInvalidateTopic } from "./use-api-mutation";
+import { useIsScreenVisible } from "./use-is-screen-visible";
 
 interface RecordQuery {
   data: { id: string; isUnread: boolean } | undefined;

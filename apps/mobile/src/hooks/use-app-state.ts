@@ -1,7 +1,9 @@
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { AppState, type AppStateStatus } from "react-native";
 
-export function subscribeToAppState(listener: () => void): () => void {
+export function subscribeToAppState(
+  listener: (state: AppStateStatus) => void
+): () => void {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
 }

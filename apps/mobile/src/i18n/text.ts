@@ -1,0 +1,4 @@
+/** Joins the parts of one line with a middle dot, and omits the empty ones. */
+export function joinParts(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
