@@ -6,7 +6,7 @@ import type { Settings } from "@chancery/server/settings";
 import { subDays } from "date-fns/subDays";
 import { AdjustableClock } from "../server/adjustable_clock";
 import { silentMailer } from "../server/console_mailer";
-import { withDatabase } from "../server/local_postgres";
+import { runWithDatabase } from "../server/local_postgres";
 import { sampleLoaders } from "./loaders";
 import { createSampleOffice, type SampleOptions } from "./sample_office";
 import { SAMPLE_PASSWORD } from "./staff";
@@ -50,7 +50,7 @@ export async function loadSampleDataOnce(
   settings: Settings,
   options: SampleOptions = { now: new Date(), password: SAMPLE_PASSWORD }
 ): Promise<void> {
-  const hasOrganization = await withDatabase(
+  const hasOrganization = await runWithDatabase(
     settings.DATABASE_URL,
     async database => {
       // The marker table remains only after an interrupted load, when the database holds nothing else.

@@ -29,7 +29,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export async function withDatabase<Result>(
+export async function runWithDatabase<Result>(
   databaseUrl: string,
   action: (database: Database) => Promise<Result>
 ): Promise<Result> {
@@ -45,8 +45,10 @@ async function runMaintenanceStatement(
   databaseUrl: string,
   statement: string
 ): Promise<void> {
-  await withDatabase(replaceDatabaseName(databaseUrl, "postgres"), database =>
-    database.none(statement, { databaseName: getDatabaseName(databaseUrl) })
+  await runWithDatabase(
+    replaceDatabaseName(databaseUrl, "postgres"),
+    database =>
+      database.none(statement, { databaseName: getDatabaseName(databaseUrl) })
   );
 }
 
@@ -67,15 +69,15 @@ export async function createDatabaseIfMissing(
   databaseUrl: string
 ): Promise<void> {
   try {
-    await withDatabase(databaseUrl, database => database.one("SELECT 1")).catch(
-      (error: NodeJS.ErrnoException) => {
-        if (error.code !== UNKNOWN_DATABASE) throw error;
-        return runMaintenanceStatement(
-          databaseUrl,
-          "CREATE DATABASE $(databaseName:name) ENCODING 'UTF8' TEMPLATE template0"
-        );
-      }
-    );
+    await runWithDatabase(databaseUrl, database =>
+      database.one("SELECT 1")
+    ).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== UNKNOWN_DATABASE) throw error;
+      return runMaintenanceStatement(
+        databaseUrl,
+        "CREATE DATABASE $(databaseName:name) ENCODING 'UTF8' TEMPLATE template0"
+      );
+    });
   } catch (error) {
     throw createSetupError(databaseUrl, error);
   }

@@ -21,7 +21,7 @@ const DISCONNECT_PATTERN =
   /proxy.*error[^]*(ECONNRESET|EPIPE|ended by the other party)/;
 
 /** The proxy would otherwise print a stack trace whenever a page reloads with an open socket. */
-function createQuietLogger(): Logger {
+function createFilteredLogger(): Logger {
   const logger = createLogger("warn", { allowClearScreen: false });
   return {
     ...logger,
@@ -40,7 +40,7 @@ export function createViteConfig(
     cacheDir: join(import.meta.dirname, "../.data/vite"),
     mode,
     logLevel: "warn",
-    customLogger: createQuietLogger(),
+    customLogger: createFilteredLogger(),
     plugins: [react()],
     define: { __DEV__: String(mode === "development"), global: "globalThis" },
     resolve: {

@@ -84,13 +84,13 @@ test("a token with a wrong signature ends no session", async () => {
 });
 
 test("a user cannot revoke another user's session", async () => {
-  const [owner, stranger] = [
+  const [owner, otherUser] = [
     await server.createUser(),
     await server.createUser()
   ];
   const { items } = await owner.call("listSessions");
   await assert.rejects(
-    stranger.call("revokeSession", { params: { id: items[0].id } }),
+    otherUser.call("revokeSession", { params: { id: items[0].id } }),
     { status: 404 }
   );
 });

@@ -18,7 +18,7 @@ const ROUND_COUNT = 10;
 const server = await startSuiteServer();
 
 /** Returns the result of the one call that succeeded. Every other call must have answered 409. */
-async function getSoleWinner(calls) {
+async function getOnlySuccess(calls) {
   const results = await Promise.allSettled(calls);
   assert.deepEqual(results.map(result => result.reason?.status ?? 200).sort(), [
     200,
@@ -36,11 +36,11 @@ testInServerTimeZones(
     await nameDeputy(first, deputy);
     for (let round = 0; round < ROUND_COUNT; round++) {
       const request = await submitRequest(applicant);
-      const winner = await getSoleWinner([
+      const successfulResult = await getOnlySuccess([
         decideRequest(first, request),
         decideRequest(deputy, request, { decision: "rejected" })
       ]);
-      assert.deepEqual(await getRequest(applicant, request), winner);
+      assert.deepEqual(await getRequest(applicant, request), successfulResult);
     }
   }
 );
@@ -55,10 +55,10 @@ testInServerTimeZones(
     ];
     for (let round = 0; round < ROUND_COUNT; round++) {
       const request = await submitRequest(applicant);
-      const winner = await getSoleWinner(
+      const successfulResult = await getOnlySuccess(
         actions.reverse().map(action => action(request))
       );
-      assert.deepEqual(await getRequest(applicant, request), winner);
+      assert.deepEqual(await getRequest(applicant, request), successfulResult);
     }
   }
 );
@@ -66,13 +66,13 @@ testInServerTimeZones(
 test("repeated submissions create one request with one set of steps", async () => {
   const { applicant } = await createApprovalOffice(server);
   const id = randomUUID();
-  const answers = await Promise.all(
+  const responses = await Promise.all(
     Array.from({ length: ROUND_COUNT }, () =>
       submitRequest(applicant, "trip", EXAMPLE_TRIP, { id })
     )
   );
-  assert.equal(answers[0].steps.length, 2);
-  for (const answer of answers) assert.deepEqual(answer, answers[0]);
+  assert.equal(responses[0].steps.length, 2);
+  for (const response of responses) assert.deepEqual(response, responses[0]);
 });
 
 test("a repeated leave submission does not overlap itself", async () => {
@@ -83,16 +83,16 @@ test("a repeated leave submission does not overlap itself", async () => {
     startDate: "2027-03-01",
     endDate: "2027-03-02"
   };
-  const [answer, repeatedAnswer] = await Promise.all([
+  const [response, repeatedResponse] = await Promise.all([
     submitRequest(applicant, "leave", formData, { id }),
     submitRequest(applicant, "leave", formData, { id })
   ]);
-  assert.deepEqual(repeatedAnswer, answer);
+  assert.deepEqual(repeatedResponse, response);
 });
 
 test("of overlapping leaves, one is accepted", async () => {
   const { applicant } = await createApprovalOffice(server, "leave");
-  await getSoleWinner(
+  await getOnlySuccess(
     ["01", "02", "03", "04"].map(day =>
       submitLeave(applicant, `2027-03-${day}T09:00`, "2027-03-05T18:00")
     )
@@ -105,7 +105,7 @@ test("of leaves that each use the whole balance, one is accepted", async () => {
     params: { id: applicant.id },
     body: { kind: "annual", fromYear: 2027, days: 1 }
   });
-  await getSoleWinner(
+  await getOnlySuccess(
     ["01", "02", "03", "04"].map(day =>
       submitLeave(applicant, `2027-03-${day}T09:00`, `2027-03-${day}T18:00`)
     )
@@ -119,7 +119,7 @@ test("one decision of a deputy for both approvers settles one step, however ofte
   await nameDeputy(first, deputy);
   await nameDeputy(second, deputy);
   const request = await submitRequest(applicant);
-  await getSoleWinner(
+  await getOnlySuccess(
     Array.from({ length: ROUND_COUNT }, () => decideRequest(deputy, request))
   );
   const { steps } = await getRequest(applicant, request);

@@ -20,15 +20,15 @@ async function startHandoff() {
   const { admin, member } = await createDepartment(server);
   const app = await registerTestApp(admin);
   const handoff = await createHandoff(member, app);
-  const exchangeAs = credentials =>
+  const exchangeTokenAsApp = credentials =>
     exchangeToken(server.anonymous, credentials, handoff.token);
-  return { admin, member, app, handoff, exchangeAs };
+  return { admin, member, app, handoff, exchangeTokenAsApp };
 }
 
 test("a token tells the app who the user is and nothing else", async () => {
-  const { member, app, exchangeAs } = await startHandoff();
+  const { member, app, exchangeTokenAsApp } = await startHandoff();
   const { id, workId, name } = member;
-  assert.deepEqual(await exchangeAs(app), { id, workId, name });
+  assert.deepEqual(await exchangeTokenAsApp(app), { id, workId, name });
 });
 
 test("the token joins the entry URL's own query and fragment", async () => {
@@ -43,9 +43,9 @@ test("the token joins the entry URL's own query and fragment", async () => {
 });
 
 test("only one of several concurrent exchanges succeeds", async () => {
-  const { app, exchangeAs } = await startHandoff();
+  const { app, exchangeTokenAsApp } = await startHandoff();
   const results = await Promise.allSettled(
-    Array.from({ length: 8 }, () => exchangeAs(app))
+    Array.from({ length: 8 }, () => exchangeTokenAsApp(app))
   );
   assert.equal(
     results.filter(({ status }) => status === "fulfilled").length,
@@ -55,36 +55,39 @@ test("only one of several concurrent exchanges succeeds", async () => {
 
 test("a token works after 59 seconds", async () => {
   server.clock.setTime(new Date("2030-01-01T00:00:00Z"));
-  const { member, app, exchangeAs } = await startHandoff();
+  const { member, app, exchangeTokenAsApp } = await startHandoff();
   server.clock.setTime(new Date("2030-01-01T00:00:59Z"));
-  assert.equal((await exchangeAs(app)).id, member.id);
+  assert.equal((await exchangeTokenAsApp(app)).id, member.id);
 });
 
 test("a token fails after 60 seconds", async () => {
   server.clock.setTime(new Date("2030-01-01T00:00:00Z"));
-  const { app, exchangeAs } = await startHandoff();
+  const { app, exchangeTokenAsApp } = await startHandoff();
   server.clock.setTime(new Date("2030-01-01T00:01:00Z"));
-  await assert.rejects(exchangeAs(app), INVALID_TOKEN);
+  await assert.rejects(exchangeTokenAsApp(app), INVALID_TOKEN);
 });
 
 test("another app can neither exchange nor consume a token", async () => {
-  const { admin, member, app, exchangeAs } = await startHandoff();
-  await assert.rejects(exchangeAs(await registerTestApp(admin)), INVALID_TOKEN);
-  assert.equal((await exchangeAs(app)).id, member.id);
+  const { admin, member, app, exchangeTokenAsApp } = await startHandoff();
+  await assert.rejects(
+    exchangeTokenAsApp(await registerTestApp(admin)),
+    INVALID_TOKEN
+  );
+  assert.equal((await exchangeTokenAsApp(app)).id, member.id);
 });
 
 test("another app's secret can neither exchange nor consume a token", async () => {
-  const { admin, member, app, exchangeAs } = await startHandoff();
+  const { admin, member, app, exchangeTokenAsApp } = await startHandoff();
   const { secret } = await registerTestApp(admin);
-  await assert.rejects(exchangeAs({ ...app, secret }), INVALID_SECRET);
-  assert.equal((await exchangeAs(app)).id, member.id);
+  await assert.rejects(exchangeTokenAsApp({ ...app, secret }), INVALID_SECRET);
+  assert.equal((await exchangeTokenAsApp(app)).id, member.id);
 });
 
 test("after a rotation only the new secret works", async () => {
-  const { admin, member, app, exchangeAs } = await startHandoff();
+  const { admin, member, app, exchangeTokenAsApp } = await startHandoff();
   const rotatedApp = await admin.call("rotateAppSecret", { params: app });
-  await assert.rejects(exchangeAs(app), INVALID_SECRET);
-  assert.equal((await exchangeAs(rotatedApp)).id, member.id);
+  await assert.rejects(exchangeTokenAsApp(app), INVALID_SECRET);
+  assert.equal((await exchangeTokenAsApp(rotatedApp)).id, member.id);
 });
 
 const REVOCATIONS = {
@@ -104,7 +107,10 @@ for (const [name, revokeAccess] of Object.entries(REVOCATIONS)) {
   test(`a token fails after ${name}`, async () => {
     const fixture = await startHandoff();
     await revokeAccess(fixture);
-    await assert.rejects(fixture.exchangeAs(fixture.app), INVALID_TOKEN);
+    await assert.rejects(
+      fixture.exchangeTokenAsApp(fixture.app),
+      INVALID_TOKEN
+    );
   });
 }
 

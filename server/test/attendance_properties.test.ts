@@ -101,7 +101,7 @@ function createSchedule(history) {
 
 function computeFigures(history, date, absences, punches) {
   const day = createSchedule(history).getDay(date);
-  const facts = punches.map(({ type, hoursAfterStart }) => ({
+  const records = punches.map(({ type, hoursAfterStart }) => ({
     type,
     atMs: day.shift.start + hoursAfterStart * 3_600_000,
     shiftStartMs: day.shift.start,
@@ -110,7 +110,7 @@ function computeFigures(history, date, absences, punches) {
     inRange: true,
     isMocked: false
   }));
-  return computeDayFigures(day, getDayAbsence(day, absences), facts, END_MS);
+  return computeDayFigures(day, getDayAbsence(day, absences), records, END_MS);
 }
 
 test("a finished working day is divided exactly among present, leave, trip and missing", () => {

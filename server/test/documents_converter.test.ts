@@ -72,8 +72,8 @@ test("a phrase at any offset lies whole in one well-formed chunk", () => {
     fc.property(
       fc.constantFrom("文", "𠀀", "a"),
       fc.integer({ min: 1990, max: 2005 }),
-      (filler, offset) => {
-        const text = `${filler.repeat(offset)}预算报告${filler.repeat(300)}`;
+      (padding, offset) => {
+        const text = `${padding.repeat(offset)}预算报告${padding.repeat(300)}`;
         const { chunks } = buildTextIndex([{ pageNumber: 1, text }]);
         assert.ok(chunks.some(chunk => chunk.text.includes("预算报告")));
         assert.ok(chunks.every(chunk => chunk.text.isWellFormed()));

@@ -70,10 +70,10 @@ test("an instant copy takes no name, tag or grant from the first upload", async 
 test("a known hash with a wrong proof is answered exactly as an unknown hash", async () => {
   const bytes = randomBytes(64);
   const fields = { id: randomUUID(), proof: "0".repeat(64) };
-  const answerForUnknownHash = await initUpload(bo, bytes, fields);
+  const responseForUnknownHash = await initUpload(bo, bytes, fields);
   await uploadFile(ann, undefined, "known.bin", bytes);
-  assert.deepEqual(await initUpload(bo, bytes, fields), answerForUnknownHash);
-  assert.deepEqual(Object.keys(answerForUnknownHash), ["uploadUrl"]);
+  assert.deepEqual(await initUpload(bo, bytes, fields), responseForUnknownHash);
+  assert.deepEqual(Object.keys(responseForUnknownHash), ["uploadUrl"]);
 });
 
 test("bytes that differ from the declared hash create no item", async () => {

@@ -32,14 +32,14 @@ test("a long text is cut between words, around the match", () => {
 });
 
 test("the passage with the most terms is chosen", () => {
-  const text = `budget ${"filler ".repeat(50)} review of the budget`;
+  const text = `budget ${"padding ".repeat(50)} review of the budget`;
   assert.deepEqual(listHighlights(text, "budget review"), ["review", "budget"]);
 });
 
 test("any snippet is well-formed, with ordered ranges that include the term", () => {
-  const filler = fc.string({ unit: "binary", maxLength: 200, size: "max" });
+  const padding = fc.string({ unit: "binary", maxLength: 200, size: "max" });
   fc.assert(
-    fc.property(filler, filler, (before, after) => {
+    fc.property(padding, padding, (before, after) => {
       const { text, ranges } = buildSnippet(
         `${before} 预算 ${after}`,
         parseQueryTerms("预算")

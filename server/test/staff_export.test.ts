@@ -62,8 +62,8 @@ for (const language of ["en", "zh-CN"]) {
   test(`importing an export in ${language} changes nothing`, async () => {
     const { admin, unit, member, createApprover } =
       await createDepartment(server);
-    const namesake = await server.createUnit(unit.name, unit.id);
-    await updateMember(admin, await createApprover(namesake.id), {
+    const sameNamedUnit = await server.createUnit(unit.name, unit.id);
+    await updateMember(admin, await createApprover(sameNamedUnit.id), {
       status: "disabled"
     });
     await updateMember(admin, member, { email: `new.${member.email}` });

@@ -172,7 +172,7 @@ const zipBomb = Buffer.from(
   )
 );
 
-function understateUnpackedSize(zip) {
+function corruptUnpackedSize(zip) {
   const UNPACKED_SIZE_OFFSET = 24;
   const copy = Buffer.from(zip);
   copy.writeUInt32LE(
@@ -205,7 +205,7 @@ const refusedFiles = [
   ["a zip bomb", zipBomb, "staff_file_too_large"],
   [
     "a zip bomb that understates its size",
-    understateUnpackedSize(zipBomb),
+    corruptUnpackedSize(zipBomb),
     "staff_file_damaged"
   ],
   [

@@ -216,13 +216,13 @@ test("a cropped screenshot arrives with exactly the pixels inside the box", asyn
     .getByRole("img", { name: "Captured screen" })
     .boundingBox();
   const scale = pictureBox.width / senderPage.viewportSize().width;
-  const moveTo = (x, y) =>
+  const moveMouse = (x, y) =>
     senderPage.mouse.move(pictureBox.x + x * scale, pictureBox.y + y * scale, {
       steps: 3
     });
-  await moveTo(crop.left + crop.width, crop.top + crop.height);
+  await moveMouse(crop.left + crop.width, crop.top + crop.height);
   await senderPage.mouse.down();
-  await moveTo(crop.left, crop.top);
+  await moveMouse(crop.left, crop.top);
   await senderPage.mouse.up();
   await expectAccessible(senderPage);
   await pressButton(senderPage, "Send to chat");

@@ -54,7 +54,7 @@ async function searchDrive(page: Page, text: string) {
 }
 
 /** The fraction of pixels that are not white, in each horizontal band of the displayed page. */
-async function measureInkByBand(page: Page) {
+async function measureCoverageByBand(page: Page) {
   const image = page.frameLocator("iframe").getByAltText("Page 1 of 1");
   await expect(image).toHaveAttribute("src", /^data:image/);
   const [, base64] = (await image.getAttribute("src"))!.split(",");
@@ -105,13 +105,15 @@ test("acceptance 11: without download the preview is watermarked and has no down
 
   await openTab(page, "Shared with me");
   await getItemRow(page, "plan.pdf").click();
-  expect(Math.min(...(await measureInkByBand(page)))).toBeGreaterThan(0.005);
+  expect(Math.min(...(await measureCoverageByBand(page)))).toBeGreaterThan(
+    0.005
+  );
   await expect(getVisibleText(page, "View only")).toBeVisible();
   await expect(downloadButton).toBeHidden();
 
   await setGrant(owner, blankFile, viewer, ["view", "download"]);
   await expect(downloadButton).toBeVisible();
-  expect(Math.max(...(await measureInkByBand(page)))).toBe(0);
+  expect(Math.max(...(await measureCoverageByBand(page)))).toBe(0);
 });
 
 test("acceptance 12: search finds a PDF's text only for those with access", async ({

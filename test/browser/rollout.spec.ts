@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { createExampleApp } from "@chancery/dev/example-app/example_app";
-import { withDatabase } from "@chancery/dev/server/local_postgres";
+import { runWithDatabase } from "@chancery/dev/server/local_postgres";
 import { createRouteCaller } from "@chancery/dev/server/route_caller";
 import { findAccountCode } from "../support/memory_mailer";
 import { runCreateAdmin, startServerProcess } from "../support/server_process";
@@ -167,7 +167,7 @@ test("a department goes from an empty database to a signed-in third-party app", 
 
   await test.step("a late token fails", async () => {
     const { token } = await createHandoff(admin, app);
-    await withDatabase(databaseUrl, database =>
+    await runWithDatabase(databaseUrl, database =>
       database.none(
         "UPDATE handoff_tokens SET expires_at = expires_at - interval '60 seconds'"
       )

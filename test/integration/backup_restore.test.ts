@@ -7,7 +7,7 @@ import { buffer } from "node:stream/consumers";
 import { after, test } from "node:test";
 import { promisify } from "node:util";
 import { loadSampleDataOnce } from "@chancery/dev/sample/load_sample_data";
-import { withDatabase } from "@chancery/dev/server/local_postgres";
+import { runWithDatabase } from "@chancery/dev/server/local_postgres";
 import { systemClock } from "@chancery/server/clock";
 import { createServer } from "@chancery/server/create_server";
 import { createLogger } from "@chancery/server/logger";
@@ -45,7 +45,7 @@ async function runDocumentedSteps(heading, variables) {
 }
 
 function readTableChecksums({ DATABASE_URL }) {
-  return withDatabase(DATABASE_URL, async database => {
+  return runWithDatabase(DATABASE_URL, async database => {
     const tables = await database.any(
       "SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1"
     );

@@ -63,7 +63,7 @@ const ACTIONS = {
     view.setOnline(true);
     return restartClient(view.client, views);
   },
-  loseNextEvent({ view: { client } }) {
+  dropNextEvent({ view: { client } }) {
     client.socket.shouldDropServerFrame = ({ type }) => {
       const isDropped = /^(message\.(send|read|reaction)|conversation\.)/.test(
         type

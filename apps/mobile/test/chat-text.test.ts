@@ -1,7 +1,7 @@
 import { splitIntoSegments } from "../src/features/chat/bubbles/text-segments";
 import {
   findMentionQuery,
-  insertMention,
+  completeMention,
   listMentionedIds
 } from "../src/features/chat/composer/mentions";
 import { buildTimelineRows } from "../src/features/chat/timeline/timeline-rows";
@@ -50,7 +50,7 @@ describe("mentions", () => {
   });
 
   it("inserts at the caret", () => {
-    expect(insertMention({ text: "Ask @bplease" }, 6, bo)).toEqual({
+    expect(completeMention({ text: "Ask @bplease" }, 6, bo)).toEqual({
       text: "Ask @Bo Chen please",
       mentionIds: ["bo"]
     });

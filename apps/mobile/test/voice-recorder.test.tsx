@@ -22,7 +22,10 @@ async function renderRecorder() {
   const { platform } = await renderScreen(Recorder);
   const { startRecording } = platform.voiceRecorder;
   const clip = { file: {}, durationMs: 60_080, levels: Array(600).fill(0.5) };
-  const recording = { finish: jest.fn(async () => clip), discard: jest.fn() };
+  const recording = {
+    finishRecording: jest.fn(async () => clip),
+    discardRecording: jest.fn()
+  };
   startRecording.mockResolvedValue(recording);
   const button = await screen.findByRole("button", { name: "Hold to talk" });
 

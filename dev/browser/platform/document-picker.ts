@@ -1,5 +1,5 @@
 import type { DocumentPicker } from "@chancery/mobile/platform";
-import { importAll } from "@chancery/mobile/platform/common";
+import { importSources } from "@chancery/mobile/platform/common";
 import type { BrowserFiles } from "./browser-files";
 import { openFileChooser } from "./file-chooser";
 
@@ -10,7 +10,7 @@ export function createDocumentPicker(files: BrowserFiles): DocumentPicker {
         multiple: allowMultiple,
         accept: kind === "spreadsheet" ? ".csv,.tsv,.txt,.xlsx" : ""
       });
-      return importAll(files, documents, blob =>
+      return importSources(files, documents, blob =>
         files.importBlob(blob, blob.name)
       );
     }

@@ -6,7 +6,10 @@ import {
   type LocalVideo,
   type MediaPicker
 } from "@chancery/mobile/platform";
-import { importAll, replaceExtension } from "@chancery/mobile/platform/common";
+import {
+  importSources,
+  replaceExtension
+} from "@chancery/mobile/platform/common";
 import type { BrowserFiles } from "./browser-files";
 import { openFileChooser } from "./file-chooser";
 import { importBitmap } from "./import-bitmap";
@@ -98,7 +101,7 @@ export function createMediaPicker(files: BrowserFiles): MediaPicker {
           accept: includeVideos ? "image/*,video/*" : "image/*",
           multiple: maxCount > 1
         });
-        return importAll(
+        return importSources(
           files,
           blobs.slice(0, maxCount),
           (blob): Promise<LocalMedia> =>

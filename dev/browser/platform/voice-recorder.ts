@@ -50,8 +50,8 @@ async function startRecording(
   }
 
   return {
-    discard: () => runDeviceCall("microphone", releaseMicrophone),
-    finish: () =>
+    discardRecording: () => runDeviceCall("microphone", releaseMicrophone),
+    finishRecording: () =>
       runDeviceCall("microphone", async () => {
         const durationMs = getDurationMs();
         await releaseMicrophone();

@@ -15,7 +15,7 @@ import { paginateText, PLAIN_PAGE_SIZE } from "./plain_pages";
 import type { Conversion, ConvertInput } from "./tasks";
 import {
   buildTextIndex,
-  cleanText,
+  sanitizeText,
   findUnshownText,
   joinChineseLines
 } from "./text_chunks";
@@ -43,7 +43,7 @@ function readPdf(bytes: Buffer): Content {
       layout: "pdf",
       pages: indexes.map(index => pdf.getPageSize(index)),
       pageTexts: indexes.map(index =>
-        joinChineseLines(cleanText(pdf.getPageText(index)))
+        joinChineseLines(sanitizeText(pdf.getPageText(index)))
       )
     };
   } finally {
@@ -63,7 +63,7 @@ function decodeText(bytes: Buffer): string {
   if (!iconv.encodingExists(encoding)) throw new DocumentError("unsupported");
   const text = iconv.decode(bytes, encoding);
   if (isBinaryData(text)) throw new DocumentError("damaged");
-  return cleanText(text);
+  return sanitizeText(text);
 }
 
 async function writePlainPages(
@@ -87,7 +87,7 @@ async function writePlainPages(
  * A page for each sheet keeps wide tables whole, but cuts text that overflows the last column.
  * So ordinary paper is better for sheets that fit its width, and for those too large to read.
  */
-function prefersOrdinaryPaper(pages: PageSize[]): boolean {
+function shouldUseDefaultPageSize(pages: PageSize[]): boolean {
   return (
     pages.every(({ width }) => width <= PRINTABLE_WIDTH_POINTS) ||
     pages.some(
@@ -103,7 +103,7 @@ async function readWithLibreOffice(
   const derivedPath = await exportPdf(input, { singlePageSheets });
   if (!derivedPath) return null;
   const content = readPdf(await readFile(derivedPath));
-  if (singlePageSheets && prefersOrdinaryPaper(content.pages))
+  if (singlePageSheets && shouldUseDefaultPageSize(content.pages))
     return readWithLibreOffice(input, false);
   return { ...content, layout: "office", derivedPath };
 }
@@ -113,7 +113,7 @@ async function readOfficeArchive(
   bytes: Buffer,
   input: ConvertInput
 ): Promise<Content> {
-  const text = cleanText(extractOfficeText(bytes));
+  const text = sanitizeText(extractOfficeText(bytes));
   const { libreOfficePath } = input;
   if (!libreOfficePath) {
     // A document without text may still hold pictures.

@@ -52,7 +52,7 @@ export function extractPartText(
   xml: string,
   sharedStrings: string[] = []
 ): string {
-  const pieces: string[] = [];
+  const fragments: string[] = [];
   const depths = { text: 0, skipped: 0, cell: 0, sharedString: 0 };
   let previousColumnNumber = 0;
 
@@ -68,7 +68,7 @@ export function extractPartText(
 
   function appendText(text: string): void {
     if (depths.text === 0 || depths.skipped > 0) return;
-    pieces.push(
+    fragments.push(
       depths.sharedString > 0 ? (sharedStrings[Number(text)] ?? "") : text
     );
   }
@@ -77,7 +77,7 @@ export function extractPartText(
   function appendOmittedCells(cell: SaxesTagPlain): void {
     const columnNumber = parseColumnNumber(cell.attributes.r);
     const omittedCount = Math.max(0, columnNumber - previousColumnNumber - 1);
-    if (omittedCount > 0) pieces.push(CELL_SEPARATOR.repeat(omittedCount));
+    if (omittedCount > 0) fragments.push(CELL_SEPARATOR.repeat(omittedCount));
     previousColumnNumber = columnNumber;
   }
 
@@ -88,17 +88,17 @@ export function extractPartText(
     if (localName === "row") previousColumnNumber = 0;
     if (localName === "c") appendOmittedCells(tag);
     // A text box starts in the middle of the paragraph that anchors it.
-    if (["txbxContent", "text-box"].includes(localName)) pieces.push("\n");
+    if (["txbxContent", "text-box"].includes(localName)) fragments.push("\n");
   });
   parser.on("text", appendText);
   parser.on("cdata", appendText);
   parser.on("closetag", tag => {
     updateDepths(tag, -1);
     const separator = getSeparator(getLocalName(tag), depths.cell > 0);
-    if (separator && depths.skipped === 0) pieces.push(separator);
+    if (separator && depths.skipped === 0) fragments.push(separator);
   });
   parser.write(xml).close();
-  return pieces.join("");
+  return fragments.join("");
 }
 
 /** The strings that an xlsx file's cells refer to by index. */

@@ -17,7 +17,7 @@ interface TextIndex extends Pick<Conversion, "textStatus"> {
  * Unifies line breaks, and removes what PostgreSQL or Pango rejects. That includes U+0002 and
  * U+FFFE, which PDFium writes for a hyphen at the end of a line.
  */
-export function cleanText(text: string): string {
+export function sanitizeText(text: string): string {
   return text
     .replace(/\r\n?|[\f\v]/g, "\n")
     .replace(/(?![\n\t])[\p{Cc}\p{Cs}\u00AD\uFFFE\uFFFF]/gu, "");

@@ -31,7 +31,7 @@ export class WorkerPool {
   }
 
   /** Starts every worker ahead of tasks that are expected soon. */
-  warmUp(): void {
+  startWorkers(): void {
     const length = this.options.maxWorkerCount - this.usedSlotCount;
     const workers = Array.from({ length }, () => this.acquireWorker());
     for (const worker of workers.reverse()) this.releaseWorker(worker);

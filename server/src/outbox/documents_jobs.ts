@@ -2,7 +2,7 @@ import type { ServerContext } from "../context";
 import {
   convertDocumentJob,
   convertOfficeDocumentJob,
-  ensureConverted,
+  ensureConversion,
   queueOutdatedDocuments
 } from "../service/documents/conversion";
 import { publishTextStatus } from "../service/drive/changes";
@@ -20,7 +20,7 @@ async function runConversionJob(
   context: ServerContext,
   { sha256 }: { sha256: string }
 ): Promise<void> {
-  await ensureConverted(context, sha256);
+  await ensureConversion(context, sha256);
   await publishTextStatus(context, sha256);
 }
 

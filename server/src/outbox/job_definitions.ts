@@ -16,22 +16,22 @@ interface WorkerOptions {
 export interface JobHandler extends WorkerOptions {
   name: string;
   cron?: string;
-  run(context: ServerContext, payload: object): Promise<void>;
+  runJob(context: ServerContext, payload: object): Promise<void>;
 }
 
 export function defineJobHandler<Payload extends object>(
   { name }: JobType<Payload>,
-  run: (context: ServerContext, payload: Payload) => Promise<void>,
+  runJob: (context: ServerContext, payload: Payload) => Promise<void>,
   options: WorkerOptions
 ): JobHandler {
-  return { name, run, ...options };
+  return { name, runJob, ...options };
 }
 
 /** `cron` is in UTC. With several servers, one of them runs each occurrence. */
 export function defineScheduledJob(
   name: string,
   cron: string,
-  run: (context: ServerContext) => Promise<void>
+  runJob: (context: ServerContext) => Promise<void>
 ): JobHandler {
-  return { name, cron, run, concurrency: 1, timeoutSeconds: 1800 };
+  return { name, cron, runJob, concurrency: 1, timeoutSeconds: 1800 };
 }

@@ -35,15 +35,15 @@ export class JobQueue {
   }
 
   /** The job exists only if `transaction` commits. `payload` holds ids, never content or secrets. */
-  async enqueue<Payload extends object>(
+  async enqueueJob<Payload extends object>(
     transaction: Transaction,
     type: JobType<Payload>,
     payload: Payload
   ): Promise<void> {
-    await this.enqueueMany(transaction, type, [payload]);
+    await this.enqueueJobs(transaction, type, [payload]);
   }
 
-  async enqueueMany<Payload extends object>(
+  async enqueueJobs<Payload extends object>(
     transaction: Transaction,
     { name }: JobType<Payload>,
     payloads: Payload[]
@@ -109,7 +109,7 @@ export class JobQueue {
     job: PgBoss.Job
   ): Promise<void> {
     try {
-      await handler.run(context, job.data);
+      await handler.runJob(context, job.data);
     } catch (error) {
       this.logger.warn(
         { error, jobName: job.name, jobId: job.id },

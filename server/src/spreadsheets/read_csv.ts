@@ -1,5 +1,5 @@
 import { CsvError, parse, type Options } from "csv-parse/sync";
-import { cleanCellText, MAX_SHEET_ROWS, type SheetRow } from "./sheet_rows";
+import { normalizeCellText, MAX_SHEET_ROWS, type SheetRow } from "./sheet_rows";
 import { createStaffFileError } from "./staff_file_error";
 
 const DELIMITERS = [",", ";", "\t", "|", "，"];
@@ -20,7 +20,7 @@ function parseRows(text: string, options: Options): SheetRow[] {
     ...options,
     on_record: (record, { records, empty_lines }) => {
       const cells = record.map(cell =>
-        cleanCellText(cell).replace(TEXT_GUARD, "$1$2")
+        normalizeCellText(cell).replace(TEXT_GUARD, "$1$2")
       );
       if (cells.some(Boolean))
         rows.push({ number: records + empty_lines, cells });

@@ -1,7 +1,7 @@
 import { ApiError } from "@chancery/shared";
 import { parseColumnNumber } from "../converter/office_xml";
 import {
-  cleanCellText,
+  normalizeCellText,
   MAX_SHEET_ROWS,
   type Sheet,
   type SheetRow
@@ -69,7 +69,7 @@ async function readSheetRows(
   function finishCell(cell: XmlElement): void {
     columnNumber = parseColumnNumber(cell.attributes.r) || columnNumber + 1;
     if (content && columnNumber <= MAX_COLUMN_COUNT)
-      cells[columnNumber - 1] = cleanCellText(
+      cells[columnNumber - 1] = normalizeCellText(
         resolveCellText(cell, content, workbook)
       );
     content = "";

@@ -23,7 +23,7 @@ const INVISIBLE_CHARACTERS =
 const PADDED_HAN_PAIR = /^(\p{Script=Han}) (\p{Script=Han})$/u;
 
 /** The text as a person reads it: on one line, with single spaces. */
-export function cleanCellText(text: string): string {
+export function normalizeCellText(text: string): string {
   return text
     .normalize("NFC")
     .replace(INVISIBLE_CHARACTERS, "")

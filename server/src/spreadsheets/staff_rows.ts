@@ -8,7 +8,7 @@ import {
   type StaffImportError
 } from "@chancery/shared";
 import { z } from "zod";
-import { cleanCellText, type SheetRow } from "./sheet_rows";
+import { normalizeCellText, type SheetRow } from "./sheet_rows";
 import { normalizeKeyword } from "./staff_columns";
 
 const MAX_UNIT_PATH_LENGTH = 2100;
@@ -48,7 +48,7 @@ const staffValuesSchema = z.object({
   email: email.optional(),
   unit: createLineSchema(MAX_UNIT_PATH_LENGTH)
     .transform(path =>
-      path.split(UNIT_PATH_SEPARATOR).map(cleanCellText).filter(Boolean)
+      path.split(UNIT_PATH_SEPARATOR).map(normalizeCellText).filter(Boolean)
     )
     .pipe(z.array(createUnitInputSchema.shape.name).min(1, "required"))
     .optional(),

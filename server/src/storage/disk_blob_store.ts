@@ -3,7 +3,7 @@ import { dirname, join, resolve } from "node:path";
 import type { Readable } from "node:stream";
 import type { ByteRange } from "../binary_body";
 import type { BlobKey, BlobStore } from "./blob_store";
-import { PRIVATE_DIRECTORY_MODE, statIfExists } from "./file_system";
+import { PRIVATE_DIRECTORY_MODE, statFileIfExists } from "./file_system";
 
 async function syncPath(path: string): Promise<void> {
   const handle = await open(path, "r");
@@ -39,7 +39,7 @@ export class DiskBlobStore implements BlobStore {
   }
 
   async getSize(key: BlobKey): Promise<number | null> {
-    return (await statIfExists(this.getPath(key)))?.size ?? null;
+    return (await statFileIfExists(this.getPath(key)))?.size ?? null;
   }
 
   async openStream(key: BlobKey, range?: ByteRange): Promise<Readable> {

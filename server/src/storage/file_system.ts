@@ -4,7 +4,7 @@ import { hasErrorCode } from "../error_code";
 
 export const PRIVATE_DIRECTORY_MODE = 0o700;
 
-export async function statIfExists(path: string): Promise<Stats | null> {
+export async function statFileIfExists(path: string): Promise<Stats | null> {
   try {
     return await stat(path);
   } catch (error) {

@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, readdir, rm } from "node:fs/promises";
 import { join, resolve } from "node:path";
-import { PRIVATE_DIRECTORY_MODE, statIfExists } from "./file_system";
+import { PRIVATE_DIRECTORY_MODE, statFileIfExists } from "./file_system";
 
 // Longer than any upload, because another server may be using the same directory.
 const STALE_AGE_MS = 24 * 60 * 60 * 1000;
@@ -33,7 +33,7 @@ export async function deleteStaleTemporaryFiles(
   const root = await createTemporaryRoot(dataDirectory);
   for (const name of await readdir(root)) {
     const path = join(root, name);
-    const stats = await statIfExists(path);
+    const stats = await statFileIfExists(path);
     // File times come from the system clock, so the context's clock does not apply.
     if (stats && Date.now() - stats.mtimeMs > STALE_AGE_MS)
       await rm(path, { recursive: true, force: true });

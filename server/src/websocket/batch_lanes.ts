@@ -107,12 +107,12 @@ export class BatchLanes<Request> {
       return await this.writeBatch(requests);
     } catch (error) {
       return isStatementRefusal(error)
-        ? this.writeSeparately(requests)
+        ? this.writeRequestsSeparately(requests)
         : new Map(requests.map(request => [request, error]));
     }
   }
 
-  private async writeSeparately(
+  private async writeRequestsSeparately(
     requests: Request[]
   ): Promise<BatchErrors<Request>> {
     const errors: BatchErrors<Request> = new Map();

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { PressHandler } from "../components/ui";
 import type { AppProps } from "../platform";
-import { AppContent } from "./AppContent";
+import { SessionRouter } from "./SessionRouter";
 import { AppProviders } from "./AppProviders";
 import { CrashScreen } from "./CrashScreen";
 import { ErrorBoundary } from "./ErrorBoundary";
@@ -22,7 +22,7 @@ export function App({ platform, onRetryLaunch }: AppProps): ReactNode {
       renderFallback={renderCrashScreen}
     >
       <AppProviders platform={platform}>
-        <AppContent />
+        <SessionRouter />
       </AppProviders>
     </ErrorBoundary>
   );

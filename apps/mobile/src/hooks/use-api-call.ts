@@ -16,7 +16,9 @@ export function useApiCall(): CallApi {
   return useCallback(
     async (name, input) => {
       if (!network.isOnline()) throw createNetworkError();
-      return (await api.callUntyped(name, input)) as RouteResponse<typeof name>;
+      return (await api.callUntypedRoute(name, input)) as RouteResponse<
+        typeof name
+      >;
     },
     [api, network]
   );

@@ -17,8 +17,8 @@ export interface VoiceClip {
 
 /** Call exactly one of the two methods. The caller enforces any maximum duration. */
 export interface Recording {
-  finish(): Promise<VoiceClip>;
-  discard(): Promise<void>;
+  finishRecording(): Promise<VoiceClip>;
+  discardRecording(): Promise<void>;
 }
 
 export interface VoiceRecorder {

@@ -39,14 +39,14 @@ test("a finished recording has its file, duration and levels", async () => {
   const [reportProgress] = sound.addRecordBackListener.mock.lastCall;
   reportProgress({ currentPosition: 100, currentMetering: -160 });
   reportProgress({ currentPosition: 200, currentMetering: -30 });
-  const clip = await recording.finish();
+  const clip = await recording.finishRecording();
   expect(clip).toMatchObject({ durationMs: 200, levels: [0, 0.5] });
   expect(readPrivateFile(clip.file)).toBe("audio");
 });
 
 test("discarding deletes the file even if the recorder fails to stop", async () => {
   sound.stopRecorder.mockRejectedValueOnce(new Error("stop failed"));
-  await (await voiceRecorder.startRecording(jest.fn())).discard();
+  await (await voiceRecorder.startRecording(jest.fn())).discardRecording();
   expect(readdirSync(TEMPORARY_DIRECTORY)).toEqual([]);
 });
 

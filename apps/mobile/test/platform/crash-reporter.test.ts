@@ -36,10 +36,12 @@ test.each([
 });
 
 test("a report keeps the error's type and stack frames", () => {
-  function throwSite() {
+  function createSecretError() {
     return new RangeError("secret");
   }
-  expect(getReport(throwSite())).toMatch(/RangeError.*\n\s+at throwSite/);
+  expect(getReport(createSecretError())).toMatch(
+    /RangeError.*\n\s+at createSecretError/
+  );
 });
 
 test("an uncaught error is redacted before Crashlytics' own handler sees it", () => {

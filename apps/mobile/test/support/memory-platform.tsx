@@ -62,8 +62,8 @@ function createMediaAbilities(files: MemoryFiles) {
     },
     voiceRecorder: {
       startRecording: jest.fn(async () => ({
-        finish: createVoiceClip,
-        discard: async () => {}
+        finishRecording: createVoiceClip,
+        discardRecording: async () => {}
       }))
     }
   };

@@ -57,14 +57,14 @@ export class ApiClient {
     name: Name,
     ...[input]: RouteArguments<Name>
   ): Promise<RouteResponse<Name>> {
-    return this.callUntyped(name, input) as Promise<RouteResponse<Name>>;
+    return this.callUntypedRoute(name, input) as Promise<RouteResponse<Name>>;
   }
 
   /** For generic callers, whose `input` was type-checked against the route elsewhere. */
-  callUntyped(name: RouteName, input: object = {}): Promise<unknown> {
+  callUntypedRoute(name: RouteName, input: object = {}): Promise<unknown> {
     const route: RouteDefinition = routes[name];
     const { body, ...urlParts } = input as UntypedInput;
-    return this.sendAuthorized(async headers => {
+    return this.sendAuthorizedRequest(async headers => {
       const { status, data } = await this.http.request<string>({
         method: route.method,
         url: buildRouteUrl(route, urlParts),
@@ -89,7 +89,7 @@ export class ApiClient {
         "local_file_missing",
         `Local file ${file.id} does not exist`
       );
-    return (await this.sendAuthorized(headers =>
+    return (await this.sendAuthorizedRequest(headers =>
       files.uploadFile({
         method,
         url: serverUrl + path,
@@ -107,7 +107,7 @@ export class ApiClient {
     transfer: TransferOptions = {}
   ): Promise<void> {
     const { files, serverUrl } = this.options;
-    await this.sendAuthorized(headers =>
+    await this.sendAuthorizedRequest(headers =>
       files.downloadFile({ url: serverUrl + path, headers, file, ...transfer })
     );
   }
@@ -115,7 +115,7 @@ export class ApiClient {
   /** Returns the response to `GET path` as base64. It is held in memory, so use this for small files only. */
   async downloadBase64(path: string): Promise<string> {
     let body = "";
-    await this.sendAuthorized(async headers => {
+    await this.sendAuthorizedRequest(async headers => {
       const { status, data } = await this.http.get<ArrayBuffer>(path, {
         headers,
         responseType: "arraybuffer"
@@ -126,10 +126,10 @@ export class ApiClient {
     return btoa(body);
   }
 
-  private async sendAuthorized(
+  private async sendAuthorizedRequest(
     sendRequest: (headers: Headers) => Promise<HttpResponse>
   ): Promise<unknown> {
-    const sendOnce = async (accessToken?: string): Promise<unknown> => {
+    const attemptRequest = async (accessToken?: string): Promise<unknown> => {
       // Transport errors hold the request, so they must not propagate to a crash report.
       const response = await sendRequest(
         accessToken ? { Authorization: `Bearer ${accessToken}` } : {}
@@ -137,14 +137,14 @@ export class ApiClient {
       if (!response) throw createNetworkError();
       return parseResponse(response);
     };
-    if (!this.tokens) return sendOnce();
+    if (!this.tokens) return attemptRequest();
 
     const accessToken = this.tokens.getAccessToken();
     try {
-      return await sendOnce(accessToken);
+      return await attemptRequest(accessToken);
     } catch (error) {
       if (!isUnauthorizedError(error)) throw error;
-      return sendOnce(await this.tokens.refreshAccessToken(accessToken));
+      return attemptRequest(await this.tokens.refreshAccessToken(accessToken));
     }
   }
 }

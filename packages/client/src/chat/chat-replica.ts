@@ -156,7 +156,7 @@ export class ChatReplica {
   ): void {
     const cursor = this.getConversation(conversationId)?.cursor;
     const erasedMessages = new Map<string, Message>();
-    const trackingPatch: MessagePatch = message => {
+    const applyTrackedPatch: MessagePatch = message => {
       const patchedMessage = patch(message);
       if (patchedMessage.state !== message.state)
         erasedMessages.set(message.id, message);
@@ -167,16 +167,16 @@ export class ChatReplica {
       this.messageCache.patchMessages(
         conversationId,
         { ...cursor, firstSeq: Math.max(firstSeq, cursor.firstSeq) },
-        trackingPatch
+        applyTrackedPatch
       );
     this.updateConversation(conversationId, conversation => ({
       ...conversation,
       lastMessage:
-        conversation.lastMessage && trackingPatch(conversation.lastMessage)
+        conversation.lastMessage && applyTrackedPatch(conversation.lastMessage)
     }));
     this.events.emit("messagesPatched", {
       conversationId,
-      patch: trackingPatch
+      patch: applyTrackedPatch
     });
     erasedMessages.forEach(message =>
       this.events.emit("messageErased", message)

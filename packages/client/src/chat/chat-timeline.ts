@@ -59,7 +59,7 @@ export class ChatTimeline {
     private readonly unsentStore: StoreApi<RecordsById<ChatMessage[]>>,
     private readonly conversationId: string
   ) {
-    this.jumpToLatest();
+    this.jumpToLatestMessage();
   }
 
   /** Follows changes until the returned function is called, and completes the first page. */
@@ -84,12 +84,12 @@ export class ChatTimeline {
         }
       ),
       replica.events.subscribe("conversationRemoved", ({ conversationId }) => {
-        if (conversationId === id) this.jumpToLatest();
+        if (conversationId === id) this.jumpToLatestMessage();
       }),
       this.unsentStore.subscribe(() => this.publishMessages(this.sentMessages))
     ];
 
-    this.jumpToLatest();
+    this.jumpToLatestMessage();
     if (replica.needsCatchUp(id)) sync.scheduleCatchUp(id);
     if (this.sentMessages.length < DEFAULT_PAGE_SIZE) void this.loadOlder();
     void people.refreshPeople([
@@ -146,7 +146,7 @@ export class ChatTimeline {
     return this.sentMessages.find(isTarget);
   }
 
-  jumpToLatest(): void {
+  jumpToLatestMessage(): void {
     const conversation = this.services.replica.getConversation(
       this.conversationId
     );

@@ -36,7 +36,7 @@ export class FileCache {
   async fetchFile(file: FormFile): Promise<LocalFile> {
     if (!this.downloadsByFileId.has(file.id)) {
       const controller = new AbortController();
-      const completion = this.downloadIfMissing(file, controller.signal);
+      const completion = this.downloadMissingFile(file, controller.signal);
       this.downloadsByFileId.set(file.id, { completion, controller });
     }
     await this.downloadsByFileId.get(file.id)?.completion;
@@ -73,7 +73,7 @@ export class FileCache {
     await this.files.deleteFile(file);
   }
 
-  private async downloadIfMissing(
+  private async downloadMissingFile(
     file: FormFile,
     signal: AbortSignal
   ): Promise<void> {

@@ -21,7 +21,7 @@ export function registerRequestSender(
   api: ApiClient
 ): void {
   sendQueue.registerSender<QueuedRequest>("request", ({ route, input }) =>
-    api.callUntyped(route, input)
+    api.callUntypedRoute(route, input)
   );
 }
 

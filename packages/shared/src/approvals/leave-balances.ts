@@ -48,10 +48,10 @@ export type LeaveLedger = z.infer<typeof leaveLedgerSchema>;
 type LeaveAccount = Pick<LeaveLedger, "allowances" | "usage">;
 
 /** How many of a unit's people have each allowance in one year. */
-export const allowanceTallySchema = leaveAllowanceSchema
+export const allowanceCountSchema = leaveAllowanceSchema
   .pick({ kind: true, days: true })
   .extend({ memberCount: z.int() });
-export type AllowanceTally = z.infer<typeof allowanceTallySchema>;
+export type AllowanceCount = z.infer<typeof allowanceCountSchema>;
 
 export function getLocalYear(date: string): number {
   return Number(date.slice(0, 4));

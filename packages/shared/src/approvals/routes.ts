@@ -12,7 +12,7 @@ import {
 } from "./chains";
 import { delegationInputSchema, delegationsSchema } from "./deputies";
 import {
-  allowanceTallySchema,
+  allowanceCountSchema,
   leaveAllowanceSchema,
   leaveLedgerSchema
 } from "./leave-balances";
@@ -143,7 +143,7 @@ export const approvalsRoutes = defineRoutes("approvals", {
     query: z.object({
       year: z.coerce.number<number>().pipe(leaveAllowanceSchema.shape.fromYear)
     }),
-    response: createListSchema(allowanceTallySchema)
+    response: createListSchema(allowanceCountSchema)
   },
   setUnitLeaveAllowance: {
     summary: "Set one allowance for everyone now in a unit or below it",

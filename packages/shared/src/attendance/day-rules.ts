@@ -27,7 +27,7 @@ export interface DayPlan {
 }
 
 /** A punch, with the shift that was in force when it was made. */
-export interface PunchFacts {
+export interface PunchRecord {
   type: PunchType;
   atMs: number;
   shiftStartMs: number;
@@ -56,7 +56,7 @@ export function getDayAbsence(
 
 /** Lateness is measured in whole seconds, as the punch's time is displayed. */
 export function getPunchResult(
-  punch: PunchFacts,
+  punch: PunchRecord,
   plan: DayPlan,
   { morning, afternoon }: DayAbsence
 ): PunchResult {
@@ -94,7 +94,7 @@ function countAbsenceDays(
 export function computeDayFigures(
   plan: DayPlan,
   absence: DayAbsence,
-  punches: PunchFacts[],
+  punches: PunchRecord[],
   nowMs: number
 ): AttendanceTotals {
   const counted = findCountedPunches(
@@ -104,7 +104,7 @@ export function computeDayFigures(
     )
   );
   const hasResult = (
-    punch: PunchFacts | undefined,
+    punch: PunchRecord | undefined,
     result: PunchResult
   ): boolean =>
     punch !== undefined && getPunchResult(punch, plan, absence) === result;

@@ -40,7 +40,7 @@ export function isPlainMessage(input: SendMessageInput): boolean {
 }
 
 /** `now` must follow the server's clock. */
-export function canRecallMessage(
+export function isMessageRecallable(
   message: Message,
   userId: string,
   now: Date
@@ -63,7 +63,10 @@ export function assertRecallAllowed(
     throw createForbiddenError(
       `Message ${message.id} was not written by the caller`
     );
-  if (message.state !== "recalled" && !canRecallMessage(message, userId, now))
+  if (
+    message.state !== "recalled" &&
+    !isMessageRecallable(message, userId, now)
+  )
     throw new ApiError(
       409,
       "recall_window_passed",

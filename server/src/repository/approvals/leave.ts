@@ -1,6 +1,6 @@
 import {
   leaveKindSchema,
-  type AllowanceTally,
+  type AllowanceCount,
   type LeaveAllowance,
   type LeaveKind,
   type LeaveSpan
@@ -87,11 +87,11 @@ export async function upsertLeaveAllowances(
 }
 
 /** Counts the active users of a unit and its descendants, for every kind of leave. */
-export function selectAllowanceTallies(
+export function selectAllowanceCounts(
   database: Queryable,
   unitId: string,
   year: number
-): Promise<AllowanceTally[]> {
+): Promise<AllowanceCount[]> {
   return database.any(
     `WITH members AS (
        SELECT users.id FROM ${USERS_WITH_UNITS}

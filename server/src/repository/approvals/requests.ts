@@ -47,7 +47,7 @@ export function selectRequest(
   );
 }
 
-interface RequestAccessFacts {
+interface RequestAccessRow {
   type: RequestType;
   status: RequestStatus;
   applicantId: string;
@@ -56,12 +56,12 @@ interface RequestAccessFacts {
   hasReachedUser: boolean;
 }
 
-export function selectRequestAccessFacts(
+export function selectRequestAccess(
   database: Queryable,
   id: string,
   userId: string,
   now: Date
-): Promise<RequestAccessFacts | null> {
+): Promise<RequestAccessRow | null> {
   return database.oneOrNone(
     `SELECT request.type, request.status, request.applicant_id, units.path_ids AS applicant_unit_path_ids,
        EXISTS (

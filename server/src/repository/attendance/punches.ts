@@ -1,4 +1,4 @@
-import type { AttendanceRecord, PunchFacts } from "@chancery/shared";
+import type { AttendanceRecord, PunchRecord } from "@chancery/shared";
 import type { Queryable } from "../../db/database";
 import { buildEpochMsSql } from "./epoch";
 
@@ -9,19 +9,19 @@ export interface DateRangeFilter {
   to: string;
 }
 
-export type PunchFactsRow = PunchFacts &
+export type PunchRecordRow = PunchRecord &
   Pick<AttendanceRecord, "userId" | "date">;
 
-export type PunchRow = PunchFactsRow &
+export type PunchRow = PunchRecordRow &
   Pick<
     AttendanceRecord,
     "id" | "lat" | "lng" | "distanceM" | "reason" | "requestId"
   > & { timeZone: string };
 
-const FACT_COLUMNS = `user_id, date, type, in_range, is_mocked, ${buildEpochMsSql("at")} AS at_ms,
+const PUNCH_RECORD_COLUMNS = `user_id, date, type, in_range, is_mocked, ${buildEpochMsSql("at")} AS at_ms,
   ${buildEpochMsSql("shift_start_at")} AS shift_start_ms, ${buildEpochMsSql("shift_midday_at")} AS shift_midday_ms,
   ${buildEpochMsSql("shift_end_at")} AS shift_end_ms`;
-const PUNCH_COLUMNS = `${FACT_COLUMNS}, id, time_zone, lat, lng, distance_m, reason, request_id`;
+const PUNCH_COLUMNS = `${PUNCH_RECORD_COLUMNS}, id, time_zone, lat, lng, distance_m, reason, request_id`;
 const DATE_RANGE_CONDITION =
   "user_id = ANY($(userIds)::uuid[]) AND date BETWEEN $(from) AND $(to)";
 
@@ -71,12 +71,12 @@ export function selectPunches(
 }
 
 /** Only what totals need: a report reads no locations. */
-export function selectPunchFacts(
+export function selectPunchRecords(
   database: Queryable,
   filter: DateRangeFilter
-): Promise<PunchFactsRow[]> {
+): Promise<PunchRecordRow[]> {
   return database.any(
-    `SELECT ${FACT_COLUMNS} FROM attendance_punches WHERE ${DATE_RANGE_CONDITION}`,
+    `SELECT ${PUNCH_RECORD_COLUMNS} FROM attendance_punches WHERE ${DATE_RANGE_CONDITION}`,
     filter
   );
 }

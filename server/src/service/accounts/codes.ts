@@ -61,7 +61,7 @@ export async function enqueueAccountCodes(
     purpose,
     context.clock.now()
   );
-  await context.jobs.enqueueMany(
+  await context.jobs.enqueueJobs(
     transaction,
     userIds.length > 1 ? sendBulkAccountCodeJob : sendAccountCodeJob,
     requestIds.map(requestId => ({ requestId }))

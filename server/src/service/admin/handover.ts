@@ -8,7 +8,7 @@ import type { Actor, ServerContext } from "../../context";
 import { selectUnitsByHeadIds } from "../../repository/admin/units";
 import type { UnitRow } from "../../repository/directory/units";
 import {
-  handOverApprovalDuties,
+  transferApprovalDuties,
   previewApprovalHandover
 } from "../approvals/handover";
 import { listGroupTransfers } from "../chat/group_ownership";
@@ -40,7 +40,7 @@ export async function previewMemberHandover(
 }
 
 /** Whether the head was transferred to a unit that is neither within nor above `headedUnit`. */
-async function isTransferredAway(
+async function isInOtherBranch(
   { transaction, admin }: OrganizationChange,
   update: MemberUpdate,
   headedUnit: UnitRow
@@ -58,7 +58,7 @@ async function isTransferredAway(
 }
 
 /** A unit that is left without a head falls under the next head up. */
-async function handOverUnits(
+async function transferHeadedUnits(
   change: OrganizationChange,
   updates: MemberUpdate[],
   successor: User | null
@@ -73,14 +73,14 @@ async function handOverUnits(
       const isInScope = isInAdminScope(change.admin, unit.pathIds);
       if (endsApprovalDuties(update.previous, update.next))
         await replaceUnitHead(change, unit, isInScope ? successor : null);
-      else if (isInScope && (await isTransferredAway(change, update, unit)))
+      else if (isInScope && (await isInOtherBranch(change, update, unit)))
         await replaceUnitHead(change, unit, null);
     }
   }
 }
 
 /** Passes on the approval duties and units of members who can no longer hold them. */
-export async function handOverDuties(
+export async function transferDuties(
   change: OrganizationChange,
   updates: MemberUpdate[],
   successor: User | null
@@ -88,10 +88,10 @@ export async function handOverDuties(
   const { context, transaction, admin } = change;
   for (const { previous, next } of updates) {
     if (endsApprovalDuties(previous, next))
-      await handOverApprovalDuties(context, transaction, admin, {
+      await transferApprovalDuties(context, transaction, admin, {
         userId: next.id,
         successorId: successor?.id
       });
   }
-  await handOverUnits(change, updates, successor);
+  await transferHeadedUnits(change, updates, successor);
 }

@@ -18,7 +18,7 @@ import { rethrowLoginConflict } from "../accounts/login_conflicts";
 import { endSessions } from "../accounts/sessions";
 import { transferOwnedGroups } from "../chat/group_ownership";
 import { buildUserIndexFields } from "../directory/user_index";
-import { handOverDuties } from "./handover";
+import { transferDuties } from "./handover";
 import {
   describeMemberUpdate,
   hasChangedField,
@@ -138,7 +138,7 @@ export async function applyMemberEdits(
     await updateMembers(change, batch);
 
   // Successors are chosen after every row is written, so nothing passes to someone who is leaving too.
-  await handOverDuties(change, updates, successor);
+  await transferDuties(change, updates, successor);
   for (const update of updates) {
     if (hasChangedField(update, "status"))
       await applyStatusChange(change, update);

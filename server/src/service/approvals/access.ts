@@ -8,7 +8,7 @@ import type { Queryable, Transaction } from "../../db/database";
 import {
   lockRequest,
   selectRequest,
-  selectRequestAccessFacts
+  selectRequestAccess
 } from "../../repository/approvals/requests";
 import { isInAdminScope } from "../admin/scope";
 
@@ -18,18 +18,19 @@ export async function canReadApprovalRequest(
   actor: Actor,
   id: string
 ): Promise<boolean> {
-  const facts = await selectRequestAccessFacts(
+  const accessRow = await selectRequestAccess(
     database,
     id,
     actor.id,
     actor.authenticatedAt
   );
-  if (!facts) return false;
-  if (facts.applicantId === actor.id || facts.hasReachedUser) return true;
+  if (!accessRow) return false;
+  if (accessRow.applicantId === actor.id || accessRow.hasReachedUser)
+    return true;
   return (
-    facts.status !== "draft" &&
-    isVisibleToAdmins(facts.type) &&
-    isInAdminScope(actor, facts.applicantUnitPathIds)
+    accessRow.status !== "draft" &&
+    isVisibleToAdmins(accessRow.type) &&
+    isInAdminScope(actor, accessRow.applicantUnitPathIds)
   );
 }
 

@@ -2,7 +2,7 @@ import {
   computeLeaveBalance,
   getLocalYear,
   listWorkingHalfDays,
-  type AllowanceTally,
+  type AllowanceCount,
   type LeaveAllowance,
   type LeaveLedger,
   type List,
@@ -11,7 +11,7 @@ import {
 import type { Actor, ServerContext } from "../../context";
 import { runInTransaction } from "../../db/database";
 import {
-  selectAllowanceTallies,
+  selectAllowanceCounts,
   selectLeaveAllowances,
   selectLeaveReservations,
   upsertLeaveAllowances,
@@ -110,9 +110,9 @@ export async function listUnitAllowances(
   actor: Actor,
   unitId: string,
   year: number
-): Promise<List<AllowanceTally>> {
+): Promise<List<AllowanceCount>> {
   await requireAdministeredUnit(database, actor, unitId);
-  return { items: await selectAllowanceTallies(database, unitId, year) };
+  return { items: await selectAllowanceCounts(database, unitId, year) };
 }
 
 export function setUnitAllowance(

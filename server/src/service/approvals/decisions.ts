@@ -10,7 +10,7 @@ import type { Actor, ServerContext } from "../../context";
 import { runInTransaction, type Transaction } from "../../db/database";
 import {
   closeRequest,
-  selectRequestAccessFacts
+  selectRequestAccess
 } from "../../repository/approvals/requests";
 import {
   advanceToNextStep,
@@ -47,13 +47,13 @@ async function requireDecidableStep(
     : !hasDecidedStep(request, actor.id);
   if (step && isIntendedStep) return step;
 
-  const facts = await selectRequestAccessFacts(
+  const accessRow = await selectRequestAccess(
     transaction,
     request.id,
     actor.id,
     actor.authenticatedAt
   );
-  if (!facts?.hasReachedUser || request.applicantId === actor.id)
+  if (!accessRow?.hasReachedUser || request.applicantId === actor.id)
     throw createForbiddenError(
       `The caller is not an approver of request ${request.id}`
     );

@@ -110,7 +110,7 @@ async function listRequestCandidates(
     : listDefaultSuccessors(transaction, unit.id, userId);
 }
 
-async function handOverOpenSteps(
+async function transferOpenSteps(
   handover: Handover,
   candidatesInScope: UserSummary[]
 ): Promise<void> {
@@ -133,7 +133,7 @@ async function handOverOpenSteps(
 }
 
 /** Limited to the admin's scope, so that naming a successor grants no authority beyond it. */
-async function handOverStandingRoles(
+async function transferApproverRoles(
   { context, transaction, actor, userId }: Handover,
   successor: UserSummary
 ): Promise<void> {
@@ -180,7 +180,7 @@ async function endDelegations({
 }
 
 /** Call under `lockOrganization` when a user is disabled or loses the approver role. */
-export async function handOverApprovalDuties(
+export async function transferApprovalDuties(
   context: ServerContext,
   transaction: Transaction,
   actor: Actor,
@@ -196,7 +196,7 @@ export async function handOverApprovalDuties(
     ...(await listDefaultSuccessors(transaction, unitId, userId))
   ];
   const handover = { context, transaction, actor, userId };
-  await handOverOpenSteps(handover, candidates);
-  if (candidates[0]) await handOverStandingRoles(handover, candidates[0]);
+  await transferOpenSteps(handover, candidates);
+  if (candidates[0]) await transferApproverRoles(handover, candidates[0]);
   await endDelegations(handover);
 }

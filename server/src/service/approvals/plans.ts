@@ -31,20 +31,20 @@ export async function resolveApprovalPlans(
     applicant.unitId
   );
   const heads = await selectHeads(database, applicant.unitId);
-  const superiors = [
+  const ancestorHeads = [
     ...new Map(heads.map(head => [head.id, head])).values()
   ].filter(head => head.id !== applicant.id);
 
   function getApprover(step: ChainStepRow): UserSummary | null {
     if (step.headLevel === null) return step.assignee;
     // A level above the top of the organization resolves to the topmost head.
-    return superiors[step.headLevel - 1] ?? heads.at(-1) ?? null;
+    return ancestorHeads[step.headLevel - 1] ?? heads.at(-1) ?? null;
   }
 
   function buildPlan(type: RequestType): ApprovalPlan {
     return {
       applicantId: applicant.id,
-      nearestHead: superiors[0] ?? null,
+      nearestHead: ancestorHeads[0] ?? null,
       steps: chainSteps
         .filter(step => step.type === type)
         .map(step => ({

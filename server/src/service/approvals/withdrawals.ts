@@ -27,7 +27,7 @@ async function lockOwnRequest(
   return request;
 }
 
-async function closeAsWithdrawn(
+async function closeWithdrawnRequest(
   context: ServerContext,
   transaction: Transaction,
   request: ApprovalRequest
@@ -51,7 +51,7 @@ export function withdrawRequest(
         "request_not_withdrawable",
         `The first step of request ${id} is not pending`
       );
-    return closeAsWithdrawn(context, transaction, request);
+    return closeWithdrawnRequest(context, transaction, request);
   });
 }
 
@@ -73,6 +73,6 @@ export function cancelRequest(
       requestId: id,
       userId: actor.id
     });
-    return closeAsWithdrawn(context, transaction, request);
+    return closeWithdrawnRequest(context, transaction, request);
   });
 }

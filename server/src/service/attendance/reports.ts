@@ -16,7 +16,7 @@ import {
 import type { Actor, ServerContext } from "../../context";
 import type { Queryable } from "../../db/database";
 import { selectAbsences } from "../../repository/attendance/absences";
-import { selectPunchFacts } from "../../repository/attendance/punches";
+import { selectPunchRecords } from "../../repository/attendance/punches";
 import {
   canSeeLocations,
   isHeadOfAnyUnit,
@@ -81,7 +81,7 @@ async function computeRows(
   );
   const [getSchedule, punches, absences] = await Promise.all([
     loadSchedules(database, filter.userIds),
-    selectPunchFacts(database, filter),
+    selectPunchRecords(database, filter),
     selectAbsences(database, filter)
   ]);
   const punchesByUserId = groupBy(punches, punch => punch.userId);

@@ -16,7 +16,7 @@ import {
 import { createSpan, getOccurrenceTimes, listOccurrences } from "./occurrences";
 
 /** How far ahead a file lists what no rule can express. */
-const HORIZON_YEARS = 10;
+const MAX_EXPANSION_YEARS = 10;
 const LONGEST_MONTH_DAYS = 31;
 
 interface IcsSeries {
@@ -75,10 +75,11 @@ export function convertToIcsSeries(series: EventRow, now: Date): IcsSeries {
   const { firstDate, repeatUntil, startMinute } = series;
   // ical-generator writes neither a TZID nor a VTIMEZONE for the name "UTC".
   const timeZone = series.timeZone === "UTC" ? "Etc/UTC" : series.timeZone;
-  const horizonYear =
-    Math.max(getLocalYear(firstDate), now.getUTCFullYear()) + HORIZON_YEARS;
+  const lastExpandedYear =
+    Math.max(getLocalYear(firstDate), now.getUTCFullYear()) +
+    MAX_EXPANSION_YEARS;
   const lastYear = Math.min(
-    horizonYear,
+    lastExpandedYear,
     repeatUntil ? getLocalYear(repeatUntil) : Infinity
   );
   const zoneHistory = scanZoneHistory(

@@ -40,7 +40,7 @@ export function deliverMessage(
 }
 
 /** Acknowledges a retry again. Returns the refusal if the id belongs to a different message. */
-export function answerRepeatedMessage(
+export function acknowledgeRepeatedMessage(
   { session, input }: SocketRequest<SendMessageInput>,
   knownMessage: KnownMessage
 ): ApiError | null {

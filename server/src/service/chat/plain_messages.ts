@@ -8,7 +8,7 @@ import {
 import type { BatchErrors } from "../../websocket/batch_lanes";
 import type { SocketRequest } from "../../websocket/socket_connection";
 import { buildSearchVector } from "../search/tokenizer";
-import { answerRepeatedMessage, deliverMessage } from "./delivery";
+import { acknowledgeRepeatedMessage, deliverMessage } from "./delivery";
 
 type SendRequest = SocketRequest<SendMessageInput>;
 
@@ -25,7 +25,7 @@ function convertToNewMessage({ session, input }: SendRequest): NewMessage {
 }
 
 /** Each of `requests` has a known id, or else a sender who is not a member. */
-async function answerSkippedRequests(
+async function resolveSkippedRequests(
   { database }: ServerContext,
   requests: SendRequest[]
 ): Promise<BatchErrors<SendRequest>> {
@@ -40,7 +40,7 @@ async function answerSkippedRequests(
       ({ id }) => id === request.input.id
     );
     const error = knownMessage
-      ? answerRepeatedMessage(request, knownMessage)
+      ? acknowledgeRepeatedMessage(request, knownMessage)
       : createNotFoundError("Conversation", request.input.conversationId);
     if (error) errors.set(request, error);
   }
@@ -69,5 +69,5 @@ export async function sendPlainMessages(
     skippedRequests.delete(request);
     deliverMessage(context.hub, request.session, message, memberIds);
   }
-  return answerSkippedRequests(context, [...skippedRequests]);
+  return resolveSkippedRequests(context, [...skippedRequests]);
 }

@@ -19,7 +19,7 @@ import {
 import type { SocketRequest } from "../../websocket/socket_connection";
 import { buildSearchVector } from "../search/tokenizer";
 import { requireVisibleMessage } from "./access";
-import { answerRepeatedMessage, deliverMessage } from "./delivery";
+import { acknowledgeRepeatedMessage, deliverMessage } from "./delivery";
 import { resolveMessageContent } from "./message_content";
 
 type SendRequest = SocketRequest<SendMessageInput>;
@@ -127,7 +127,7 @@ export async function sendRichMessage(
       );
       const [knownMessage] = await selectKnownMessages(transaction, [input.id]);
       if (knownMessage) {
-        const error = answerRepeatedMessage(request, knownMessage);
+        const error = acknowledgeRepeatedMessage(request, knownMessage);
         if (error) throw error;
         return;
       }

@@ -46,7 +46,7 @@ export async function queueDocumentConversion(
   const jobType = isOfficeDocument(name)
     ? convertOfficeDocumentJob
     : convertDocumentJob;
-  await jobs.enqueue(transaction, jobType, { sha256 });
+  await jobs.enqueueJob(transaction, jobType, { sha256 });
 }
 
 function saveResult(
@@ -92,7 +92,7 @@ function runConversion(context: ServerContext, sha256: string): Promise<void> {
 }
 
 /** A fault of the document is saved as its result. Any other error propagates, so that the job is retried. */
-async function convertAndSave(
+async function convertAndSaveDocument(
   context: ServerContext,
   sha256: string
 ): Promise<void> {
@@ -112,7 +112,7 @@ async function convertAndSave(
 }
 
 /** Returns the stored result, after starting or joining a conversion if there is none. Null if the blob is gone. */
-export async function ensureConverted(
+export async function ensureConversion(
   context: ServerContext,
   sha256: string
 ): Promise<DocumentRecord | null> {
@@ -122,7 +122,7 @@ export async function ensureConverted(
   if (document && !isOutdated) return document;
 
   if (!activeConversions.has(sha256)) {
-    const conversion = convertAndSave(context, sha256).finally(() =>
+    const conversion = convertAndSaveDocument(context, sha256).finally(() =>
       activeConversions.delete(sha256)
     );
     activeConversions.set(sha256, conversion);
@@ -140,6 +140,6 @@ export async function queueOutdatedDocuments({
   if (converter.libreOfficePath === null) return;
   await runInTransaction(database, async transaction => {
     const payloads = await selectDocumentsAwaitingLibreOffice(transaction);
-    await jobs.enqueueMany(transaction, convertOfficeDocumentJob, payloads);
+    await jobs.enqueueJobs(transaction, convertOfficeDocumentJob, payloads);
   });
 }

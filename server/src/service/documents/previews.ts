@@ -18,7 +18,7 @@ import {
 import type { DocumentLayout, RenderPageInput } from "../../converter/tasks";
 import type { ConvertedDocument } from "../../repository/documents/documents";
 import type { StoredFile } from "../files/blobs";
-import { ensureConverted, PAGE_VARIANTS } from "./conversion";
+import { ensureConversion, PAGE_VARIANTS } from "./conversion";
 import { createPreviewError, rethrowAsPreviewError } from "./preview_errors";
 import { runWithLocalCopy } from "./worker_files";
 
@@ -42,8 +42,8 @@ async function requirePages(
   { sha256, name }: StoredFile
 ): Promise<ConvertedDocument> {
   if (!isPreviewable(name)) throw createPreviewError("unsupported");
-  context.converter.renderPool.warmUp();
-  const document = await ensureConverted(context, sha256);
+  context.converter.renderPool.startWorkers();
+  const document = await ensureConversion(context, sha256);
   if (!document) throw new ApiError(404, "not_found", "The file was deleted");
   if (document.layout === null) throw createPreviewError(document.textStatus);
   // Content without a known signature is read as text, which is right only for a text file.

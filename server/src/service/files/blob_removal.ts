@@ -24,7 +24,7 @@ export function releaseBlobs(
   transaction: Transaction,
   hashes: string[]
 ): Promise<void> {
-  return jobs.enqueueMany(
+  return jobs.enqueueJobs(
     transaction,
     removeBlobJob,
     [...new Set(hashes)].map(sha256 => ({ sha256 }))
@@ -47,8 +47,8 @@ export async function removeBlobIfUnreferenced(
   }
   await runInTransaction(database, async transaction => {
     await lockBlobBytes(transaction, sha256);
-    const uploadedAgain = await selectBlobForReference(transaction, sha256);
-    if (!uploadedAgain) await blobStore.deleteVariants(sha256);
+    const reuploadedBlob = await selectBlobForReference(transaction, sha256);
+    if (!reuploadedBlob) await blobStore.deleteVariants(sha256);
   });
 }
 

@@ -20,9 +20,9 @@ function assertDraftWritable(
   version: MailDraftVersion
 ): void {
   if (state === "sent") throw createAlreadySentError(id);
-  const isChangedElsewhere =
+  const hasConflictingRevision =
     writerId !== version.writerId && revision !== version.baseRevision;
-  if (state === "discarded" || isChangedElsewhere)
+  if (state === "discarded" || hasConflictingRevision)
     throw new ApiError(
       409,
       "mail_draft_conflict",

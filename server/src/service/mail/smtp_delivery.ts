@@ -36,7 +36,7 @@ export async function queueSmtpCopies(
     batchIds => ({ mailId, recipientIds: batchIds })
   );
   await insertPendingRecipients(transaction, { mailId, recipientIds });
-  await jobs.enqueueMany(transaction, sendSmtpCopyJob, batches);
+  await jobs.enqueueJobs(transaction, sendSmtpCopyJob, batches);
 }
 
 function isContentRefusal({ command, responseCode = 0 }: SmtpError): boolean {

@@ -10,7 +10,7 @@ import type { Actor } from "../../context";
 import type { Queryable } from "../../db/database";
 import { selectMembersByLogins } from "../../repository/admin/members";
 import type { StaffFile } from "../../spreadsheets/read_staff_file";
-import { cleanCellText } from "../../spreadsheets/sheet_rows";
+import { normalizeCellText } from "../../spreadsheets/sheet_rows";
 import type { StaffRow, StaffRowError } from "../../spreadsheets/staff_rows";
 import { findMemberConflicts } from "../admin/member_conflicts";
 import {
@@ -45,7 +45,7 @@ function createRowError(
 
 /** Keeps the stored text if the cell differs from it only by what reading a cell normalizes. */
 function mergeText(storedText: string, cellText = storedText): string {
-  return cellText === storedText || cellText === cleanCellText(storedText)
+  return cellText === storedText || cellText === normalizeCellText(storedText)
     ? storedText
     : cellText;
 }

@@ -9,7 +9,7 @@ import type { Actor } from "../../context";
 import type { Queryable } from "../../db/database";
 import { selectSubtreeUnits } from "../../repository/admin/units";
 import type { UnitRow } from "../../repository/directory/units";
-import { cleanCellText } from "../../spreadsheets/sheet_rows";
+import { normalizeCellText } from "../../spreadsheets/sheet_rows";
 import { requireAdministeredUnit } from "../admin/scope";
 
 /** `path` is relative to the admin's unit. */
@@ -20,7 +20,7 @@ function buildPathKey(names: string[]): string {
 }
 
 /** Also ignores character width, the style of apostrophes, and a full stop after a name. */
-function buildLoosePathKey(names: string[]): string {
+function buildNormalizedPathKey(names: string[]): string {
   return buildPathKey(
     names.map(name =>
       name
@@ -38,7 +38,7 @@ export class UnitPathIndex {
   /** Parents precede their children. */
   readonly plannedUnits: PlannedUnit[] = [];
   private readonly idsByPathKey = new Map<string, string>();
-  private readonly idsByLoosePathKey = new Map<string, string>();
+  private readonly idsByNormalizedPathKey = new Map<string, string>();
   /** From the root down to the admin's unit. */
   private readonly ownNames: string[];
 
@@ -46,10 +46,12 @@ export class UnitPathIndex {
     private readonly ownUnit: UnitRow,
     subtree: UnitRow[]
   ) {
-    this.ownNames = ownUnit.path.split(UNIT_PATH_SEPARATOR).map(cleanCellText);
+    this.ownNames = ownUnit.path
+      .split(UNIT_PATH_SEPARATOR)
+      .map(normalizeCellText);
     for (const { id, name, path } of subtree) {
       const names = path.split(UNIT_PATH_SEPARATOR).slice(this.ownNames.length);
-      this.addPath(names.map(cleanCellText), id);
+      this.addPath(names.map(normalizeCellText), id);
       this.pathsById.set(id, names.join(UNIT_PATH_SEPARATOR) || name);
     }
   }
@@ -79,13 +81,13 @@ export class UnitPathIndex {
 
   private addPath(names: string[], unitId: string): void {
     this.idsByPathKey.set(buildPathKey(names), unitId);
-    this.idsByLoosePathKey.set(buildLoosePathKey(names), unitId);
+    this.idsByNormalizedPathKey.set(buildNormalizedPathKey(names), unitId);
   }
 
   private findUnitId(names: string[]): string | undefined {
     return (
       this.idsByPathKey.get(buildPathKey(names)) ??
-      this.idsByLoosePathKey.get(buildLoosePathKey(names))
+      this.idsByNormalizedPathKey.get(buildNormalizedPathKey(names))
     );
   }
 

@@ -14,13 +14,13 @@ export function useDiscardGuard(
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
 
-  async function confirmAndLeave(action: NavigationAction): Promise<void> {
+  async function confirmNavigation(action: NavigationAction): Promise<void> {
     if (isSavingRef?.current || (await confirmDiscard()))
       navigation.dispatch(action);
   }
 
   usePreventRemove(
     hasUnsavedChanges,
-    ({ data }) => void confirmAndLeave(data.action)
+    ({ data }) => void confirmNavigation(data.action)
   );
 }

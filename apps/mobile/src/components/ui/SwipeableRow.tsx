@@ -54,7 +54,7 @@ export function SwipeableRow({
 
   useEffect(() => translateX.set(0), [itemId, translateX]);
 
-  function animateTo(offset: number): void {
+  function animateOffset(offset: number): void {
     "worklet";
     translateX.set(
       withTiming(offset, TIMING, isFinished => {
@@ -77,7 +77,7 @@ export function SwipeableRow({
     )
     .onEnd(({ velocityX }) => {
       const projectedOffset = translateX.get() + velocityX / 10;
-      animateTo(projectedOffset < openOffset / 2 ? openOffset : 0);
+      animateOffset(projectedOffset < openOffset / 2 ? openOffset : 0);
     });
 
   return (
@@ -89,7 +89,7 @@ export function SwipeableRow({
               key={action.label}
               {...action}
               onPress={() => {
-                animateTo(0);
+                animateOffset(0);
                 return action.onPress();
               }}
             />
@@ -105,7 +105,7 @@ export function SwipeableRow({
             <Pressable
               role="button"
               aria-label={t("common.close")}
-              onPress={() => animateTo(0)}
+              onPress={() => animateOffset(0)}
               style={StyleSheet.absoluteFill}
             />
           )}

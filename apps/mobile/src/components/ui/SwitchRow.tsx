@@ -4,8 +4,8 @@ import Animated, { useReducedMotion } from "react-native-reanimated";
 import { createStyles, durationsMs, radius } from "../../styles";
 import { Row, type RowProps } from "./Row";
 
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 18;
+const THUMB_DIAMETER = 24;
+const THUMB_ON_OFFSET = 18;
 const TRACK_PADDING = 3;
 
 export interface SwitchRowProps extends Pick<
@@ -36,7 +36,7 @@ export function SwitchRow({
             style={[
               styles.thumb,
               {
-                transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+                transform: [{ translateX: isOn ? THUMB_ON_OFFSET : 0 }],
                 transitionProperty: "transform",
                 transitionDuration: isMotionReduced ? 0 : durationsMs.press
               }
@@ -50,15 +50,15 @@ export function SwitchRow({
 
 const useStyles = createStyles(({ colors }) => ({
   track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    width: THUMB_DIAMETER + THUMB_ON_OFFSET + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: radius.full,
     backgroundColor: colors.controlOff
   },
   trackOn: { backgroundColor: colors.accentFill },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    width: THUMB_DIAMETER,
+    height: THUMB_DIAMETER,
     borderRadius: radius.full,
     backgroundColor: colors.onAccent
   }

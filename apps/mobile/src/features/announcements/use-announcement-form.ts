@@ -69,7 +69,7 @@ export function useAnnouncementForm(
     onPublished(fields.id);
   }
 
-  async function confirmAndSubmit(): Promise<boolean> {
+  async function confirmPublication(): Promise<boolean> {
     // Submitting invalid values only shows their errors.
     if (!formSchema.safeParse(form.getValues()).success) return form.submit();
     const isConfirmed = await confirm({
@@ -80,5 +80,5 @@ export function useAnnouncementForm(
     return isConfirmed && form.submit();
   }
 
-  return { ...form, submit: confirmAndSubmit };
+  return { ...form, submit: confirmPublication };
 }

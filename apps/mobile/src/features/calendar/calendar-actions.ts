@@ -3,7 +3,7 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { useAppNavigation } from "../../navigation";
 import type { PersonAction } from "../directory";
 
-export const meetPersonAction: PersonAction = {
+export const scheduleMeetingAction: PersonAction = {
   labelKey: "calendar.scheduleMeeting",
   icon: CalendarPlus,
   useHandler() {

@@ -1,7 +1,7 @@
 import type { User } from "@chancery/shared";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
-import { meetPersonAction, viewCalendarAction } from "../calendar";
+import { scheduleMeetingAction, viewCalendarAction } from "../calendar";
 import { messagePersonAction } from "../chat";
 import { mailPersonAction } from "../mail";
 
@@ -16,6 +16,6 @@ export interface PersonAction {
 export const personActions: PersonAction[] = [
   messagePersonAction,
   mailPersonAction,
-  meetPersonAction,
+  scheduleMeetingAction,
   viewCalendarAction
 ];

@@ -16,12 +16,15 @@ type CommandName = "renameItem" | "moveItem" | "trashItem" | "sendToChat";
 type ItemCommands = Record<CommandName, (item: DriveItem) => Promise<void>>;
 
 /** A file's extension decides how it opens, so a new name without a known one keeps the old one. */
-function keepExtension({ name, isFolder }: DriveItem, newName: string): string {
-  const losesType =
+function preserveExtension(
+  { name, isFolder }: DriveItem,
+  newName: string
+): string {
+  const lacksKnownExtension =
     !isFolder &&
     getFileKind(name) !== "other" &&
     getFileKind(newName) === "other";
-  return losesType ? `${newName}.${getFileExtension(name)}` : newName;
+  return lacksKnownExtension ? `${newName}.${getFileExtension(name)}` : newName;
 }
 
 export function useItemCommands(): ItemCommands {
@@ -47,7 +50,7 @@ export function useItemCommands(): ItemCommands {
         onSubmit: name =>
           updateItem.mutateAsync({
             params: { id: item.id },
-            body: { name: keepExtension(item, name) }
+            body: { name: preserveExtension(item, name) }
           })
       });
     },

@@ -36,7 +36,7 @@ export function useMailActions(onDone?: () => void): MailActionFactories {
     onDone?.();
   }
 
-  async function deletePermanently(ids: string[]): Promise<void> {
+  async function purgeMails(ids: string[]): Promise<void> {
     const isConfirmed = await confirm({
       title: t("mail.deleteTitle", { count: ids.length }),
       message: t("mail.deleteMessage"),
@@ -78,7 +78,7 @@ export function useMailActions(onDone?: () => void): MailActionFactories {
       label: t("mail.deletePermanently"),
       icon: Trash,
       tone: "danger",
-      onPress: () => deletePermanently(ids)
+      onPress: () => purgeMails(ids)
     })
   };
 }

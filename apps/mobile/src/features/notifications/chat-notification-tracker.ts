@@ -27,15 +27,19 @@ export class ChatNotificationTracker {
   }
 
   /** Reports each chat whose tracked message is read on any device, recalled, or lost by leaving the chat. */
-  subscribeToObsolete(listener: (conversationId: string) => void): Unsubscribe {
+  subscribeToObsoleteRecords(
+    listener: (conversationId: string) => void
+  ): Unsubscribe {
     // The session starts before the screens mount, so it may have caught up already.
-    this.releaseObsolete(listener);
+    this.deleteObsoleteRecords(listener);
     return this.chat.conversationStore.subscribe(() =>
-      this.releaseObsolete(listener)
+      this.deleteObsoleteRecords(listener)
     );
   }
 
-  private releaseObsolete(listener: (conversationId: string) => void): void {
+  private deleteObsoleteRecords(
+    listener: (conversationId: string) => void
+  ): void {
     const conversationsById = this.chat.conversationStore.getState();
     for (const { conversationId, seq } of this.records.listRecords()) {
       const conversation = conversationsById[conversationId];

@@ -21,7 +21,7 @@ function useChatNotificationTracker(): ChatNotificationTracker {
   const [tracker] = useState(() => new ChatNotificationTracker(session));
   useEffect(
     () =>
-      tracker.subscribeToObsolete(recordId => {
+      tracker.subscribeToObsoleteRecords(recordId => {
         notifications
           .cancelNotification(getNotificationId({ category: "chat", recordId }))
           .catch(error => crashReporter.reportError(error));

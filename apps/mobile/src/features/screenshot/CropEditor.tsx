@@ -7,7 +7,7 @@ import { createStyles, radius } from "../../styles";
 import {
   applyDrag,
   computeFittedSize,
-  GRAB_DISTANCE,
+  EDGE_HIT_SLOP,
   type Point,
   type Size
 } from "./crop-geometry";
@@ -38,8 +38,8 @@ export function CropEditor(props: CropEditorProps): ReactNode {
     <View
       onLayout={({ nativeEvent: { layout } }) =>
         setContainerSize({
-          width: layout.width - 2 * GRAB_DISTANCE,
-          height: layout.height - 2 * GRAB_DISTANCE
+          width: layout.width - 2 * EDGE_HIT_SLOP,
+          height: layout.height - 2 * EDGE_HIT_SLOP
         })
       }
       style={styles.container}
@@ -69,7 +69,7 @@ function CropSurface({
   }: GestureResponderEvent): void {
     dragRef.current = {
       initialRegion: region,
-      from: { x: locationX - GRAB_DISTANCE, y: locationY - GRAB_DISTANCE },
+      from: { x: locationX - EDGE_HIT_SLOP, y: locationY - EDGE_HIT_SLOP },
       pageFrom: { x: pageX, y: pageY },
       hasMoved: false
     };
@@ -150,7 +150,7 @@ function CropBox({
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, alignItems: "center", justifyContent: "center" },
   // "box-only" makes each touch's location relative to this view.
-  surface: { padding: GRAB_DISTANCE, pointerEvents: "box-only" },
+  surface: { padding: EDGE_HIT_SLOP, pointerEvents: "box-only" },
   scrim: { ...StyleSheet.absoluteFill, borderColor: colors.pictureScrim },
   box: { position: "absolute", borderWidth: 2, borderColor: colors.accent },
   handle: {

@@ -3,7 +3,7 @@ import type { CropRegion } from "../../platform";
 export const FULL_REGION: CropRegion = { x: 0, y: 0, width: 1, height: 1 };
 
 /** In points: how far from an edge a touch still grabs it, and the box's smallest side. */
-export const GRAB_DISTANCE = 22;
+export const EDGE_HIT_SLOP = 22;
 const MIN_SIDE = 32;
 
 export interface Point {
@@ -33,37 +33,39 @@ interface Axis {
 
 type Interval = [start: number, end: number];
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
-function findGrabbedEdge({ start, end, from }: Axis): "start" | "end" | null {
+function findHitEdge({ start, end, from }: Axis): "start" | "end" | null {
   // The middle third of a small box stays available for moving it.
-  const innerDistance = Math.min(GRAB_DISTANCE, (end - start) / 3);
+  const innerDistance = Math.min(EDGE_HIT_SLOP, (end - start) / 3);
   if (from <= start + innerDistance) return "start";
   return from >= end - innerDistance ? "end" : null;
 }
 
-function touchesBox({ start, end, from }: Axis): boolean {
-  return from >= start - GRAB_DISTANCE && from <= end + GRAB_DISTANCE;
+function isWithinHitArea({ start, end, from }: Axis): boolean {
+  return from >= start - EDGE_HIT_SLOP && from <= end + EDGE_HIT_SLOP;
 }
 
 function drawInterval({ from, to, limit }: Axis): Interval {
-  const start = clamp(Math.min(from, to), 0, limit - MIN_SIDE);
-  return [start, clamp(Math.max(from, to), start + MIN_SIDE, limit)];
+  const start = clampNumber(Math.min(from, to), 0, limit - MIN_SIDE);
+  return [start, clampNumber(Math.max(from, to), start + MIN_SIDE, limit)];
 }
 
 function moveInterval({ start, end, from, to, limit }: Axis): Interval {
-  const distance = clamp(to - from, -start, limit - end);
+  const distance = clampNumber(to - from, -start, limit - end);
   return [start + distance, end + distance];
 }
 
 function resizeInterval(axis: Axis): Interval {
   const { start, end, from, to, limit } = axis;
-  const edge = findGrabbedEdge(axis);
+  const edge = findHitEdge(axis);
   return [
-    edge === "start" ? clamp(start + to - from, 0, end - MIN_SIDE) : start,
-    edge === "end" ? clamp(end + to - from, start + MIN_SIDE, limit) : end
+    edge === "start"
+      ? clampNumber(start + to - from, 0, end - MIN_SIDE)
+      : start,
+    edge === "end" ? clampNumber(end + to - from, start + MIN_SIDE, limit) : end
   ];
 }
 
@@ -75,8 +77,8 @@ function selectOperation(
   region: CropRegion,
   axes: Axis[]
 ): (axis: Axis) => Interval {
-  if (!axes.every(touchesBox)) return drawInterval;
-  if (axes.some(findGrabbedEdge)) return resizeInterval;
+  if (!axes.every(isWithinHitArea)) return drawInterval;
+  if (axes.some(findHitEdge)) return resizeInterval;
   return isFullRegion(region) ? drawInterval : moveInterval;
 }
 

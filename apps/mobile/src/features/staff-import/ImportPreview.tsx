@@ -36,7 +36,7 @@ export function ImportPreview({
   const changeCount =
     result?.errorCount === 0 ? result.created + result.updated : 0;
 
-  async function confirmAndApply(): Promise<void> {
+  async function confirmImport(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("staffImport.confirmTitle", { count: changeCount }),
       message: t(
@@ -59,7 +59,7 @@ export function ImportPreview({
         changeCount > 0 ? (
           <Button
             label={t("staffImport.apply", { count: changeCount })}
-            onPress={confirmAndApply}
+            onPress={confirmImport}
           />
         ) : (
           <Button

@@ -34,13 +34,13 @@ export class ExclusiveOutput {
     const previousRun = this.lastRun;
     const run = runDeviceCall(this.ability, async () => {
       await previousRun;
-      await this.runUntilEnd(task, controller.signal);
+      await this.runTaskUntilEnd(task, controller.signal);
     }).finally(() => signal?.removeEventListener("abort", abortTask));
     this.lastRun = run.catch(() => undefined);
     return run;
   }
 
-  private async runUntilEnd(
+  private async runTaskUntilEnd(
     task: OutputTask,
     signal: AbortSignal
   ): Promise<void> {

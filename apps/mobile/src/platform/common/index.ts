@@ -3,7 +3,7 @@ export * from "./crop-region";
 export * from "./device-info";
 export * from "./exclusive-output";
 export * from "./file-names";
-export * from "./import-all";
+export * from "./import-sources";
 export * from "./links";
 export * from "./redact-error";
 export * from "./tap-dispatcher";

@@ -6,7 +6,7 @@ import {
   types,
   type DocumentPickerResponse
 } from "@react-native-documents/picker";
-import { importAll } from "../common/import-all";
+import { importSources } from "../common/import-sources";
 import { runDeviceCall } from "../device-error";
 import {
   UNKNOWN_MIME,
@@ -50,7 +50,7 @@ async function pickDocuments({
           : [types.allFiles]
     })
   );
-  return importAll(privateFiles, documents, importDocument);
+  return importSources(privateFiles, documents, importDocument);
 }
 
 export const documentPicker: DocumentPicker = {

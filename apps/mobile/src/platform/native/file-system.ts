@@ -46,7 +46,7 @@ export async function createTemporaryPath(): Promise<string> {
 }
 
 /** Deletes whatever `action` leaves at the path, so that a failure leaves no partial file. */
-export async function withTemporaryPath<Result>(
+export async function runWithTemporaryPath<Result>(
   action: (path: string) => Promise<Result>
 ): Promise<Result> {
   const path = await createTemporaryPath();

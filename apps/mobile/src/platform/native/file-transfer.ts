@@ -5,7 +5,7 @@ import BlobUtil, {
 } from "react-native-blob-util";
 import { DeviceError } from "../device-error";
 import { UNKNOWN_MIME } from "../files";
-import { getFilePath, importFile, withTemporaryPath } from "./file-system";
+import { getFilePath, importFile, runWithTemporaryPath } from "./file-system";
 
 export const TRANSFER_IDLE_TIMEOUT_MS = 120_000;
 
@@ -83,7 +83,7 @@ async function verifyDownloadSize(
 
 export function downloadFile(request: TransferRequest): Promise<HttpResponse> {
   const { url, headers, file } = request;
-  return withTemporaryPath(async path => {
+  return runWithTemporaryPath(async path => {
     const response = await runTransfer(request, "progress", () =>
       BlobUtil.config({ ...REQUEST_CONFIG, path }).fetch("GET", url, headers)
     );

@@ -3,7 +3,7 @@ import BlobUtil from "react-native-blob-util";
 import { toByteArray } from "react-native-quick-base64";
 import { createHash, createHmac } from "react-native-quick-crypto";
 import { DeviceError } from "../device-error";
-import { getFilePath, withTemporaryPath } from "./file-system";
+import { getFilePath, runWithTemporaryPath } from "./file-system";
 
 export const HASH_CHUNK_BYTES = 2 * 1024 * 1024;
 
@@ -13,7 +13,7 @@ function readRange(
   start: number,
   end: number
 ): Promise<Uint8Array> {
-  return withTemporaryPath(async chunkPath => {
+  return runWithTemporaryPath(async chunkPath => {
     await BlobUtil.fs.slice(path, chunkPath, start, end);
     const bytes = toByteArray(
       String(await BlobUtil.fs.readFile(chunkPath, "base64"))

@@ -21,7 +21,7 @@ import {
   deletePath,
   getFilePath,
   importFile,
-  withTemporaryPath
+  runWithTemporaryPath
 } from "./file-system";
 
 type ImageFormat = "jpg" | "png";
@@ -76,7 +76,7 @@ async function compressPhoto(
 export function importPhoto(asset: Asset): Promise<LocalImage> {
   const originalPath = getAssetPath(asset);
   const format = asset.type === "image/png" ? "png" : "jpg";
-  return withTemporaryPath(async path => {
+  return runWithTemporaryPath(async path => {
     await fs.writeFile(
       path,
       await compressPhoto(originalPath, format),

@@ -5,7 +5,7 @@ import {
   type Asset,
   type ImagePickerResponse
 } from "react-native-image-picker";
-import { importAll } from "../common/import-all";
+import { importSources } from "../common/import-sources";
 import { DeviceError, runDeviceCall } from "../device-error";
 import {
   MAX_PHOTO_EDGE_PIXELS,
@@ -60,7 +60,7 @@ async function pickFromLibrary({
   );
   // Android's picker ignores `selectionLimit` before Android 13.
   const assets = getAssets("photos", response).slice(0, maxCount);
-  return importAll(privateFiles, assets, (asset): Promise<LocalMedia> =>
+  return importSources(privateFiles, assets, (asset): Promise<LocalMedia> =>
     asset.type?.startsWith("video/")
       ? importVideo(asset, videoOptions)
       : importPhoto(asset)

@@ -56,8 +56,8 @@ async function startRecording(
   }
 
   return {
-    finish: () => runDeviceCall("microphone", finishRecording),
-    discard: () => runDeviceCall("microphone", discardRecording)
+    finishRecording: () => runDeviceCall("microphone", finishRecording),
+    discardRecording: () => runDeviceCall("microphone", discardRecording)
   };
 }
 

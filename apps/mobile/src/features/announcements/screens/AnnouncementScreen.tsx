@@ -70,7 +70,7 @@ function WithdrawButton({
   const withdrawAnnouncement = useApiMutation("withdrawAnnouncement");
   const isOwn = useCurrentUser().id === announcement.authorId;
 
-  async function confirmAndWithdraw(): Promise<void> {
+  async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("announcements.withdrawTitle"),
       message: t("announcements.withdrawMessage"),
@@ -88,7 +88,7 @@ function WithdrawButton({
       variant="danger"
       icon={Undo2}
       label={t("announcements.withdraw")}
-      onPress={confirmAndWithdraw}
+      onPress={confirmWithdrawal}
     />
   );
 }

@@ -42,7 +42,7 @@ function RequestEditor({ params }: { params: RequestFormParams }): ReactNode {
     navigation.goBack();
   }
 
-  async function startOver(): Promise<void> {
+  async function resetForm(): Promise<void> {
     if (await confirmDiscard()) discardInput();
   }
 
@@ -67,7 +67,7 @@ function RequestEditor({ params }: { params: RequestFormParams }): ReactNode {
       {hasRestoredInput && (
         <Banner
           message={t("approvals.form.restored")}
-          action={{ label: t("common.discard"), onPress: startOver }}
+          action={{ label: t("common.discard"), onPress: resetForm }}
         />
       )}
       <Fields form={form} />

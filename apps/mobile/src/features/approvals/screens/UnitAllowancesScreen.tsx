@@ -1,4 +1,4 @@
-import type { AllowanceTally } from "@chancery/shared";
+import type { AllowanceCount } from "@chancery/shared";
 import type { TFunction } from "i18next";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,17 +14,17 @@ import {
   type AllowanceRow
 } from "../admin/AllowanceEditor";
 
-function buildRow(t: TFunction, tallies: AllowanceTally[]): AllowanceRow {
-  const days = tallies[0]?.days ?? null;
-  if (tallies.length <= 1) return { days };
+function buildRow(t: TFunction, allowances: AllowanceCount[]): AllowanceRow {
+  const days = allowances[0]?.days ?? null;
+  if (allowances.length <= 1) return { days };
   return {
     days,
     value: t("approvals.allowances.varies"),
     subtitle: joinParts(
-      ...tallies.map(tally =>
+      ...allowances.map(allowance =>
         t("approvals.allowances.tally", {
-          allowance: formatAllowance(t, tally.days),
-          count: tally.memberCount
+          allowance: formatAllowance(t, allowance.days),
+          count: allowance.memberCount
         })
       )
     )
@@ -58,7 +58,7 @@ export function UnitAllowancesScreen({
             getRow={kind =>
               buildRow(
                 t,
-                items.filter(tally => tally.kind === kind)
+                items.filter(allowance => allowance.kind === kind)
               )
             }
             onSave={body => setAllowance.mutateAsync({ params, body })}

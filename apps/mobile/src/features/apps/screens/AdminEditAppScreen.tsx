@@ -40,7 +40,7 @@ export function AdminEditAppScreen({
     }
   });
 
-  async function confirmAndRotateSecret(): Promise<void> {
+  async function confirmSecretRotation(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("apps.credentials.rotateTitle"),
       message: t("apps.credentials.rotateMessage", { name }),
@@ -51,7 +51,7 @@ export function AdminEditAppScreen({
       await showSecret(await rotateSecret.mutateAsync({ params }));
   }
 
-  async function confirmAndRemoveApp(): Promise<void> {
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("apps.removeTitle", { name }),
       message: t("apps.removeMessage"),
@@ -77,7 +77,7 @@ export function AdminEditAppScreen({
           icon={KeyRound}
           iconColor="amber"
           isDisabled={rotateSecret.isPending}
-          onPress={confirmAndRotateSecret}
+          onPress={confirmSecretRotation}
         />
       </RowGroup>
       <RowGroup>
@@ -85,7 +85,7 @@ export function AdminEditAppScreen({
           isDestructive
           title={t("apps.remove")}
           icon={Trash}
-          onPress={confirmAndRemoveApp}
+          onPress={confirmRemoval}
         />
       </RowGroup>
     </FormScreen>

@@ -36,7 +36,7 @@ export function usePunch(
     }
   });
 
-  async function locateAndSend(type: PunchType): Promise<void> {
+  async function sendPunch(type: PunchType): Promise<void> {
     const fix = await location.refreshFix();
     const body = {
       id: createId(),
@@ -64,7 +64,7 @@ export function usePunch(
 
   function recordPunch(type: PunchType): Promise<void> {
     setIsPending(true);
-    return locateAndSend(type).finally(() => setIsPending(false));
+    return sendPunch(type).finally(() => setIsPending(false));
   }
 
   return { isPending, recordPunch };

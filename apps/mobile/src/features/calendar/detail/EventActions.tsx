@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button, useConfirm, useToast } from "../../../components/ui";
 import { useApiMutation, useSession, useShareExport } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
-import { useScopeQuestion, type ChangeScope } from "../use-scope-question";
+import { useScopePrompt, type ChangeScope } from "../use-scope-prompt";
 
 export function EventActions({ event }: { event: EventDetail }): ReactNode {
   const { t } = useTranslation();
@@ -14,13 +14,13 @@ export function EventActions({ event }: { event: EventDetail }): ReactNode {
   const { userId } = useSession();
   const { showToast } = useToast();
   const confirm = useConfirm();
-  const askScope = useScopeQuestion();
+  const promptScope = useScopePrompt();
   const shareExport = useShareExport();
   const deleteEvent = useApiMutation("deleteEvent");
   const params = { id: event.id };
 
-  async function askWhatToDelete(): Promise<ChangeScope | null> {
-    if (event.rrule !== "none") return askScope("delete");
+  async function promptDeletionScope(): Promise<ChangeScope | null> {
+    if (event.rrule !== "none") return promptScope("delete");
     const isConfirmed = await confirm({
       title: t("calendar.deleteQuestion"),
       message:
@@ -33,8 +33,8 @@ export function EventActions({ event }: { event: EventDetail }): ReactNode {
     return isConfirmed ? "occurrence" : null;
   }
 
-  async function confirmAndDelete(): Promise<void> {
-    const scope = await askWhatToDelete();
+  async function confirmDeletion(): Promise<void> {
+    const scope = await promptDeletionScope();
     if (!scope) return;
     const only = scope === "occurrence" ? event.occurrence.date : undefined;
     await deleteEvent.mutateAsync({ params, query: { only } });
@@ -57,7 +57,7 @@ export function EventActions({ event }: { event: EventDetail }): ReactNode {
           variant="danger"
           icon={Trash}
           label={t("calendar.deleteEvent")}
-          onPress={confirmAndDelete}
+          onPress={confirmDeletion}
         />
       )}
     </>

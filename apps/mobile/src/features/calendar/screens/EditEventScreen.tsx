@@ -7,7 +7,7 @@ import type { StackScreenProps } from "../../../navigation";
 import { getEventChanges } from "../editor/event-values";
 import { EventFormScreen } from "../editor/EventFormScreen";
 import { useSavedToast } from "../editor/use-saved-toast";
-import { useScopeQuestion, type ChangeScope } from "../use-scope-question";
+import { useScopePrompt, type ChangeScope } from "../use-scope-prompt";
 
 export function EditEventScreen({
   navigation,
@@ -17,7 +17,7 @@ export function EditEventScreen({
   const { date, start, end } = occurrence;
   const originalValues = { ...event, start, end };
   const { t } = useTranslation();
-  const askScope = useScopeQuestion();
+  const promptScope = useScopePrompt();
   const showSavedToast = useSavedToast();
   const updateEvent = useApiMutation("updateEvent");
   const scopeRef = useRef<ChangeScope | null>(null);
@@ -40,13 +40,13 @@ export function EditEventScreen({
     onSubmit: saveEvent
   });
 
-  async function askScopeAndSubmit(): Promise<boolean> {
+  async function submitWithScope(): Promise<boolean> {
     const needsScope = event.rrule !== "none" && form.hasUnsavedChanges;
     if (needsScope && (await form.trigger())) {
       const { rrule, repeatUntil } = form.getValues();
       const changesRule =
         rrule !== event.rrule || repeatUntil !== event.repeatUntil;
-      scopeRef.current = await askScope(
+      scopeRef.current = await promptScope(
         "save",
         changesRule ? ["series"] : undefined
       );
@@ -57,7 +57,7 @@ export function EditEventScreen({
 
   return (
     <EventFormScreen
-      form={{ ...form, submit: askScopeAndSubmit }}
+      form={{ ...form, submit: submitWithScope }}
       title={t("calendar.editEvent")}
     />
   );

@@ -19,7 +19,7 @@ export function Bubble(props: BubbleProps): ReactNode {
   const { quote, body, isForwarded } = message;
   const styles = useStyles();
   const { controller } = useChatScreen();
-  const isBarePicture = isPictureOrVideo(message) && body === "";
+  const isPictureOnly = isPictureOrVideo(message) && body === "";
 
   return (
     <Touchable
@@ -32,7 +32,7 @@ export function Bubble(props: BubbleProps): ReactNode {
       style={[
         styles.bubble,
         isOwn && styles.own,
-        isBarePicture && styles.barePicture
+        isPictureOnly && styles.barePicture
       ]}
     >
       {isForwarded && <ForwardedLabel isOwn={isOwn} />}
@@ -52,7 +52,7 @@ export function Bubble(props: BubbleProps): ReactNode {
       <MessageTime
         message={message}
         isOwn={isOwn}
-        isOverPicture={isBarePicture}
+        isOverPicture={isPictureOnly}
       />
     </Touchable>
   );

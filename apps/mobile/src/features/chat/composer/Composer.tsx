@@ -21,8 +21,12 @@ import {
 import { useScreenshotAction } from "../../screenshot";
 import { EMPTY_DRAFT, useChatScreen } from "../chat-screen-context";
 import { useConversationMembers, useIsGroup } from "../use-chat-records";
-import { AttachmentSheet, type ContentPicker } from "./AttachmentSheet";
-import { findMentionQuery, insertMention, listMentionedIds } from "./mentions";
+import { ContentPickerSheet, type ContentPicker } from "./ContentPickerSheet";
+import {
+  findMentionQuery,
+  completeMention,
+  listMentionedIds
+} from "./mentions";
 import { MentionSuggestions } from "./MentionSuggestions";
 import { ReplyBar } from "./ReplyBar";
 import { useDraftPersistence } from "./use-draft-persistence";
@@ -63,7 +67,7 @@ export const Composer = memo(function Composer(): ReactNode {
   }
 
   function mentionMember(member: ChatPerson): void {
-    composerStore.setState(draft => insertMention(draft, caretIndex, member));
+    composerStore.setState(draft => completeMention(draft, caretIndex, member));
     setSelectionEnd(Infinity);
     inputRef.current?.focus();
   }
@@ -165,7 +169,7 @@ const FieldButtons = memo(function FieldButtons(): ReactNode {
 
   async function attachContents(): Promise<void> {
     const pickContents = await openOverlay<ContentPicker>(close => (
-      <AttachmentSheet onSelect={close} />
+      <ContentPickerSheet onSelect={close} />
     ));
     for (const content of (await pickContents?.()) ?? []) sendContent(content);
   }

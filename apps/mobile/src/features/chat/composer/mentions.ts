@@ -13,7 +13,7 @@ export function findMentionQuery(
 }
 
 /** Replaces the mention that is being typed before `caretIndex`. */
-export function insertMention(
+export function completeMention(
   draft: ChatDraft,
   caretIndex: number,
   { id, name }: ChatPerson

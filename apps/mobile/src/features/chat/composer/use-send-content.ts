@@ -9,6 +9,6 @@ export function useSendContent(): (content: OutgoingContent) => void {
   return content => {
     chat.sendMessage(conversationId, content, composerStore.getState().replyTo);
     composerStore.setState({ replyTo: undefined });
-    controller.showLatest();
+    controller.showLatestMessage();
   };
 }

@@ -67,7 +67,7 @@ export function ConversationPicker({
   const options = useConversationOptions([...unlistedIds, ...ids]);
   const selectedOptions = useConversationOptions(selectedIds);
 
-  function setSelected(id: string, isSelected: boolean): void {
+  function setChatSelected(id: string, isSelected: boolean): void {
     setSelectedIds(currentIds => {
       const otherIds = currentIds.filter(otherId => otherId !== id);
       return isSelected ? [...otherIds, id] : otherIds;
@@ -81,7 +81,7 @@ export function ConversationPicker({
     });
     const person = selection?.people[0];
     if (!person) return;
-    setSelected(await chat.openDirectChat(person.id), true);
+    setChatSelected(await chat.openDirectChat(person.id), true);
     setSearchText("");
   }
 
@@ -115,7 +115,7 @@ export function ConversationPicker({
             {...texts}
             leading={<ConversationAvatar conversationId={id} />}
             isChecked={selectedIds.includes(id)}
-            onChange={isChecked => setSelected(id, isChecked)}
+            onChange={isChecked => setChatSelected(id, isChecked)}
           />
         )}
       />

@@ -1,5 +1,5 @@
 import type { ChatMessage } from "@chancery/client";
-import { canRecallMessage } from "@chancery/shared";
+import { isMessageRecallable } from "@chancery/shared";
 import Copy from "lucide-react-native/icons/copy";
 import Download from "lucide-react-native/icons/download";
 import Forward from "lucide-react-native/icons/forward";
@@ -112,7 +112,8 @@ export function useRemovalAction(message: ChatMessage): SheetAction | null {
       icon: Trash,
       onPress: () => discardItem(message.id)
     };
-  if (!canRecallMessage(message, userId, realtime.getServerTime())) return null;
+  if (!isMessageRecallable(message, userId, realtime.getServerTime()))
+    return null;
   return {
     label: t("chatScreens.actions.recall"),
     icon: Undo2,

@@ -39,8 +39,8 @@ export function JumpButtons(): ReactNode {
   const hasUnreadAbove = isAbove(firstUnreadSeq);
 
   /** Skipped messages leave the badge unless one mentions the user. Their senders still see them as unread. */
-  async function skipToLatest(): Promise<void> {
-    controller.showLatest();
+  async function skipToLatestMessage(): Promise<void> {
+    controller.showLatestMessage();
     if (unreadCount > 0 && firstMentionSeq === null && realtime.isReady)
       await chat.updateSettings(conversationId, { badgeClearedSeq: lastSeq });
   }
@@ -68,7 +68,7 @@ export function JumpButtons(): ReactNode {
           icon={ChevronsDown}
           label={t("chatScreens.timeline.jumpToLatest")}
           count={hasUnreadAbove ? 0 : unreadCount}
-          onPress={skipToLatest}
+          onPress={skipToLatestMessage}
         />
       )}
     </View>

@@ -53,7 +53,7 @@ export class TimelineController {
       this.chat.conversationStore.getState()[this.conversationId]
         ?.firstUnreadSeq ?? null;
     this.store.setState({ unreadDividerSeq: seq });
-    if (seq === null) this.showLatest();
+    if (seq === null) this.showLatestMessage();
     else await this.scrollToMessage({ seq });
   }
 
@@ -65,10 +65,10 @@ export class TimelineController {
     else if (failedLoad) throw failedLoad.error;
   }
 
-  showLatest(): void {
+  showLatestMessage(): void {
     const list = this.listRef.current;
     if (this.timeline.store.getState().hasNewer) {
-      this.timeline.jumpToLatest();
+      this.timeline.jumpToLatestMessage();
       this.remountList(null);
     } else if (list) list.scrollToEnd({ animated: false });
     else this.remountList(null);

@@ -85,17 +85,17 @@ function LoadedBrowser({
     breadcrumbs.push({ name: t("directory.myContacts"), location });
   const parentLocation = breadcrumbs.at(-2)?.location;
 
-  function navigateTo(newLocation: BrowserLocation): void {
+  function openLocation(newLocation: BrowserLocation): void {
     setSearchText("");
     setLocation(newLocation);
   }
 
   const backLocation = isSearching ? location : parentLocation;
   useAndroidBack(backLocation !== undefined, () =>
-    navigateTo(backLocation ?? location)
+    openLocation(backLocation ?? location)
   );
 
-  const listProps = { ...scope, onNavigate: navigateTo };
+  const listProps = { ...scope, onNavigate: openLocation };
   return (
     <>
       <SearchField
@@ -118,7 +118,7 @@ function LoadedBrowser({
           {parentLocation && (
             <Breadcrumbs
               items={breadcrumbs}
-              onSelect={breadcrumb => navigateTo(breadcrumb.location)}
+              onSelect={breadcrumb => openLocation(breadcrumb.location)}
             />
           )}
           {location.type === "contacts" ? (

@@ -9,7 +9,7 @@ import {
 import { scheduleOnRN } from "react-native-worklets";
 
 const MAX_SCALE = 6;
-const DOUBLE_TAP_SCALE = 2.5;
+const TAP_ZOOM_SCALE = 2.5;
 const TAP_TOLERANCE = 12;
 const MIN_SWIPE_DISTANCE = 60;
 
@@ -72,7 +72,7 @@ export function useZoomGesture(
     .numberOfTaps(2)
     .maxDistance(TAP_TOLERANCE * 2)
     .onStart(tap => {
-      const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
+      const targetScale = scale.get() > 1 ? 1 : TAP_ZOOM_SCALE;
       const { x, y } = getZoomedTranslation(targetScale, tap.x, tap.y);
       scale.set(withTiming(targetScale));
       translateX.set(withTiming(x));

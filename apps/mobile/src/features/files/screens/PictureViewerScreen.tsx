@@ -41,7 +41,7 @@ export function PictureViewerScreen({
   const file = files[index];
   if (!file) return null;
 
-  function moveBy(step: number): void {
+  function moveIndex(step: number): void {
     if (files[index + step]) setIndex(index + step);
   }
 
@@ -51,7 +51,7 @@ export function PictureViewerScreen({
         <Picture
           key={file.id}
           file={file}
-          onSwipe={moveBy}
+          onSwipe={moveIndex}
           // The server can draw formats that the phone cannot, or else says what is wrong.
           onDecodeError={() =>
             navigation.replace(
@@ -70,13 +70,13 @@ export function PictureViewerScreen({
               label: t("files.previousPhoto"),
               icon: ChevronLeft,
               isDisabled: index === 0,
-              onPress: () => moveBy(-1)
+              onPress: () => moveIndex(-1)
             }}
             endButton={{
               label: t("files.nextPhoto"),
               icon: ChevronRight,
               isDisabled: index === files.length - 1,
-              onPress: () => moveBy(1)
+              onPress: () => moveIndex(1)
             }}
           />
         )}

@@ -111,7 +111,7 @@ export class VoiceRecorderController {
     this.resetState();
     const deletion = clip
       ? clip.then(({ file }) => this.platform.files.deleteFile(file))
-      : recording.then(started => started.discard());
+      : recording.then(started => started.discardRecording());
     this.cleanup = Promise.allSettled([deletion]);
   }
 
@@ -131,7 +131,7 @@ export class VoiceRecorderController {
 
   private stopMicrophone(attempt: Attempt): Promise<VoiceClip> {
     attempt.clip ??= attempt.recording
-      .then(recording => recording.finish())
+      .then(recording => recording.finishRecording())
       .then(({ file, durationMs, levels }) => ({
         file,
         durationMs: Math.min(

@@ -42,7 +42,7 @@ export class LocalDraftStore {
   ) {}
 
   editDraft(snapshot: LocalDraft, changes: Partial<MailContent>): void {
-    const draft = this.getLatest(snapshot);
+    const draft = this.getLatestDraft(snapshot);
     if (!isEditable(draft)) return;
     this.writeDraft({
       ...draft,
@@ -79,7 +79,7 @@ export class LocalDraftStore {
   }
 
   queueSend(snapshot: LocalDraft): void {
-    const draft = this.getLatest(snapshot);
+    const draft = this.getLatestDraft(snapshot);
     if (!isEditable(draft)) return;
     const { id, content } = draft;
     const body = { id, ...buildNextRevision(draft, content.attachments) };
@@ -98,7 +98,7 @@ export class LocalDraftStore {
   }
 
   queueDiscard(snapshot: LocalDraft): void {
-    const draft = this.getLatest(snapshot);
+    const draft = this.getLatestDraft(snapshot);
     const { id } = draft;
     enqueueRequest(this.session.sendQueue, {
       id,
@@ -118,7 +118,7 @@ export class LocalDraftStore {
   /** Keeps the content of a refused write. After a conflict it becomes a separate draft. */
   handleFailure(snapshot: LocalDraft, failure: SendFailure): void {
     const { sendQueue } = this.session;
-    const draft = this.getLatest(snapshot);
+    const draft = this.getLatestDraft(snapshot);
     if (draft.status !== "sending" && failure.code === "send_timeout") {
       sendQueue.resendItem(draft.id);
       return;
@@ -147,7 +147,7 @@ export class LocalDraftStore {
   }
 
   /** A snapshot may predate a queued save. If no record is stored, the snapshot is the latest state. */
-  private getLatest(snapshot: LocalDraft): LocalDraft {
+  private getLatestDraft(snapshot: LocalDraft): LocalDraft {
     return this.draftStore.readDraft(getDraftKey(snapshot)) ?? snapshot;
   }
 

@@ -47,7 +47,7 @@ export function WorkLogScreen({
     navigation.navigate("WorkLogEditor", { workLogId, content });
   }
 
-  async function confirmAndDelete(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("workLogs.deleteTitle"),
       message: t("workLogs.deleteMessage"),
@@ -74,7 +74,7 @@ export function WorkLogScreen({
               variant="danger"
               icon={Trash}
               label={t("common.delete")}
-              onPress={confirmAndDelete}
+              onPress={confirmDeletion}
             />
             <Button
               variant="secondary"

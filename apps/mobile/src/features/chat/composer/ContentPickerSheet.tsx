@@ -28,7 +28,7 @@ const MAX_PICK_COUNT = 9;
 /** Resolves with one element for each message to send. */
 export type ContentPicker = () => Promise<OutgoingContent[]>;
 
-interface AttachmentSheetProps {
+interface ContentPickerSheetProps {
   onSelect: (pickContents: ContentPicker) => void;
 }
 
@@ -36,7 +36,9 @@ function convertToContents(files: FormFile[]): OutgoingContent[] {
   return files.map(file => ({ kind: "file", file }));
 }
 
-export function AttachmentSheet({ onSelect }: AttachmentSheetProps): ReactNode {
+export function ContentPickerSheet({
+  onSelect
+}: ContentPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { chat } = useSession();

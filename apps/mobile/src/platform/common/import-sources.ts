@@ -9,7 +9,10 @@ function listStoredFiles(item: LocalFile | LocalMedia): LocalFile[] {
 }
 
 /** Imports one source at a time, which bounds memory. If one fails, those already imported are deleted. */
-export async function importAll<Source, Item extends LocalFile | LocalMedia>(
+export async function importSources<
+  Source,
+  Item extends LocalFile | LocalMedia
+>(
   files: FileTransport,
   sources: readonly Source[],
   importSource: (source: Source) => Promise<Item>

@@ -9,7 +9,7 @@ import { LaunchScreen } from "./LaunchScreen";
 import { SignedInApp } from "./SignedInApp";
 
 /** Chooses between the server address screen, the signed-out screens and the signed-in app. */
-export function AppContent(): ReactNode {
+export function SessionRouter(): ReactNode {
   const { presetServerUrl } = usePlatform();
   const [storedServerUrl] = usePreference("serverUrl");
   const serverUrl = presetServerUrl ?? storedServerUrl;

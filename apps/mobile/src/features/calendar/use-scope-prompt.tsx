@@ -7,13 +7,13 @@ export type ChangeScope = "occurrence" | "series";
 
 const SCOPE_ICONS = { occurrence: CalendarIcon, series: Repeat };
 
-type AskScope = (
+type PromptScope = (
   action: "save" | "delete",
   scopes?: ChangeScope[]
 ) => Promise<ChangeScope | null>;
 
 /** Returns a function that asks "This event only" or "Whole series", and resolves with null if dismissed. */
-export function useScopeQuestion(): AskScope {
+export function useScopePrompt(): PromptScope {
   const { t } = useTranslation();
   const openOverlay = useOverlay();
   return (action, scopes = ["occurrence", "series"]) =>
