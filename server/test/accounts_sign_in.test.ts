@@ -78,7 +78,7 @@ test("a successful sign-in resets the failure count", async () => {
   assert.deepEqual(await failSignIns([user.workId]), [401]);
 });
 
-test("an unknown login gets the same answers as a known one", async () => {
+test("an unknown login gets the same responses as a known one", async () => {
   assert.deepEqual(
     await failSignIns(["nobody", "NOBODY", "nobody", " nobody", "nobody"]),
     [401, 401, 401, 401, 423]

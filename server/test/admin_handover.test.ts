@@ -154,7 +154,7 @@ test("a head who is transferred to the parent unit remains head", async () => {
   assert.equal(await getTeamHeadId(), head.id);
 });
 
-test("an import that demotes two heads hands their steps to neither", async () => {
+test("an import that demotes two heads transfers their steps to neither", async () => {
   const { admin, head, director, getApproverIds, getTeamHeadId } =
     await createHeadedDepartment();
   await importStaff(

@@ -49,7 +49,7 @@ test("an admin who has not activated their account does not replace the last roo
   );
 });
 
-test("a root admin can step down while another remains", async () => {
+test("a root admin can be demoted while another remains", async () => {
   const admin = await server.createUser({ role: "admin" });
   assert.equal(
     (await updateMember(admin, admin, { role: "staff" })).role,

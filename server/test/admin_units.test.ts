@@ -53,7 +53,7 @@ test("a moved unit becomes the last child of its new parent", async () => {
   assert.deepEqual(await listChildNames(unit), ["Team", "Audit"]);
 });
 
-test("a move hands the unit's members to the admins of its new parent at once", async () => {
+test("a move transfers the unit's members to the admins of its new parent at once", async () => {
   const { team, member, admin: formerAdmin } = await createDepartment(server);
   const { team: newParent, admin: newAdmin } = await createDepartment(server);
   await updateUnit(server.admin, team, { parentId: newParent.id });

@@ -59,7 +59,7 @@ test("a trip with a step still pending does not count", async () => {
   assert.equal((await getFinishedMonth(applicant, "2027-03")).totals.trip, 0);
 });
 
-test("an approved correction mends a missing day", async () => {
+test("an approved correction resolves a missing day", async () => {
   const office = await createApprovalOffice(server, "correction");
   const { applicant } = office;
   server.clock.setTime("2027-03-02T10:00:00+08:00");

@@ -80,7 +80,7 @@ testInServerTimeZones(
   }
 );
 
-test("a person who would stand twice stands once", async () => {
+test("a person who occurs twice in a route gets one step", async () => {
   const { member, first, second, unit, setChain } = await createHeadedOffice();
   await setChain([
     { approverId: first.id },

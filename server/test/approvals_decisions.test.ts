@@ -82,7 +82,7 @@ test("an approver cannot decide their own request", async () => {
   });
 });
 
-test("a stale stepId answers 409", async () => {
+test("a stale stepId returns 409", async () => {
   const { request, first, second } = await createPendingRequest();
   await decideRequest(first, request);
   await assert.rejects(

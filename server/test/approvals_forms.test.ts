@@ -163,7 +163,7 @@ test("an edit that is no retry is refused once the request is submitted", async 
   );
 });
 
-test("someone else's id answers 409", async () => {
+test("someone else's id returns 409", async () => {
   const { applicant, second } = await createApprovalOffice(server);
   const { id } = await submitRequest(applicant);
   await assert.rejects(submitRequest(second, "trip", EXAMPLE_TRIP, { id }), {

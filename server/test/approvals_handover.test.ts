@@ -40,7 +40,7 @@ test("a successor never gets their own request", async () => {
   assert.deepEqual(await getRoute(request), [server.admin.id, second.id]);
 });
 
-test("a successor who has a later step stands once, and must still decide", async () => {
+test("a successor who has a later step gets one step, and must still decide", async () => {
   const { applicant, first, second } = await createApprovalOffice(server);
   const request = await submitRequest(applicant);
   await disableUser(first, second);

@@ -217,7 +217,7 @@ test("a holiday declared inside booked leave is not charged", async () => {
   assert.equal(await getRemainingDays(applicant), 10);
 });
 
-test("a unit's allowance is set for its members and tallied", async () => {
+test("a unit's allowance is set for its members and counted", async () => {
   const { applicant, unit } = await createOffice();
   const params = { id: unit.id };
   await server.admin.call("setUnitLeaveAllowance", {

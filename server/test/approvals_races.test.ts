@@ -17,7 +17,7 @@ import {
 const ROUND_COUNT = 10;
 const server = await startSuiteServer();
 
-/** Returns the result of the one call that succeeded. Every other call must have answered 409. */
+/** Returns the result of the one call that succeeded. Every other call must have returned 409. */
 async function getOnlySuccess(calls) {
   const results = await Promise.allSettled(calls);
   assert.deepEqual(results.map(result => result.reason?.status ?? 200).sort(), [

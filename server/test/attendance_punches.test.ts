@@ -169,7 +169,7 @@ test("concurrent punches with one id save one record", async () => {
   for (const record of records) assert.deepEqual([record], punches);
 });
 
-test("a repeated id gets the first answer, even after the office has moved", async () => {
+test("a repeated id gets the first response, even after the office has moved", async () => {
   const { user, unit } = await createExampleOffice(server);
   const record = await sendPunch(user, "in", "2027-03-01T09:00");
   await setRule(unit.id, OUT_OF_RANGE);
@@ -179,7 +179,7 @@ test("a repeated id gets the first answer, even after the office has moved", asy
   );
 });
 
-test("another user's id answers 409", async () => {
+test("another user's id returns 409", async () => {
   const { user, unit } = await createExampleOffice(server);
   const colleague = await server.createUser({ unitId: unit.id });
   const { id } = await sendPunch(user, "in", "2027-03-01T09:00");

@@ -192,14 +192,14 @@ test("a repeated creation invites once", async () => {
   ]);
 });
 
-test("another person's event id answers 409", async () => {
+test("another person's event id returns 409", async () => {
   const { id } = await createTestEvent(server.admin);
   await assert.rejects(createTestEvent(await server.createUser(), { id }), {
     code: "id_conflict"
   });
 });
 
-test("attendees are told of changes and cancellations, but not of a new visibility", async () => {
+test("attendees are notified of changes and cancellations, but not of a new visibility", async () => {
   const attendee = await server.createUser();
   const { id } = await createWeeklySeries(server.admin, {
     attendeeIds: [attendee.id]
@@ -221,7 +221,7 @@ test("attendees are told of changes and cancellations, but not of a new visibili
   );
 });
 
-test("a removed attendee is told under the old title", async () => {
+test("a removed attendee is notified under the old title", async () => {
   const attendee = await server.createUser();
   const { id, title } = await createTestEvent(server.admin, {
     attendeeIds: [attendee.id]

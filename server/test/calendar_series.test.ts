@@ -51,7 +51,7 @@ test("a repeated change to one occurrence detaches one event", async () => {
   assert.equal((await series.listStarts()).length, 4);
 });
 
-test("a date without an occurrence answers 404", async () => {
+test("a date without an occurrence returns 404", async () => {
   const series = await createSeries();
   await series.deleteEvent("2027-03-08");
   for (const only of ["2027-03-08", "2027-03-09", "2027-03-29"])

@@ -76,7 +76,7 @@ test("a unit event has details in the owner's unit and is busy elsewhere", async
   ]);
 });
 
-test("an event whose details are hidden answers 404 by id", async () => {
+test("an event whose details are hidden returns 404 by id", async () => {
   const { colleague, id } = await createEventWithViewers("busy-only");
   for (const route of ["getEvent", "exportEvent", "deleteEvent"])
     await assert.rejects(colleague.call(route, { params: { id } }), {

@@ -52,7 +52,7 @@ for (const kind of ["text", "card"]) {
     assert.equal((await bo.listMessages(id)).length, 1);
   });
 
-  test(`another user's ${kind} id answers 409`, async () => {
+  test(`another user's ${kind} id returns 409`, async () => {
     const [id, ann, bo] = await createTestChat(server);
     const content = createContent(ann);
     await ann.chat.sendMessage(id, content);
@@ -62,7 +62,7 @@ for (const kind of ["text", "card"]) {
     });
   });
 
-  test(`a non-member's ${kind} answers 404`, async () => {
+  test(`a non-member's ${kind} returns 404`, async () => {
     const [id] = await createTestChat(server);
     const outsider = await createChatUser(server);
     await assert.rejects(
@@ -121,19 +121,19 @@ test("system lines and own messages count towards no badge", async () => {
 test("a quote is hidden from a member who joined after its source", async () => {
   const [id, ann, bo] = await createTestChat(server, 3);
   const source = await ann.chat.sendMessage(id, "confidential");
-  const newcomer = await createChatUser(server);
-  await ann.addMember(id, newcomer);
+  const newMember = await createChatUser(server);
+  await ann.addMember(id, newMember);
   const reply = await bo.chat.sendMessage(id, {
     body: "agreed",
     replyToId: source.id
   });
-  await newcomer.socket.flushFrames();
+  await newMember.socket.flushFrames();
 
   assert.equal((await ann.getMessage(reply)).quote.text, "confidential");
-  assert.deepEqual((await newcomer.getMessage(reply)).quote, {
+  assert.deepEqual((await newMember.getMessage(reply)).quote, {
     status: "hidden"
   });
-  assert.deepEqual(newcomer.socket.frames.at(-1).data.quote, {
+  assert.deepEqual(newMember.socket.frames.at(-1).data.quote, {
     status: "hidden"
   });
 });

@@ -43,12 +43,12 @@ test("ten members and four readers make 4/9 and 5 unread", async () => {
   );
 });
 
-test("a newcomer does not change older counts", async () => {
+test("a new member does not change older counts", async () => {
   const { id, sender, message, getReadRatio } =
     await sendMessageWithFourOfNineReaders();
-  const newcomer = await createChatUser(server);
-  await sender.addMember(id, newcomer);
-  await assert.rejects(newcomer.chat.markRead(id, [message.id]), {
+  const newMember = await createChatUser(server);
+  await sender.addMember(id, newMember);
+  await assert.rejects(newMember.chat.markRead(id, [message.id]), {
     status: 404
   });
   assert.equal(await getReadRatio(), "4/9");
@@ -77,7 +77,7 @@ test("only the sender learns who has read a message", async () => {
   );
 });
 
-test("each sender is told only about their own messages", async () => {
+test("each sender is notified only about their own messages", async () => {
   const [id, ann, bo, cy] = await createTestChat(server, 3);
   const annMessage = await ann.chat.sendMessage(id, "one");
   const boMessage = await bo.chat.sendMessage(id, "two");

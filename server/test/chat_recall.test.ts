@@ -83,7 +83,7 @@ for (const [recalledName, keptName] of [
   ["original", "forward"],
   ["forward", "original"]
 ]) {
-  test(`recalling the ${recalledName} makes its attachment answer 404 and leaves the ${keptName}`, async () => {
+  test(`recalling the ${recalledName} makes its attachment return 404 and leaves the ${keptName}`, async () => {
     const [id, ann, bo] = await createTestChat(server);
     const content = {
       kind: "file",

@@ -68,7 +68,7 @@ test("a repeated id changes nothing", async () => {
   );
 });
 
-test("another user's id answers 409", async () => {
+test("another user's id returns 409", async () => {
   const { id } = await sendCheckIn(await createMember());
   await assert.rejects(sendCheckIn(colleague, { id }), {
     status: 409,

@@ -101,7 +101,7 @@ test("Chinese is drawn when the PDF embeds no font", async () => {
   assert.equal(await isUniform(await getPage(file, 2)), false);
 });
 
-test("a page after the last answers 404", async () => {
+test("a page after the last returns 404", async () => {
   await assert.rejects(getPage(await uploadTestFile(ann, "a.pdf", pdf), 4), {
     status: 404
   });
@@ -191,7 +191,7 @@ for (const [name, bytes, reason] of [
   ["legacy.rtf", Buffer.from("{\\rtf1 Text}"), "needs_libreoffice"],
   ["archive.zip", pdf, "unsupported"]
 ]) {
-  test(`${name} answers 409 ${reason} and is stored whole`, async () => {
+  test(`${name} returns 409 ${reason} and is stored whole`, async () => {
     const file = await uploadTestFile(ann, name, bytes);
     await assert.rejects(getPage(file, 1), {
       status: 409,

@@ -124,7 +124,7 @@ test("a move cannot raise the mover's flags on a descendant", async () => {
   });
 });
 
-test("a move cannot carry off a hidden descendant that is in the trash", async () => {
+test("a move cannot include a hidden descendant that is in the trash", async () => {
   const folder = await createFolder(ann);
   const hiddenFile = await uploadFile(ann, folder);
   await setGrant(ann, folder, bo, DRIVE_FLAGS);

@@ -67,7 +67,7 @@ test("an instant copy takes no name, tag or grant from the first upload", async 
   assert.deepEqual(await downloadFile(bo, item), bytes);
 });
 
-test("a known hash with a wrong proof is answered exactly as an unknown hash", async () => {
+test("a known hash with a wrong proof gets the same response as an unknown hash", async () => {
   const bytes = randomBytes(64);
   const fields = { id: randomUUID(), proof: "0".repeat(64) };
   const responseForUnknownHash = await initUpload(bo, bytes, fields);
@@ -100,7 +100,7 @@ test("repeating either step of an upload creates one item", async () => {
   assert.deepEqual(await listChildNames(ann, folder), ["file.bin"]);
 });
 
-test("another user's upload id answers 409", async () => {
+test("another user's upload id returns 409", async () => {
   const bytes = randomBytes(64);
   const id = randomUUID();
   await uploadToDrive(ann, { id, name: "file.bin" }, bytes);

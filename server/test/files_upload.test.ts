@@ -70,7 +70,7 @@ test("a name that is a path is refused", async () => {
     });
 });
 
-test("a range request answers 206 with those bytes", async () => {
+test("a range request returns 206 with those bytes", async () => {
   const { url } = await uploadTestFile(ann, "a.txt", Buffer.from("0123456789"));
   const response = await ann.sendRequest("GET", url, undefined, {
     Range: "bytes=2-5"
@@ -109,7 +109,7 @@ test("parallel uploads with one id give one attachment", async () => {
   assert.deepEqual(second, first);
 });
 
-test("another user's id answers 409", async () => {
+test("another user's id returns 409", async () => {
   const { id, name, bytes } = await uploadTestFile(ann);
   await assert.rejects(
     bo.call("uploadAttachment", { query: { id, name }, body: bytes }),
@@ -127,7 +127,7 @@ test("other content under a used id is refused and not stored", async () => {
   assert.equal(await isBlobStored(server, computeSha256(body)), false);
 });
 
-test("a declared size over the limit answers 413 before the body is sent", async () => {
+test("a declared size over the limit returns 413 before the body is sent", async () => {
   const request = startUpload({ "Content-Length": MAX_ATTACHMENT_BYTES + 1 });
   request.write("start");
   const [response] = await once(request, "response");
@@ -139,7 +139,7 @@ test("a declared size over the limit answers 413 before the body is sent", async
   );
 });
 
-test("a chunked body over the limit can be sent to its end and answers 413", async () => {
+test("a chunked body over the limit can be sent to its end and returns 413", async () => {
   const request = startUpload();
   const responsePromise = once(request, "response");
   const megabyte = Buffer.alloc(1024 * 1024);
@@ -162,7 +162,7 @@ test("a broken upload leaves no file or record", async () => {
   });
 });
 
-test("a full disk answers 507 and leaves no file", async context => {
+test("a full disk returns 507 and leaves no file", async context => {
   context.mock.method(server.context.blobStore, "putFile", async () => {
     throw Object.assign(new Error("No space left"), { code: "ENOSPC" });
   });

@@ -14,7 +14,7 @@ async function readError(response: Response) {
   return [response.status, (await response.json()).error.code];
 }
 
-test("malformed JSON answers 400", async () => {
+test("malformed JSON returns 400", async () => {
   const response = await fetch(`${server.url}/auth/login`, {
     method: "POST",
     headers: { "Content-Type": "application/json" },
@@ -34,7 +34,7 @@ test("a body that is not declared as JSON is refused instead of ignored", async 
   assert.deepEqual(await readError(response), [400, "malformed_request"]);
 });
 
-test("an oversized body answers 413", async () => {
+test("an oversized body returns 413", async () => {
   const response = await server.anonymous.sendRequest("POST", "/auth/login", {
     login: "a".repeat(MAX_JSON_BODY_BYTES)
   });

@@ -23,7 +23,7 @@ test("a person in both To and Cc gets the mail once", async () => {
   );
 });
 
-test("concurrent retries deliver once and get the same answer", async () => {
+test("concurrent retries deliver once and get the same response", async () => {
   const [ann, bo] = await createMailUsers(server, 2);
   const id = randomUUID();
   const [first, second] = await Promise.all([

@@ -12,7 +12,7 @@ test("a skipped sequence number is reported once", () => {
   );
 });
 
-test("a peer first heard after its first publication is reported", () => {
+test("a peer first observed after its first publication is reported", () => {
   assert.equal(new PeerTracker().recordPublication("peer", 7, 0), false);
 });
 

@@ -51,7 +51,7 @@ test("any colleague may download an avatar", async () => {
   assert.equal(await getDownloadStatus(photo), 200);
 });
 
-test("a replaced avatar answers 404", async () => {
+test("a replaced avatar returns 404", async () => {
   const { user, photo } = await createUserWithAvatar();
   await setAvatar(user, await uploadPhoto(user));
   assert.equal(await getDownloadStatus(photo), 404);
@@ -104,7 +104,7 @@ test("a password check accepts the caller's password", async () => {
   await assert.doesNotReject(checkPassword(colleague, colleague.password));
 });
 
-test("a failed password check answers 400, since 401 would end the session", async () => {
+test("a failed password check returns 400, since 401 would end the session", async () => {
   await assert.rejects(checkPassword(await server.createUser(), randomUUID()), {
     status: 400,
     code: "wrong_password"

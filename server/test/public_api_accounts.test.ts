@@ -16,7 +16,7 @@ function buildStaffFile(prefix: string, rowCount: number) {
   return Buffer.from(["workId,name,email,unit", ...rows].join("\n"));
 }
 
-test("GET /healthz answers 200", async () => {
+test("GET /healthz returns 200", async () => {
   assert.equal((await anonymous.sendRequest("GET", "/healthz")).status, 200);
 });
 

@@ -113,7 +113,7 @@ test("a grant of view alone gives pages but no content", async () => {
   );
 });
 
-test("a page of a file without a preview answers 409", async () => {
+test("a page of a file without a preview returns 409", async () => {
   const { id } = await uploadFile("damaged.pdf");
   assert.equal(
     (await ann.sendRequest("GET", `/drive/items/${id}/pages/1`)).status,

@@ -29,13 +29,13 @@ async function createHub(userCount: number) {
   return { hub, frames, userIds };
 }
 
-test("a small audience is told to refetch at once", async () => {
+test("a small audience is notified to refetch at once", async () => {
   const { hub, frames } = await createHub(REFETCH_BATCH_SIZE);
   hub.broadcastChange("directory");
   assert.equal(frames.length, REFETCH_BATCH_SIZE);
 });
 
-test("a large audience is told to refetch one batch at a time", async () => {
+test("a large audience is notified to refetch one batch at a time", async () => {
   const { hub, frames } = await createHub(2 * REFETCH_BATCH_SIZE + 1);
   hub.broadcastChange("directory");
   for (const expectedCount of [REFETCH_BATCH_SIZE, REFETCH_BATCH_SIZE, 1, 0]) {
@@ -44,7 +44,7 @@ test("a large audience is told to refetch one batch at a time", async () => {
   }
 });
 
-test("a waiting app is told once about each changed topic", async () => {
+test("a waiting app is notified once about each changed topic", async () => {
   const { hub, frames, userIds } = await createHub(REFETCH_BATCH_SIZE + 1);
   for (const topic of ["directory", "admin", "directory"])
     hub.broadcastChange(topic);

@@ -91,7 +91,7 @@ test("an oversized frame closes its socket with 1009", async () => {
   assert.equal(await socket.waitForClose(), 1009);
 });
 
-test("recalling an unknown id answers 404", () =>
+test("recalling an unknown id returns 404", () =>
   assert.rejects(ann.chat.recallMessage(randomUUID()), { status: 404 }));
 
 test("a message that PostgreSQL refuses does not fail its batch", async context => {

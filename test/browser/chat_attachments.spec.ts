@@ -148,7 +148,7 @@ test("a cancelled upload leaves no message", async ({ server, openApp }) => {
   await bo.chat.sendMessage(id, "Send it over");
   const page = await openApp(ann);
   await openChat(page, bo.name);
-  // The handler never answers, so the upload stays in progress.
+  // The handler never responds, so the upload stays in progress.
   await page.route(/\/attachments\?/, () => {});
   await attachFile(page, "File", {
     name: "scans.zip",

@@ -3,7 +3,7 @@ import type { ClientFrame, ServerFrame } from "@chancery/shared";
 
 const ABNORMAL_CLOSURE = 1006;
 
-/** Injects faults between a client and a socket endpoint, fake or real. Hand `openSocket` to the client. */
+/** Injects faults between a client and a socket endpoint, fake or real. Pass `openSocket` to the client. */
 export class FakeSocket {
   /** While true, new connections fail. */
   isRefusing = false;

@@ -33,7 +33,7 @@ async function expireSessionWithQueuedContact(context: TestContext) {
   return { user, manager };
 }
 
-test("five requests that meet an expired token cause one refresh and five successes", async context => {
+test("five requests with an expired token cause one refresh and five successes", async context => {
   const { user, device, session } = await signInOnNewDevice(context);
   const saveTokens = context.mock.method(device.tokenStorage, "saveTokens");
   server.clock.advanceTime(16 * 60_000);

@@ -50,10 +50,10 @@ for (const target of [
       );
     });
 
-    test("a request without a token answers 401", () =>
+    test("a request without a token returns 401", () =>
       assert.rejects(publicApi.call("listUnits"), { status: 401 }));
 
-    test("an admin route answers 403 to staff", async context => {
+    test("an admin route returns 403 to staff", async context => {
       const { api } = await startSession(context);
       await assert.rejects(api.call("createUnit", { body: {} }), {
         status: 403

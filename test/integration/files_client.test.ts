@@ -44,7 +44,7 @@ test("concurrent and later fetches of a file share one download", async context 
   assert.equal(downloadMock.callCount(), 1);
 });
 
-test("the sender's own copy stands in for a thumbnail", async context => {
+test("the sender's own copy replaces a thumbnail", async context => {
   const { session, localFile, downloadMock } = await openSession(context);
   assert.deepEqual(
     await session.fileCache.fetchThumbnail(localFile, "small"),

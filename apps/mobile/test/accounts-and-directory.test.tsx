@@ -70,7 +70,7 @@ describe("server address", () => {
     ).toBeOnTheScreen();
   });
 
-  test("is refused if another kind of server answers", async () => {
+  test("is refused if another kind of server responds", async () => {
     await connectToServer("portal.example", {
       httpAdapter: async () => ({ status: 200, data: "<html>" })
     });

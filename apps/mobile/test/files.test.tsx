@@ -147,7 +147,7 @@ describe("the previewer", () => {
     ).toBeOnTheScreen();
   });
 
-  test("keeps asking while the server converts", async () => {
+  test("polls while the server converts", async () => {
     let requestCount = 0;
     await renderPreview(() =>
       ++requestCount > 2 ? preview : throwApiError(503, "preview_pending")

@@ -32,7 +32,7 @@ function getSourceAttributes(
   return { src: source.url, sandbox };
 }
 
-/** A cross-origin page is out of reach: its `contentDocument` is null. */
+/** A cross-origin page is inaccessible: its `contentDocument` is null. */
 function installBridge(frame: HTMLIFrameElement | null): void {
   const page = frame?.contentDocument?.defaultView;
   if (!page) return;

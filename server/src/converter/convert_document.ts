@@ -85,7 +85,7 @@ async function writePlainPages(
 
 /**
  * A page for each sheet keeps wide tables whole, but cuts text that overflows the last column.
- * So ordinary paper is better for sheets that fit its width, and for those too large to read.
+ * So the default page size is better for sheets that fit its width, and for those too large to read.
  */
 function shouldUseDefaultPageSize(pages: PageSize[]): boolean {
   return (

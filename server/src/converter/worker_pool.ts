@@ -6,7 +6,7 @@ interface WorkerPoolOptions extends WorkerOptions {
   idleTimeoutMs: number;
 }
 
-/** Starts workers on demand and keeps them warm. Callers wait their turn in order. */
+/** Starts workers on demand and reuses them. Callers are queued in FIFO order. */
 export class WorkerPool {
   private readonly busyWorkers = new Set<WorkerProcess>();
   private readonly waitingCallers: (() => void)[] = [];

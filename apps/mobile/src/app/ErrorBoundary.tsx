@@ -12,7 +12,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Without a boundary, React Native hands a render error's unredacted message to the native crash handler. */
+/** Without a boundary, React Native passes a render error's unredacted message to the native crash handler. */
 export class ErrorBoundary extends Component<
   ErrorBoundaryProps,
   ErrorBoundaryState

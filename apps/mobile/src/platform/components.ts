@@ -25,7 +25,7 @@ export interface WebViewProps {
   /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
   onMessage?: (message: string) => void;
   onLoad?: () => void;
-  /** The page was unreachable, answered with an HTTP error, or its process ended. */
+  /** The page was unreachable, responded with an HTTP error, or its process ended. */
   onLoadError?: () => void;
   onBlockedNavigation?: (url: string) => void;
   onCanGoBackChange?: (canGoBack: boolean) => void;

@@ -10,6 +10,6 @@ export interface LocationFix {
 }
 
 export interface LocationProvider {
-  /** Asks for permission if needed. Never answers with a cached fix. */
+  /** Asks for permission if needed. Never returns a cached fix. */
   getCurrentFix(): Promise<LocationFix>;
 }

@@ -22,7 +22,7 @@ import type {
   SystemLinks
 } from "./system";
 
-/** Everything that the app needs from its device. The entry point hands it in. */
+/** Everything that the app needs from its device. The entry point injects it. */
 export interface Platform extends Pick<
   ClientOptions,
   "openSocket" | "httpAdapter"

@@ -7,7 +7,7 @@ export type PushMessage =
   | { type: "show"; notification: ServerNotification }
   | { type: "dismiss"; target: NotificationTarget };
 
-/** Delivers one signed-in user's notifications. The release entry point hands in none. */
+/** Delivers one signed-in user's notifications. The release entry point injects none. */
 export interface PushService {
   register(): Promise<void>;
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;

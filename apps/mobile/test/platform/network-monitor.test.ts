@@ -14,7 +14,7 @@ test("the probe goes to the app's own server", () => {
   });
 });
 
-test("listeners hear only changes, and an unprobed connection is online", () => {
+test("listeners receive only changes, and an unprobed connection is online", () => {
   const listener = jest.fn();
   createNetworkMonitor("https://chancery.example").subscribe(listener);
   const [reportState] = jest.mocked(NetInfo.addEventListener).mock.lastCall;

@@ -3,7 +3,7 @@ import type { ClientOptions } from "../adapters";
 
 const HEALTH_CHECK_TIMEOUT_MS = 10_000;
 
-/** Whether a Chancery server with a reachable database answers at `serverUrl`. */
+/** Whether a Chancery server with a reachable database responds at `serverUrl`. */
 export async function isServerReady({
   serverUrl,
   httpAdapter

@@ -17,7 +17,7 @@ export interface CacheCursor extends SeqWindow {
   receiptRevision: number;
 }
 
-/** The summary's counters are the highest that this phone has heard of; `cursor` may trail them. */
+/** The summary's counters are the highest that this phone has observed; `cursor` may trail them. */
 export interface CachedConversation extends ConversationSummary {
   cursor: CacheCursor;
 }

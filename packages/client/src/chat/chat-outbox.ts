@@ -103,7 +103,7 @@ export class ChatOutbox {
 
   private enqueueMessage(payload: QueuedMessage, files: LocalFile[]): string {
     const { id, conversationId, kind } = payload.input;
-    // A document or a video can take minutes to upload, and must not hold up the text typed meanwhile.
+    // A document or a video can take minutes to upload, and must not block the text typed meanwhile.
     const isLongUpload = kind === "file" && files.length > 0;
     const orderingKey = isLongUpload
       ? `${conversationId}/files`

@@ -26,7 +26,7 @@ function catchUpAfterGap({ replica, sync }: ChatServices, id: string): void {
 }
 
 /**
- * Accepts a live message only if it is newer than anything that this phone has heard of.
+ * Accepts a live message only if it is newer than anything that this phone has observed.
  * Any other may have changed since it was sent, so catch-up fetches it instead.
  */
 export function receiveLiveMessage(

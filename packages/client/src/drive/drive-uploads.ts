@@ -54,7 +54,7 @@ export class DriveUploads {
   /** By item id: whether the item's latest upload in this session moved no bytes. */
   readonly instantStore = createStore<Record<string, boolean>>(() => ({}));
   readonly events = new EventEmitter<{ finished: FinishedUpload }>();
-  /** Spares a retry from reading the whole file again. */
+  /** Cached, so that a retry does not hash the file again. */
   private readonly digestsByFileId = new Map<string, FileDigests>();
 
   constructor(

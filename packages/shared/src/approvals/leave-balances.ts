@@ -88,7 +88,7 @@ export interface LeaveCharge extends LeaveBalance {
   exceedsBalance: boolean;
 }
 
-/** What these half-days would draw on the allowance of each year that they fall in. */
+/** What these half-days would deduct from the allowance of each year that they fall in. */
 export function computeLeaveCharges(
   ledger: LeaveAccount,
   kind: LeaveKind,

@@ -41,7 +41,7 @@ export const saveRequestInputSchema = z.object({
     .array(attachmentUrlSchema)
     .max(MAX_REQUEST_ATTACHMENTS)
     .default([]),
-  /** False makes a request that is already submitted answer 409, so that edits are not dropped unnoticed. */
+  /** False makes a request that is already submitted return 409, so that edits are not dropped unnoticed. */
   mayBeRetry: z.boolean().default(true)
 });
 export type SaveRequestInput = z.infer<typeof saveRequestInputSchema>;

@@ -51,7 +51,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Also the answer for a record that exists but is hidden from the caller. */
+/** Also the response for a record that exists but is hidden from the caller. */
 export function createNotFoundError(recordType: string, id: string): ApiError {
   return new ApiError(404, "not_found", `${recordType} ${id} was not found`);
 }
@@ -60,7 +60,7 @@ export function createForbiddenError(message: string): ApiError {
   return new ApiError(403, "forbidden", message);
 }
 
-/** The answer for a client-generated id that belongs to another user's record. */
+/** The response for a client-generated id that belongs to another user's record. */
 export function createIdConflictError(id: string): ApiError {
   return new ApiError(409, "id_conflict", `id ${id} is already in use`);
 }

@@ -16,7 +16,7 @@ export interface RouteDefinition {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType | Binary;
-  /** A route without a response schema answers 204. */
+  /** A route without a response schema returns 204. */
   response?: z.ZodType | Binary;
 }
 

@@ -110,7 +110,7 @@ export const snippetSchema = z.object({
 });
 export type Snippet = z.infer<typeof snippetSchema>;
 
-/** The query of a route that answers with a spreadsheet. */
+/** The query of a route that returns a spreadsheet. */
 export const exportQuerySchema = z.object({
   language: z.enum(["en", "zh-CN"]).default("en")
 });

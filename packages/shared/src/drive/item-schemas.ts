@@ -16,7 +16,7 @@ import {
 } from "./limits";
 import { driveFlagsSchema } from "./permissions";
 
-// A bound in UTF-16 code units, before normalization. The limit that users meet counts code points.
+// A bound in UTF-16 code units, before normalization. The user-visible limit counts code points.
 const MAX_RAW_TAG_LENGTH = 1000;
 
 export const driveTagSchema = createLineSchema(MAX_RAW_TAG_LENGTH)

@@ -26,7 +26,7 @@ export function isPreviewable(fileName: string): boolean {
   return PREVIEWABLE_KINDS.includes(getFileKind(fileName));
 }
 
-/** Why a file has no pages. Preview routes answer 409 with the code `preview_<reason>`. */
+/** Why a file has no pages. Preview routes return 409 with the code `preview_<reason>`. */
 const PREVIEW_FAILURES = [
   "locked",
   "damaged",

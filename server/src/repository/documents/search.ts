@@ -9,7 +9,7 @@ export interface DocumentQuery {
   terms: string[];
   /** The terms that are phrases. */
   phrases: string[];
-  /** One for each term, which requires a phrase's lexemes in any order. The index alone answers these. */
+  /** One for each term, which requires a phrase's lexemes in any order. The index alone evaluates these. */
   unorderedTerms: string[];
 }
 

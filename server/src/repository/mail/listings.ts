@@ -49,7 +49,7 @@ function buildFolderSql(alias: string, folder: MailFolder): string {
 }
 
 /**
- * `copy` and `mails` for one page of `range`. `indexedSql` is a condition on `copy` that an index answers.
+ * `copy` and `mails` for one page of `range`. `indexedSql` is a condition on `copy` that an index covers.
  * `lazySql` is a costlier one on `candidate`: OFFSET 0 keeps it outside the sort, so it runs only until the page is full.
  */
 export function buildPageSourceSql(

@@ -25,7 +25,7 @@ import { endSessions } from "./sessions";
 
 const MIN_CODE_REQUEST_INTERVAL_SECONDS = 60;
 
-/** Succeeds for any login, so that the answer does not reveal which accounts exist. */
+/** Succeeds for any login, so that the response does not reveal which accounts exist. */
 export function requestPasswordCode(
   context: ServerContext,
   login: string

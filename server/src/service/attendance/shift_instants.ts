@@ -27,7 +27,7 @@ function convertShift(
   };
 }
 
-/** In milliseconds since the epoch. Without a rule, the calendar's hours stand in for the shift. */
+/** In milliseconds since the epoch. Without a rule, the calendar's hours replace the shift. */
 export function getShiftInstants(
   { calendar, rule }: Period,
   date: string

@@ -32,7 +32,7 @@ interface ViewedRecords {
   unitId?: string;
 }
 
-/** Call it before answering, so that no records are shown without an entry. The caller's own records are skipped. */
+/** Call it before responding, so that no records are shown without an entry. The caller's own records are skipped. */
 export async function recordRecordViews(
   { database, clock }: ServerContext,
   actor: Actor,

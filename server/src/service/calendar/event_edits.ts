@@ -95,7 +95,7 @@ function isNarrower(first: EventRow, second: EventRow): boolean {
   );
 }
 
-/** A detached event keeps its own content, but whoever loses sight of the series loses sight of it too. */
+/** A detached event keeps its own content, but a user who loses access to the series loses access to it too. */
 function alignWithSeries(
   event: EventRow,
   series: EventRow,

@@ -52,7 +52,7 @@ async function requirePages(
   return document;
 }
 
-/** Answers 503 `preview_pending` if the conversion takes long; it continues, and the app asks again. */
+/** Returns 503 `preview_pending` if the conversion takes long; it continues, and the app asks again. */
 export async function getDocumentPreview(
   context: ServerContext,
   file: StoredFile,

@@ -28,7 +28,7 @@ export async function loadItem(
   return item;
 }
 
-/** An item that the actor cannot view answers 404, exactly as a missing one. */
+/** An item that the actor cannot view returns 404, exactly as a missing one. */
 export function assertFlag({ id, flags }: ItemAccess, flag: DriveFlag): void {
   if (!flags.includes("view")) throw createNotFoundError("Drive item", id);
   if (!flags.includes(flag))
@@ -37,7 +37,7 @@ export function assertFlag({ id, flags }: ItemAccess, flag: DriveFlag): void {
     );
 }
 
-/** An item in the trash answers 404. */
+/** An item in the trash returns 404. */
 export async function requireItem(
   database: Queryable,
   actor: Actor,

@@ -94,7 +94,7 @@ export function replaceDriveCategories(
   });
 }
 
-/** Call it before deleting a unit. Deletes the unit's space, or answers 409 if the space or its trash holds a file. */
+/** Call it before deleting a unit. Deletes the unit's space, or returns 409 if the space or its trash holds a file. */
 export async function releaseUnitSpace(
   transaction: Transaction,
   unitId: string

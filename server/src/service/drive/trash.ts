@@ -154,7 +154,7 @@ async function purgeSubtree(
   await releaseBlobs(context, transaction, hashes);
 }
 
-/** Only a space's owner or manager may cut the retention period short. */
+/** Only a space's owner or manager may shorten the retention period. */
 export function purgeDriveItem(
   context: ServerContext,
   actor: Actor,

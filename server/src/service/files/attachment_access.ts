@@ -41,7 +41,7 @@ export async function canReadAttachment(
   return OWNER_READ_CHECKS[ownerType](database, actor, ownerId);
 }
 
-/** Answers 404 for an attachment that is missing or hidden from `actor`. */
+/** Returns 404 for an attachment that is missing or hidden from `actor`. */
 export async function requireReadableAttachment(
   database: Queryable,
   actor: Actor,

@@ -129,7 +129,7 @@ export async function replaceAttachments(
   return attachments;
 }
 
-/** The URLs answer 404 from the commit on. A job then removes the bytes that nothing else refers to. */
+/** The URLs return 404 from the commit on. A job then removes the bytes that nothing else refers to. */
 export async function deleteAttachments(
   context: ServerContext,
   transaction: Transaction,

@@ -64,7 +64,7 @@ function measurePassage(matches: Match[], offset: number): Passage {
   return { offset, termCount: terms.size, length };
 }
 
-/** Where the most distinct terms stand closest together. */
+/** Where the most distinct terms are closest together. */
 function findBestOffset(matches: Match[]): number {
   const passages = matches.map(({ start }, index) =>
     measurePassage(matches.slice(index, index + MAX_SNIPPET_LENGTH), start)

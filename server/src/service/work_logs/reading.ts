@@ -21,7 +21,7 @@ import {
 
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
-/** Answers 404 to everyone but the author and the recipients, whatever their role. */
+/** Returns 404 to everyone but the author and the recipients, whatever their role. */
 export async function requireWorkLog(
   database: Queryable,
   actor: Actor,

@@ -14,7 +14,7 @@ interface ErrorStateProps {
   onRetry: PressHandler;
 }
 
-/** Stands in for content that could not be loaded: no access, no connection, or a server error. */
+/** Replaces content that could not be loaded: no access, no connection, or a server error. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const message = translateError(t, error);

@@ -112,7 +112,7 @@ function assignColumns<Entry>(cluster: Block<Entry>[]): Block<Entry>[] {
   });
 }
 
-/** Positions a day's entries so that those which overlap stand side by side. */
+/** Positions a day's entries so that those which overlap are side by side. */
 export function layOutDay<Entry extends TimeSpan>(
   entries: Entry[],
   day: TimeSpan

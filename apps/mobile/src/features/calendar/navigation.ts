@@ -8,7 +8,7 @@ import { NewEventScreen } from "./screens/NewEventScreen";
 
 export type CalendarParamList = {
   Calendar: { userId: string } | undefined;
-  /** `listedEvent` is shown until the server answers, and while offline. */
+  /** `listedEvent` is shown until the server responds, and while offline. */
   EventDetail: EventReference & { listedEvent?: EventDetail };
   NewEvent: EventPreset;
   /** Opens only from `EventDetail`. */

@@ -4,7 +4,7 @@ import { useIsAppActive, useUserSetting } from "../../hooks";
 import { usePlatform } from "../../platform";
 
 interface NotificationPermission {
-  /** Undefined until the system has answered. */
+  /** Undefined until the system has responded. */
   isPermitted: boolean | undefined;
   /** Rejects with a `DeviceError` unless the permission is granted. */
   requestPermission: () => Promise<void>;

@@ -3,7 +3,7 @@ import { useConnection, useSession } from "../../hooks";
 import { usePlatform } from "../../platform";
 import { usePushMessageHandler } from "./use-push-message-handler";
 
-/** Connects the session to the entry point's `PushService`, if it handed one in. */
+/** Connects the session to the entry point's `PushService`, if it injected one. */
 export function usePushService(): void {
   const session = useSession();
   const { sessionManager } = useConnection();

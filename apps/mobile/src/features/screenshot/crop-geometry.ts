@@ -2,7 +2,7 @@ import type { CropRegion } from "../../platform";
 
 export const FULL_REGION: CropRegion = { x: 0, y: 0, width: 1, height: 1 };
 
-/** In points: how far from an edge a touch still grabs it, and the box's smallest side. */
+/** In points: how far from an edge a touch still hits it, and the box's smallest side. */
 export const EDGE_HIT_SLOP = 22;
 const MIN_SIDE = 32;
 

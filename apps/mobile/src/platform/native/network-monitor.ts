@@ -2,7 +2,7 @@ import type { NetworkMonitor } from "@chancery/client";
 import NetInfo from "@react-native-community/netinfo";
 import { createStore } from "zustand/vanilla";
 
-/** "Online" means that `serverUrl` answers, which an intranet without internet access satisfies. */
+/** "Online" means that `serverUrl` responds, which an intranet without internet access satisfies. */
 export function createNetworkMonitor(serverUrl: string): NetworkMonitor {
   // `configure` drops earlier listeners. Without both options NetInfo would probe Google.
   NetInfo.configure({

@@ -15,7 +15,7 @@ import { useOverlayEntry } from "./overlay-store";
 export interface ModalFrameProps {
   /** The accessible name. */
   label: string;
-  /** Keeps a stray tap from discarding typed text. */
+  /** Keeps an accidental tap from discarding typed text. */
   isScrimDisabled?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -19,7 +19,7 @@ export function getReminderId(recordId: string, showAt: Date): string {
 /** Keeps the phone's scheduled reminders equal to the earliest of a list. Calls run one at a time. */
 export class ReminderScheduler {
   private readonly notifications: Notifications;
-  /** Spares a native call for each unchanged reminder. */
+  /** Avoids a native call for each unchanged reminder. */
   private contentById = new Map<string, string>();
   private lastRun: Promise<unknown> = Promise.resolve();
 

@@ -61,7 +61,7 @@ export function ContentPickerSheet({
     });
     const person = selection?.people[0];
     if (!person) return [];
-    // The queued card needs the name before the server has answered.
+    // The queued card needs the name before the server has responded.
     chat.cachePerson(person);
     return [{ kind: "card", cardUserId: person.id }];
   };

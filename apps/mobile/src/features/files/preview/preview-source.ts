@@ -22,7 +22,7 @@ export interface PreviewSource {
 export interface FilePreviewParams {
   file: FormFile;
   source: PreviewSource;
-  /** Applies until the server has answered, and to a file without a preview. */
+  /** Applies until the server has responded, and to a file without a preview. */
   canDownload: boolean;
   initialPageNumber?: number;
 }

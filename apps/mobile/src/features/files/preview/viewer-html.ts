@@ -18,7 +18,7 @@ const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; style-src 'unsafe-inline'; script-src 'unsafe-inline'";
 const CONTROLS_CLEARANCE = sizes.touchTarget + 2 * spacing.lg;
 
-/** Paper is white in either theme, so whatever stands on a page uses the light colours. */
+/** Paper is white in either theme, so anything drawn on a page uses the light colours. */
 function buildStyles(colors: Colors): string {
   return `
     body { margin: 0; background: ${colors.fill}; font: 15px system-ui; -webkit-user-select: none; user-select: none; }

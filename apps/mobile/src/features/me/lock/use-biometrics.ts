@@ -10,7 +10,7 @@ export function getBiometryIcon(type: BiometryType | null): IconComponent {
   return type === "faceId" ? ScanFace : FingerprintPattern;
 }
 
-/** Null until the sensor has answered, and if it is unusable. It is read again on each return to the foreground. */
+/** Null until the sensor has responded, and if it is unusable. It is read again on each return to the foreground. */
 export function useBiometryType(): BiometryType | null {
   const { biometrics } = usePlatform();
   const { data } = useQuery({
