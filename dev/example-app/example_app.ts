@@ -1,7 +1,7 @@
 // A complete third-party app, as docs/integration.md describes one. It uses none of Chancery's code.
 import type { RequestListener } from "node:http";
 
-export interface ExampleAppSettings {
+interface ExampleAppSettings {
   chanceryUrl: string;
   appId: string;
   appSecret: string;

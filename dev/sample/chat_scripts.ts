@@ -12,7 +12,7 @@ const {
 } = FEATURED_WORK_IDS;
 
 /** People are given by work ID. */
-export interface LineOptions {
+interface LineOptions {
   /** Sends this file, under the line's text as its name. */
   generateFile?: () => Promise<Buffer>;
   cardOf?: string;

@@ -2,7 +2,7 @@ import { pino, type DestinationStream, type Logger } from "pino";
 import type { Settings } from "./settings";
 
 /** Omits `message`: PostgreSQL, SMTP and parser errors quote their input in it. */
-export function serializeError(error: unknown): Record<string, unknown> {
+function serializeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { type: typeof error };
   const { code, constraint, table, column, syscall, responseCode } =
     error as Error & Record<string, unknown>;

@@ -6,7 +6,7 @@ import { tzOffset } from "@date-fns/tz";
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
-export interface LocalDateTime {
+interface LocalDateTime {
   /** `yyyy-MM-dd` */
   date: string;
   /** `HH:mm` */

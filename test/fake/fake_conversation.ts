@@ -18,7 +18,7 @@ type Membership = Omit<
 >;
 
 /** Unlike a viewer's copy, it always has `readBy` while it has content, and never has `quote`. */
-export type StoredMessage = Message & { replyToId?: string };
+type StoredMessage = Message & { replyToId?: string };
 
 /** One conversation of the fake server. */
 export class FakeConversation {

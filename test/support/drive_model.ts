@@ -1,18 +1,18 @@
 // A plain model of the drive's access rule, which shares no code with the server.
 import { DRIVE_FLAGS, type DriveFlag } from "@chancery/shared";
 
-export interface ModelUnit {
+interface ModelUnit {
   id: string;
   parent?: ModelUnit;
 }
 
-export interface ModelUser {
+interface ModelUser {
   id: string;
   role: string;
   unit: ModelUnit;
 }
 
-export interface ModelItem {
+interface ModelItem {
   id: string;
   isFolder: boolean;
   parent?: ModelItem;
@@ -23,9 +23,7 @@ export interface ModelItem {
 }
 
 /** From `node` itself up to the root. */
-export function listLineage<Node extends { parent?: Node }>(
-  node: Node
-): Node[] {
+function listLineage<Node extends { parent?: Node }>(node: Node): Node[] {
   return node.parent ? [node, ...listLineage(node.parent)] : [node];
 }
 

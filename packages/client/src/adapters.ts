@@ -78,7 +78,7 @@ export interface FileTransport {
   deleteAllFiles(): Promise<void>;
 }
 
-export interface SocketListeners {
+interface SocketListeners {
   onOpen: () => void;
   onMessage: (text: string) => void;
   onClose: (code: number) => void;

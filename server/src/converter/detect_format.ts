@@ -1,5 +1,5 @@
 /** `ole` is the container of doc, xls and ppt, and of password-protected docx, xlsx and pptx. */
-export type ContentFormat = "pdf" | "zip" | "ole" | "rtf" | "image" | "text";
+type ContentFormat = "pdf" | "zip" | "ole" | "rtf" | "image" | "text";
 
 const HEADER_BYTES = 1024;
 

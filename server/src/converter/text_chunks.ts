@@ -7,7 +7,7 @@ const OVERLAP_LENGTH = 100;
 const SEGMENT_PATTERN = /.{1,2000}$|.{1900,1999}[^\p{L}\p{N}\p{M}]|.{2000}/gsu;
 const CHINESE_LINE_BREAK = /(?<=\p{sc=Han}) ?\n ?(?=\p{sc=Han})/gu;
 
-export type PageText = Pick<TextChunk, "pageNumber" | "text">;
+type PageText = Pick<TextChunk, "pageNumber" | "text">;
 
 interface TextIndex extends Pick<Conversion, "textStatus"> {
   chunks: TextChunk[];

@@ -94,7 +94,7 @@ export type StaffRowError = Omit<StaffImportError, "message">;
 type StaffCells = Partial<Record<StaffField, string>>;
 type ErrorCodesByField = Map<StaffField, string>;
 
-export interface StaffRowLayout {
+interface StaffRowLayout {
   indexesByField: Map<StaffField, number>;
   /** In a CSV file, a further cell means that an unquoted delimiter has shifted the row. */
   maxCellCount: number;

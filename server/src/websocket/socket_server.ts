@@ -16,7 +16,7 @@ const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
 // One connection for each message lane and read lane, and one for recalls.
 const FRAME_POOL_SIZE = 2 * LANE_COUNT + 1;
 
-export interface SocketServer {
+interface SocketServer {
   close(): Promise<void>;
 }
 

@@ -28,7 +28,7 @@ export interface VoiceRecorder {
   ): Promise<Recording>;
 }
 
-export interface PlaybackOptions {
+interface PlaybackOptions {
   onProgress?: (positionMs: number) => void;
   signal?: AbortSignal;
 }
@@ -38,7 +38,7 @@ export interface AudioPlayer {
   playFile(file: LocalFile, options?: PlaybackOptions): Promise<void>;
 }
 
-export interface SpeechOptions {
+interface SpeechOptions {
   /** A BCP 47 tag with a region, such as "en-US" or "zh-CN". */
   language: string;
   signal?: AbortSignal;

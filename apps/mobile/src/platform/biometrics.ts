@@ -1,6 +1,6 @@
 export type BiometryType = "faceId" | "touchId" | "generic";
 
-export interface BiometricPrompt {
+interface BiometricPrompt {
   title: string;
   cancelLabel: string;
 }

@@ -18,7 +18,7 @@ export interface Clipboard {
   copyText(text: string): void;
 }
 
-export type HapticEffect = "selection" | "impact" | "success" | "error";
+type HapticEffect = "selection" | "impact" | "success" | "error";
 
 export interface Haptics {
   playEffect(effect: HapticEffect): void;

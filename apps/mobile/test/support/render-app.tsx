@@ -4,7 +4,7 @@ import { App } from "../../src/app/App";
 import { createMemoryPlatform } from "./memory-platform";
 
 type TestUser = ReturnType<FakeServer["createUser"]>;
-export type TestPlatform = ReturnType<typeof createTestPlatform>;
+type TestPlatform = ReturnType<typeof createTestPlatform>;
 
 /** A new phone that is connected to `server`. */
 export function createTestPlatform(server: FakeServer) {

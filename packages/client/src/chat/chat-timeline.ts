@@ -15,7 +15,7 @@ import { indexConversationFiles } from "./conversation-files";
 
 type LoadKind = "older" | "newer" | "jump";
 
-export interface TimelineState {
+interface TimelineState {
   /** Oldest first and without gaps. Unless `hasNewer`, the unsent messages follow. */
   messages: ChatMessage[];
   hasOlder: boolean;

@@ -30,7 +30,7 @@ export interface DriveUpload {
   target: DriveUploadTarget;
 }
 
-export interface DriveUploadProgress {
+interface DriveUploadProgress {
   phase: "hashing" | "sending";
   /** From 0 to 1. */
   fraction: number;

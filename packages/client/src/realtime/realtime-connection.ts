@@ -15,7 +15,7 @@ import { openWebSocket } from "./open-web-socket";
 
 const RESPONSE_TIMEOUT_MS = 15_000;
 
-export type ConnectionStatus = "connecting" | "ready" | "disconnected";
+type ConnectionStatus = "connecting" | "ready" | "disconnected";
 
 /** The session's WebSocket: authentication, heartbeat and reconnection with backoff. */
 export class RealtimeConnection {

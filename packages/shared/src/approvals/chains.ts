@@ -11,7 +11,7 @@ import {
 import { moneySchema } from "./money";
 import { requestTypeSchema, type RequestMeasures } from "./request-types";
 
-export const MAX_HEAD_LEVEL = 3;
+const MAX_HEAD_LEVEL = 3;
 
 const chainStepFieldsSchema = z.object({
   approverId: idSchema.nullable().default(null),
@@ -71,7 +71,7 @@ export const approvalPlanSchema = z.object({
 });
 export type ApprovalPlan = z.infer<typeof approvalPlanSchema>;
 
-export type ApprovalRoute =
+type ApprovalRoute =
   | { approvers: UserSummary[]; error: null }
   | { approvers: null; error: "no_approver" | "chain_head_missing" };
 

@@ -82,7 +82,7 @@ export function computeLeaveBalance(
   return { allowedDays, takenDays, pendingDays, remainingDays };
 }
 
-export interface LeaveCharge extends LeaveBalance {
+interface LeaveCharge extends LeaveBalance {
   year: number;
   requestedDays: number;
   exceedsBalance: boolean;

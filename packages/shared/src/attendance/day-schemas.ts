@@ -10,7 +10,7 @@ import { userSchema } from "../directory";
 import { attendanceRecordSchema, attendanceRuleSchema } from "./schemas";
 
 /** Every figure counts days. Once a month is over, `workingDays = present + leave + trip + missing`. */
-export const attendanceFigureSchema = z.enum([
+const attendanceFigureSchema = z.enum([
   "workingDays",
   "present",
   "leave",

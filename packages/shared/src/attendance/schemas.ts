@@ -37,7 +37,7 @@ export const attendanceRuleSchema = ruleFieldsSchema.extend({
 });
 export type AttendanceRule = z.infer<typeof attendanceRuleSchema>;
 
-export const punchTypeSchema = z.enum(["in", "out"]);
+const punchTypeSchema = z.enum(["in", "out"]);
 export type PunchType = z.infer<typeof punchTypeSchema>;
 
 export const punchReasonSchema = createTextSchema(

@@ -3,7 +3,7 @@ import type { AuditDetails } from "./schemas";
 
 type DetailValue = AuditDetails[string];
 
-export interface AuditDetailLine {
+interface AuditDetailLine {
   label: string;
   text: string;
 }

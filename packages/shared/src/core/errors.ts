@@ -19,7 +19,7 @@ export const errorResponseSchema = z.object({
     unlockAt: z.string().optional()
   })
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+type ErrorResponse = z.infer<typeof errorResponseSchema>;
 export type ErrorDetails = Omit<ErrorResponse["error"], "code" | "message">;
 
 /**

@@ -2,10 +2,10 @@ import type { z } from "zod";
 
 /** Marks a request or response body as `application/octet-stream`. */
 export const BINARY = "binary";
-export type Binary = typeof BINARY;
+type Binary = typeof BINARY;
 
 /** The minimum role. Services check access to individual records. */
-export type RouteAccess = "public" | "staff" | "approver" | "admin";
+type RouteAccess = "public" | "staff" | "approver" | "admin";
 
 export interface RouteDefinition {
   summary: string;

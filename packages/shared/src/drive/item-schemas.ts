@@ -38,7 +38,7 @@ function removeDuplicates(values: string[]): string[] {
   return [...new Set(values)];
 }
 
-export const driveCategorySchema = z.object({
+const driveCategorySchema = z.object({
   name: driveAttributeTextSchema,
   values: z
     .array(driveAttributeTextSchema)

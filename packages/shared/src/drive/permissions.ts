@@ -25,7 +25,7 @@ export function listEnabledDriveFlags(flags: DriveFlags): DriveFlag[] {
 }
 
 export const DRIVE_ROLES = ["viewer", "contributor", "manager"] as const;
-export type DriveRole = (typeof DRIVE_ROLES)[number];
+type DriveRole = (typeof DRIVE_ROLES)[number];
 
 /** A role is a grant with these flags on the root folder of a department space. */
 export const DRIVE_ROLE_FLAGS: Record<DriveRole, readonly DriveFlag[]> = {

@@ -1,6 +1,6 @@
 import type { Queryable } from "../../db/database";
 
-export const CODE_PURPOSES = ["activation", "reset", "email_change"] as const;
+const CODE_PURPOSES = ["activation", "reset", "email_change"] as const;
 export type CodePurpose = (typeof CODE_PURPOSES)[number];
 
 export interface CodeRequest {

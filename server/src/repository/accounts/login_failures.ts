@@ -1,6 +1,6 @@
 import type { Queryable } from "../../db/database";
 
-export interface LoginFailures {
+interface LoginFailures {
   failureCount: number;
   lockedUntil: string | null;
 }

@@ -2,7 +2,7 @@ import type { DeviceSession } from "@chancery/shared";
 import type { Actor } from "../../context";
 import type { Queryable } from "../../db/database";
 
-export interface SessionRow {
+interface SessionRow {
   id: string;
   userId: string;
   tokenHash: string;

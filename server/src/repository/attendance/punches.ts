@@ -9,8 +9,7 @@ export interface DateRangeFilter {
   to: string;
 }
 
-export type PunchRecordRow = PunchRecord &
-  Pick<AttendanceRecord, "userId" | "date">;
+type PunchRecordRow = PunchRecord & Pick<AttendanceRecord, "userId" | "date">;
 
 export type PunchRow = PunchRecordRow &
   Pick<

@@ -35,7 +35,7 @@ interface InsertedRow {
   members: string[] | null;
 }
 
-export interface InsertedMessage {
+interface InsertedMessage {
   message: Message;
   /** The conversation's members at the commit. */
   memberIds: string[];

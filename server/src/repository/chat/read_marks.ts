@@ -1,6 +1,6 @@
 import type { Queryable } from "../../db/database";
 
-export interface ReadMark {
+interface ReadMark {
   userId: string;
   conversationId: string;
   messageIds: string[];

@@ -73,7 +73,7 @@ export function selectUsersByIds(
   );
 }
 
-export interface UserFilter {
+interface UserFilter {
   searchQuery: string | null;
   ids: string[] | null;
   unitId: string | null;

@@ -13,7 +13,7 @@ export interface DocumentQuery {
   unorderedTerms: string[];
 }
 
-export interface MatchingChunk {
+interface MatchingChunk {
   sha256: string;
   pageNumber: number | null;
   text: string;

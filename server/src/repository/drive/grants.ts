@@ -77,7 +77,7 @@ export function selectGranteeIdsOfItems(
   );
 }
 
-export interface GrantedFlags {
+interface GrantedFlags {
   itemId: string;
   granteeId: string;
   flags: DriveFlag[];

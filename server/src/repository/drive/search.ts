@@ -21,7 +21,7 @@ export interface SearchTerm {
   contentQuery: DocumentQuery;
 }
 
-export interface SearchMatch {
+interface SearchMatch {
   id: string;
   /** The number of terms found in the item's name, tags and attribute values. */
   rank: number;

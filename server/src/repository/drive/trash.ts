@@ -55,7 +55,7 @@ export function markSubtreeRestored(
   );
 }
 
-export interface TrashEntry {
+interface TrashEntry {
   id: string;
   trashedBy: string;
 }

@@ -8,7 +8,7 @@ import {
   type MemberEdits
 } from "./member_edits";
 
-export interface MemberConflict {
+interface MemberConflict {
   userId: string;
   field: EditableField;
   code: ErrorCode;

@@ -14,7 +14,7 @@ import { saveGroup } from "./group_changes";
 import { loadPeopleById, type PeopleById } from "./people";
 import { appendSystemLine } from "./system_lines";
 
-export interface GroupTransfer {
+interface GroupTransfer {
   id: string;
   title: string;
   /** Null if no other active member remains; the group then keeps its owner. */

@@ -15,7 +15,7 @@ import {
 } from "../../repository/drive/items";
 import { lockSpacesOfItems } from "../../repository/drive/spaces";
 
-export type FileRecord = ItemRecord & { sha256: string };
+type FileRecord = ItemRecord & { sha256: string };
 
 /** Reads an item without checking access, as after a change that `actor` was allowed to make. */
 export async function loadItem(

@@ -22,7 +22,7 @@ import { canReadAttachment } from "./attachment_access";
 import { convertToAttachment } from "./attachments";
 import { releaseBlobs } from "./blob_removal";
 
-export interface AttachmentLimits {
+interface AttachmentLimits {
   /** The request field that a refusal names. */
   field: string;
   /** For each file. */

@@ -13,7 +13,7 @@ import { normalizeCellText } from "../../spreadsheets/sheet_rows";
 import { requireAdministeredUnit } from "../admin/scope";
 
 /** `path` is relative to the admin's unit. */
-export type PlannedUnit = Pick<OrgUnit, "id" | "name" | "parentId" | "path">;
+type PlannedUnit = Pick<OrgUnit, "id" | "name" | "parentId" | "path">;
 
 function buildPathKey(names: string[]): string {
   return names.join(UNIT_PATH_SEPARATOR).toLowerCase();

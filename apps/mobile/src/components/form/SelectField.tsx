@@ -5,7 +5,7 @@ import { FieldFrame } from "./FieldFrame";
 import { PickerButton, type PickerButtonProps } from "./PickerButton";
 import { useField, type FieldProps } from "./use-field";
 
-export interface SelectOption extends Pick<
+interface SelectOption extends Pick<
   SheetAction,
   "label" | "description" | "icon"
 > {

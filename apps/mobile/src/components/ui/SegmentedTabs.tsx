@@ -5,7 +5,7 @@ import { Badge } from "./Badge";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export interface SegmentedTab<Value> {
+interface SegmentedTab<Value> {
   value: Value;
   label: string;
   badgeCount?: number;

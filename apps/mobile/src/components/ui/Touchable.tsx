@@ -15,7 +15,7 @@ import { useHandlerRunner, type PressHandler } from "./toast-context";
 /** Disables every Touchable below its provider. */
 export const TouchDisabledContext = createContext(false);
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   "children" | "style" | "onPress" | "onLongPress"
 > {

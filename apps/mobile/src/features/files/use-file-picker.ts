@@ -13,7 +13,7 @@ import {
 } from "../../platform";
 
 /** Each method resolves with nothing if the user cancels or the pick fails, which it has then explained. */
-export interface FilePicker {
+interface FilePicker {
   takePhoto: () => Promise<LocalImage[]>;
   recordVideo: () => Promise<LocalVideo[]>;
   pickFromLibrary: (options: MediaLibraryOptions) => Promise<LocalMedia[]>;

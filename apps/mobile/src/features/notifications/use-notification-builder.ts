@@ -4,7 +4,7 @@ import { useUserSetting } from "../../hooks";
 import type { LocalNotification } from "../../platform";
 
 /** Returns null if the user has turned the category off. */
-export type NotificationBuilder = (
+type NotificationBuilder = (
   content: Omit<LocalNotification, "categoryName">
 ) => LocalNotification | null;
 

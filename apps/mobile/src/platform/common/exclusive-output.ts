@@ -4,7 +4,7 @@ import {
   type DeviceAbility
 } from "../device-error";
 
-export interface OutputEvents {
+interface OutputEvents {
   onEnd: () => void;
   onError: (cause: unknown) => void;
 }

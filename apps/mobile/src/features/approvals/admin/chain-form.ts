@@ -7,7 +7,7 @@ export const STEP_SOURCES = [...HEAD_SOURCES, "unit", "person"] as const;
 type StepSource = (typeof STEP_SOURCES)[number];
 
 /** The form keeps a picked person or unit while another source is selected. */
-export type StepValues = Omit<ChainStepInput, "headLevel"> & {
+type StepValues = Omit<ChainStepInput, "headLevel"> & {
   source: StepSource;
 };
 

@@ -6,7 +6,7 @@ import {
 
 const ID_PREFIX = "event-reminder:";
 
-export interface PlannedReminder {
+interface PlannedReminder {
   notification: LocalNotification;
   showAt: Date;
 }

@@ -6,7 +6,7 @@ import { useSortStore } from "./sort-store";
 export type ItemListQuery = ListQueryState<List<DriveItem>>;
 
 /** A folder, or one of the three tabs. */
-export type DriveLocation =
+type DriveLocation =
   { tab: DriveTab; folderId?: string } | { tab?: undefined; folderId: string };
 export const DRIVE_TABS = ["personal", "department", "shared"] as const;
 export type DriveTab = (typeof DRIVE_TABS)[number];

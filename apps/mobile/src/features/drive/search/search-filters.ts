@@ -3,7 +3,7 @@ import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { getDaySpan } from "../../../i18n";
 
-export type FilterQuery = Omit<DriveSearchQuery, "q" | "cursor" | "limit">;
+type FilterQuery = Omit<DriveSearchQuery, "q" | "cursor" | "limit">;
 
 export interface SearchFilter {
   /** The text of its chip. */

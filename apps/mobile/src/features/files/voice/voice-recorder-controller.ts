@@ -12,7 +12,7 @@ import { resampleLevels } from "./levels";
 const MIN_CLIP_DURATION_MS = 500;
 const CLIP_LEVEL_COUNT = 40;
 
-export interface RecorderState {
+interface RecorderState {
   /** "held" lasts while the finger is down. "handsFree" and "stopped" wait for a tap. */
   phase: "idle" | "held" | "handsFree" | "stopped";
   /** Lifting the finger now would discard the recording. */
