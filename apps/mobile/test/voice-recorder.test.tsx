@@ -64,20 +64,20 @@ test("releasing the button delivers the clip", async () => {
 test("sliding left discards the recording", async () => {
   const { releaseButton, recording } = await holdButton(3000);
   await releaseButton(100);
-  expect(recording.discard).toHaveBeenCalled();
-  expect(recording.finish).not.toHaveBeenCalled();
+  expect(recording.discardRecording).toHaveBeenCalled();
+  expect(recording.finishRecording).not.toHaveBeenCalled();
 });
 
 test("a recording that is too short is discarded with a hint", async () => {
   const { releaseButton, recording } = await holdButton(400);
   await releaseButton();
   await screen.findByText(/too short/);
-  expect(recording.discard).toHaveBeenCalled();
+  expect(recording.discardRecording).toHaveBeenCalled();
 });
 
 test("the microphone stops at 60 s and the clip waits for the release", async () => {
   const { releaseButton, recording, onRecorded } = await holdButton(60_000);
-  expect(recording.finish).toHaveBeenCalledTimes(1);
+  expect(recording.finishRecording).toHaveBeenCalledTimes(1);
   expect(onRecorded).not.toHaveBeenCalled();
   await releaseButton();
   expect(onRecorded.mock.lastCall[0].durationMs).toBe(60_000);
@@ -107,7 +107,7 @@ test("a release during the permission prompt leaves the microphone off", async (
   await sendTouch("responderGrant", { pageX: 300, timestamp: 0 });
   await sendTouch("responderRelease", { pageX: 300, timestamp: 1000 });
   grantPermission(recording);
-  await waitFor(() => expect(recording.discard).toHaveBeenCalled());
+  await waitFor(() => expect(recording.discardRecording).toHaveBeenCalled());
 });
 
 test("a denied microphone links to the settings", async () => {
