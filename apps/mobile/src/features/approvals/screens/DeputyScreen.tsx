@@ -18,7 +18,6 @@ import { useApiMutation, useApiQuery, useCurrentUser } from "../../../hooks";
 import { toLocalDate, useFormatters } from "../../../i18n";
 import { useAppNavigation } from "../../../navigation";
 import { PeopleField, PersonRow } from "../../directory";
-import { formatDateRange } from "../types/request-type-view";
 
 function ReceivedDelegations({
   received
