@@ -13,7 +13,7 @@ import {
   type QueryFilters,
   type QueryKey
 } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { subscribeToAppState } from "../hooks/use-app-state";
 import type { ResponseCache } from "./response-cache";
 
 const MAX_PERSISTED_PAGES = 5;
@@ -159,13 +159,12 @@ export function subscribeToInvalidations(
   const invalidate = (topic?: Topic): void =>
     void invalidateTopic(queryClient, topic);
 
-  const appStateSubscription = AppState.addEventListener("change", state => {
-    if (state !== "active") return;
-    realtime.checkConnection();
-    invalidate();
-  });
   const unsubscribers = [
-    () => appStateSubscription.remove(),
+    subscribeToAppState(state => {
+      if (state !== "active") return;
+      realtime.checkConnection();
+      invalidate();
+    }),
     realtime.events.subscribe("topic.change", ({ topic }) => invalidate(topic)),
     subscribeToReconnects(queryClient, realtime),
     realtime.events.subscribe("session.resync", () => invalidate()),

@@ -12,10 +12,9 @@ import {
   Touchable,
   UnreadDot
 } from "../../components/ui";
-import { useFormatters } from "../../i18n";
+import { collapseWhitespace, useFormatters } from "../../i18n";
 import { useAppNavigation } from "../../navigation";
 import { sizes, spacing } from "../../styles";
-import { collapseWhitespace } from "../chat";
 
 export function AnnouncementRow({
   announcement

@@ -2,11 +2,7 @@ export * from "./chat-visibility";
 export * from "./ConversationAvatar";
 export * from "./LinkedText";
 export * from "./list/use-conversation-list";
-export {
-  collapseWhitespace,
-  describeContent,
-  describeMessage
-} from "./message-descriptions";
+export { describeContent, describeMessage } from "./message-descriptions";
 export * from "./picker/use-conversation-picker";
 export * from "./picker/use-send-to-chats";
 export {

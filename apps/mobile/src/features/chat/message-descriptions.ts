@@ -5,6 +5,7 @@ import {
   type MessageQuote
 } from "@chancery/shared";
 import type { TFunction } from "i18next";
+import { collapseWhitespace } from "../../i18n";
 import { isVideoMessage } from "./message-attachments";
 import type { PeopleById } from "./use-chat-records";
 
@@ -86,8 +87,4 @@ export function describeQuote(t: TFunction, quote: MessageQuote): string {
   return quote.status === "visible"
     ? describeContent(t, quote.kind, collapseWhitespace(quote.text))
     : t(`chatScreens.quote.${quote.status}`);
-}
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
 }

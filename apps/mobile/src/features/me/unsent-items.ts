@@ -21,9 +21,9 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Send from "lucide-react-native/icons/send";
 import Stamp from "lucide-react-native/icons/stamp";
 import type { IconComponent } from "../../components/ui";
-import type { TranslationKey } from "../../i18n";
+import { collapseWhitespace, type TranslationKey } from "../../i18n";
 import type { TileColor } from "../../styles";
-import { collapseWhitespace, describeContent } from "../chat";
+import { describeContent } from "../chat";
 
 interface ItemKind {
   labelKey: TranslationKey;

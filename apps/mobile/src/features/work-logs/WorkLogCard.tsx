@@ -7,9 +7,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RowGroup, StatusPill, Text, Touchable } from "../../components/ui";
 import { useCurrentUser } from "../../hooks";
+import { collapseWhitespace } from "../../i18n";
 import { useAppNavigation } from "../../navigation";
 import { spacing } from "../../styles";
-import { collapseWhitespace } from "../chat";
 import { WorkLogHeader } from "./WorkLogHeader";
 
 interface WorkLogProps {

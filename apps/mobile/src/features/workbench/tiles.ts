@@ -5,13 +5,11 @@ import Mail from "lucide-react-native/icons/mail";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import type { ComponentType } from "react";
 import type { IconComponent } from "../../components/ui";
 import type { TranslationKey } from "../../i18n";
 import type { AppNavigation } from "../../navigation";
 import type { TileColor } from "../../styles";
 import { useUnreadAnnouncementCount } from "../announcements";
-import { AppsSection } from "../apps";
 import { approvalTiles } from "../approvals";
 import { useUnreadMailCount } from "../mail";
 import { useUnreadWorkLogCount } from "../work-logs";
@@ -83,6 +81,3 @@ export const workbenchTiles: WorkbenchTile[] = [
     onPress: navigation => navigation.navigate("Drive")
   }
 ];
-
-/** Rendered below the built-in sections, for tiles that come from the server. */
-export const dynamicSections: ComponentType[] = [AppsSection];

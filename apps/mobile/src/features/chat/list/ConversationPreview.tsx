@@ -6,11 +6,8 @@ import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Icon, Text } from "../../../components/ui";
 import { useSession } from "../../../hooks";
-import {
-  collapseWhitespace,
-  describeMessage,
-  getPersonName
-} from "../message-descriptions";
+import { collapseWhitespace } from "../../../i18n";
+import { describeMessage, getPersonName } from "../message-descriptions";
 import { usePeople } from "../use-chat-records";
 
 /** The second line of a conversation's row: its marks, then the draft or the newest message. */

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { IconTile, Row, RowGroup, Screen } from "../../../components/ui";
 import { useCurrentUser } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
+import { AppsSection } from "../../apps";
 import { Tile, TILE_ICON_SIZE, TileGrid } from "../TileGrid";
 import {
-  dynamicSections,
   WORKBENCH_SECTIONS,
   workbenchTiles,
   type WorkbenchTile
@@ -52,9 +52,7 @@ export function WorkbenchScreen(): ReactNode {
             ))}
         </TileGrid>
       ))}
-      {dynamicSections.map((Section, index) => (
-        <Section key={index} />
-      ))}
+      <AppsSection />
     </Screen>
   );
 }
