@@ -7,17 +7,36 @@ import {
   MAX_LOGIN_FAILURES,
   SocketCloseCode
 } from "@chancery/shared";
-import type { FakeContext, FakeModule, FakeSession } from "./fake_context";
+import type {
+  FakeContext,
+  FakeModule,
+  FakeRouteHandlers,
+  FakeSession
+} from "./fake_context";
 
-export function createFakeAccounts(context: FakeContext): FakeModule {
+function findUser(context: FakeContext, login: string) {
+  return [...context.users.values()].find(({ workId, email }) =>
+    [workId.toLowerCase(), email.toLowerCase()].includes(login.toLowerCase())
+  );
+}
+
+function endSessions(
+  context: FakeContext,
+  isSelected: (session: FakeSession) => boolean
+) {
+  const sessions = [...context.sessions].filter(isSelected);
+  sessions.forEach(session => context.sessions.delete(session));
+  for (const connection of context.connections) {
+    if (isSelected(connection.session))
+      connection.close(SocketCloseCode.unauthorized);
+  }
+  return sessions.length;
+}
+
+/** Returns a function that checks a password under the lockout rule. */
+function createCredentialVerifier(context: FakeContext) {
   const failureCounts = new Map<string, number>();
   const unlockTimes = new Map<string, Date>();
-
-  function findUser(login: string) {
-    return [...context.users.values()].find(({ workId, email }) =>
-      [workId.toLowerCase(), email.toLowerCase()].includes(login.toLowerCase())
-    );
-  }
 
   function assertUnlocked(loginKey: string) {
     const unlockAt = unlockTimes.get(loginKey);
@@ -38,8 +57,8 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
     );
   }
 
-  function verifyCredentials(login: string, password: string) {
-    const user = findUser(login);
+  return (login: string, password: string) => {
+    const user = findUser(context, login);
     const loginKey = user?.id ?? login.toLowerCase();
     assertUnlocked(loginKey);
     if (!user || context.passwordsByUserId.get(user.id) !== password) {
@@ -51,20 +70,58 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
       throw new ApiError(403, "account_disabled", "The account is disabled");
     failureCounts.delete(loginKey);
     return user;
-  }
+  };
+}
 
-  function endSessions(isSelected: (session: FakeSession) => boolean) {
-    const sessions = [...context.sessions].filter(isSelected);
-    sessions.forEach(session => context.sessions.delete(session));
-    for (const connection of context.connections) {
-      if (isSelected(connection.session))
-        connection.close(SocketCloseCode.unauthorized);
+function createSessionRoutes(context: FakeContext): FakeRouteHandlers {
+  return {
+    refreshSession({ body }) {
+      const session = [...context.sessions].find(
+        ({ refreshToken }) => refreshToken === body.refreshToken
+      );
+      if (!session)
+        throw new ApiError(401, "unauthorized", "refreshToken is unknown");
+      const tokens = { accessToken: createId(), refreshToken: createId() };
+      Object.assign(session, tokens);
+      return { ...tokens, user: context.requireUser(session.userId) };
+    },
+    signOut({ session }) {
+      endSessions(context, candidate => candidate === session);
+    },
+    signOutWithToken({ body }) {
+      endSessions(
+        context,
+        ({ accessToken }) => accessToken === body.accessToken
+      );
+    },
+    listSessions: ({ actor, session }) => ({
+      items: [...context.sessions]
+        .filter(({ userId }) => userId === actor.id)
+        .map(({ id, deviceName, createdAt }) => ({
+          id,
+          deviceName,
+          createdAt,
+          refreshedAt: createdAt,
+          isCurrent: id === session.id
+        }))
+    }),
+    revokeSession({ actor, params }) {
+      const endedCount = endSessions(
+        context,
+        ({ id, userId }) => id === params.id && userId === actor.id
+      );
+      if (endedCount === 0) throw createNotFoundError("Session", params.id);
     }
-    return sessions.length;
-  }
+  };
+}
+
+export function createFakeAccounts(context: FakeContext): FakeModule {
+  const verifyCredentials = createCredentialVerifier(context);
 
   return {
     routes: {
+      ...createSessionRoutes(context),
+
       signIn({ body }) {
         const user = verifyCredentials(body.login, body.password);
         const tokens = { accessToken: createId(), refreshToken: createId() };
@@ -77,24 +134,8 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
         });
         return { ...tokens, user };
       },
-      refreshSession({ body }) {
-        const session = [...context.sessions].find(
-          ({ refreshToken }) => refreshToken === body.refreshToken
-        );
-        if (!session)
-          throw new ApiError(401, "unauthorized", "refreshToken is unknown");
-        const tokens = { accessToken: createId(), refreshToken: createId() };
-        Object.assign(session, tokens);
-        return { ...tokens, user: context.requireUser(session.userId) };
-      },
-      signOut({ session }) {
-        endSessions(candidate => candidate === session);
-      },
-      signOutWithToken({ body }) {
-        endSessions(({ accessToken }) => accessToken === body.accessToken);
-      },
       requestPasswordCode({ body }) {
-        const user = findUser(body.login);
+        const user = findUser(context, body.login);
         // The middle three groups of a UUID have the format XXXX-XXXX-XXXX.
         if (user)
           context.codesByEmail.set(
@@ -103,12 +144,12 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
           );
       },
       setPassword({ body }) {
-        const user = findUser(body.login);
+        const user = findUser(context, body.login);
         if (!user || context.codesByEmail.get(user.email) !== body.code)
           throw createFieldError("code", "invalid_code");
         context.codesByEmail.delete(user.email);
         context.passwordsByUserId.set(user.id, body.password);
-        endSessions(session => session.userId === user.id);
+        endSessions(context, session => session.userId === user.id);
       },
       getAccount: ({ actor }) => actor,
       checkPassword({ actor, body }) {
@@ -129,24 +170,10 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
         if (context.passwordsByUserId.get(actor.id) !== body.currentPassword)
           throw createFieldError("currentPassword", "wrong_password");
         context.passwordsByUserId.set(actor.id, body.password);
-        endSessions(other => other.userId === actor.id && other !== session);
-      },
-      listSessions: ({ actor, session }) => ({
-        items: [...context.sessions]
-          .filter(({ userId }) => userId === actor.id)
-          .map(({ id, deviceName, createdAt }) => ({
-            id,
-            deviceName,
-            createdAt,
-            refreshedAt: createdAt,
-            isCurrent: id === session.id
-          }))
-      }),
-      revokeSession({ actor, params }) {
-        const endedCount = endSessions(
-          ({ id, userId }) => id === params.id && userId === actor.id
+        endSessions(
+          context,
+          other => other.userId === actor.id && other !== session
         );
-        if (endedCount === 0) throw createNotFoundError("Session", params.id);
       }
     }
   };

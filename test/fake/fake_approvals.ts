@@ -16,7 +16,11 @@ import {
   type SaveRequestInput,
   type User
 } from "@chancery/shared";
-import type { FakeContext, FakeModule } from "./fake_context";
+import type {
+  FakeContext,
+  FakeModule,
+  FakeRouteHandlers
+} from "./fake_context";
 import { createFakePage } from "./fake_pagination";
 
 function completeForm({ type, formData }: SaveRequestInput) {
@@ -57,14 +61,36 @@ function isInTab(request: ApprovalRequest, tab: InboxTab, userId: string) {
   );
 }
 
+function findHead(context: FakeContext, { unitId }: User) {
+  return context.users.get(context.units.get(unitId)?.headId ?? "") ?? null;
+}
+
+function createSettingRoutes(context: FakeContext): FakeRouteHandlers {
+  return {
+    getApprovalPlans({ actor }) {
+      const plan = {
+        applicantId: actor.id,
+        steps: [],
+        nearestHead: findHead(context, actor)
+      };
+      return Object.fromEntries(
+        requestTypeSchema.options.map(type => [type, plan])
+      ) as RouteResponse<"getApprovalPlans">;
+    },
+    getLeaveLedger: () => ({
+      calendar: DEFAULT_WORK_CALENDAR,
+      today: context.getTime().toISOString().slice(0, 10),
+      allowances: [],
+      usage: []
+    }),
+    getDelegations: () => ({ granted: null, received: [] })
+  };
+}
+
 /** The head of the applicant's unit decides alone. Chains, deputies, allowances and files exist only on the real server. */
 export function createFakeApprovals(context: FakeContext): FakeModule {
   const requestsById = new Map<string, ApprovalRequest>();
   const getNow = () => context.getTime().toISOString();
-
-  function findHead({ unitId }: User) {
-    return context.users.get(context.units.get(unitId)?.headId ?? "") ?? null;
-  }
 
   function requireRequest(id: string) {
     const request = requestsById.get(id);
@@ -104,7 +130,7 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
       files: []
     };
     if (input.status === "draft") return storeRequest(draft);
-    const head = findHead(applicant);
+    const head = findHead(context, applicant);
     if (!head) throw new ApiError(409, "no_approver", "The unit has no head");
     return storeRequest({
       ...draft,
@@ -117,6 +143,8 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
 
   return {
     routes: {
+      ...createSettingRoutes(context),
+
       saveApprovalRequest: ({ actor, body }) => saveRequest(actor, body),
       getApprovalRequest: ({ params }) => requireRequest(params.id),
       deleteApprovalDraft: ({ params }) => void requestsById.delete(params.id),
@@ -159,24 +187,7 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
           status: body.decision,
           closedAt: getNow()
         });
-      },
-      getApprovalPlans({ actor }) {
-        const plan = {
-          applicantId: actor.id,
-          steps: [],
-          nearestHead: findHead(actor)
-        };
-        return Object.fromEntries(
-          requestTypeSchema.options.map(type => [type, plan])
-        ) as RouteResponse<"getApprovalPlans">;
-      },
-      getLeaveLedger: () => ({
-        calendar: DEFAULT_WORK_CALENDAR,
-        today: getNow().slice(0, 10),
-        allowances: [],
-        usage: []
-      }),
-      getDelegations: () => ({ granted: null, received: [] })
+      }
     }
   };
 }

@@ -11,6 +11,54 @@ import type { FakeRouteHandlers } from "./fake_context";
 import { FakeConversation } from "./fake_conversation";
 import { createFakePage } from "./fake_pagination";
 
+function createGroupRoutes(state: FakeChatState): FakeRouteHandlers {
+  function requireGroup(userId: string, id: string) {
+    const conversation = state.requireConversation(userId, id);
+    assertIsGroup(conversation.record);
+    return conversation;
+  }
+
+  return {
+    renameGroup({ actor, params, body }) {
+      const group = requireGroup(actor.id, params.id);
+      assertIsGroupOwner(group.record, actor.id);
+      group.updateRecord(body);
+      group.appendSystemLine(actor.id, { type: "group_renamed", ...body });
+      return group.record;
+    },
+    addGroupMembers({ actor, params, body }) {
+      const group = requireGroup(actor.id, params.id);
+      const userIds = body.memberIds.filter(id => !group.memberships.has(id));
+      if (userIds.length === 0) return group.record;
+      assertGroupSizeAllowed(group.memberships.size + userIds.length);
+      group.updateRecord({
+        memberIds: [...group.record.memberIds, ...userIds]
+      });
+      group.appendSystemLine(actor.id, { type: "members_added", userIds });
+      return group.record;
+    },
+    removeGroupMember({ actor, params: { id, userId } }) {
+      const group = requireGroup(actor.id, id);
+      if (userId !== actor.id) assertIsGroupOwner(group.record, actor.id);
+      group.updateRecord({
+        memberIds: group.record.memberIds.filter(
+          memberId => memberId !== userId
+        )
+      });
+      group.appendSystemLine(
+        actor.id,
+        userId === actor.id
+          ? { type: "member_left" }
+          : { type: "member_removed", userId }
+      );
+      const [successorId] = group.record.memberIds;
+      if (userId !== group.record.ownerId || !successorId) return;
+      group.updateRecord({ ownerId: successorId });
+      group.appendSystemLine(successorId, { type: "owner_changed" });
+    }
+  };
+}
+
 export function createConversationRoutes(
   state: FakeChatState
 ): FakeRouteHandlers {
@@ -22,13 +70,8 @@ export function createConversationRoutes(
       .map(conversation => conversation.getSummary(userId));
   }
 
-  function requireGroup(userId: string, id: string) {
-    const conversation = state.requireConversation(userId, id);
-    assertIsGroup(conversation.record);
-    return conversation;
-  }
-
   return {
+    ...createGroupRoutes(state),
     listConversations: ({ actor, query }) => ({
       ...createFakePage(
         listSummaries(actor.id).filter(
@@ -74,43 +117,6 @@ export function createConversationRoutes(
       if (type === "group")
         conversation.appendSystemLine(actor.id, { type: "group_created" });
       return conversation.record;
-    },
-    renameGroup({ actor, params, body }) {
-      const group = requireGroup(actor.id, params.id);
-      assertIsGroupOwner(group.record, actor.id);
-      group.updateRecord(body);
-      group.appendSystemLine(actor.id, { type: "group_renamed", ...body });
-      return group.record;
-    },
-    addGroupMembers({ actor, params, body }) {
-      const group = requireGroup(actor.id, params.id);
-      const userIds = body.memberIds.filter(id => !group.memberships.has(id));
-      if (userIds.length === 0) return group.record;
-      assertGroupSizeAllowed(group.memberships.size + userIds.length);
-      group.updateRecord({
-        memberIds: [...group.record.memberIds, ...userIds]
-      });
-      group.appendSystemLine(actor.id, { type: "members_added", userIds });
-      return group.record;
-    },
-    removeGroupMember({ actor, params: { id, userId } }) {
-      const group = requireGroup(actor.id, id);
-      if (userId !== actor.id) assertIsGroupOwner(group.record, actor.id);
-      group.updateRecord({
-        memberIds: group.record.memberIds.filter(
-          memberId => memberId !== userId
-        )
-      });
-      group.appendSystemLine(
-        actor.id,
-        userId === actor.id
-          ? { type: "member_left" }
-          : { type: "member_removed", userId }
-      );
-      const [successorId] = group.record.memberIds;
-      if (userId !== group.record.ownerId || !successorId) return;
-      group.updateRecord({ ownerId: successorId });
-      group.appendSystemLine(successorId, { type: "owner_changed" });
     },
     updateConversationSettings({ actor, params, body }) {
       const conversation = state.requireConversation(actor.id, params.id);
