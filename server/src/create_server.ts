@@ -68,13 +68,13 @@ function createListener(
 
 async function closeListener(listener: http.Server): Promise<void> {
   // A connection that finishes its request during shutdown would otherwise stay open for keep-alive.
-  const idleSweep = setInterval(() => listener.closeIdleConnections(), 50);
+  const idleCloseTimer = setInterval(() => listener.closeIdleConnections(), 50);
   const deadline = setTimeout(
     () => listener.closeAllConnections(),
     SHUTDOWN_TIMEOUT_MS
   );
   await new Promise(resolve => listener.close(resolve));
-  clearInterval(idleSweep);
+  clearInterval(idleCloseTimer);
   clearTimeout(deadline);
 }
 

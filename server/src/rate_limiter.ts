@@ -10,7 +10,7 @@ export class RateLimiter {
   }
 
   /** Counts one hit, and throws 429 if it exceeds the limit. */
-  async consume(key: string): Promise<void> {
+  async consumeQuota(key: string): Promise<void> {
     const { totalHits } = await this.store.increment(key);
     if (totalHits > this.limitPerMinute) throw this.createError();
   }

@@ -8,7 +8,7 @@ import {
   createApprovalOffice,
   listApproverIds,
   listInboxIds,
-  nameDeputy,
+  setDeputy,
   submitRequest
 } from "@chancery/test/support/test_approvals";
 
@@ -171,7 +171,7 @@ test("chain, allowance and deputy changes are audited", async () => {
     params: { id: first.id },
     body: { kind: "annual", fromYear: 2027, days: 5 }
   });
-  await nameDeputy(first, second);
+  await setDeputy(first, second);
   const events = await server.context.database.any(
     "SELECT action FROM audit_events WHERE $1 = ANY(unit_path_ids) ORDER BY id",
     unit.id

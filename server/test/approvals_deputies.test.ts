@@ -8,7 +8,7 @@ import {
   EXAMPLE_TRIP,
   getRequest,
   listInboxIds,
-  nameDeputy,
+  setDeputy,
   submitRequest
 } from "@chancery/test/support/test_approvals";
 import { uploadTestFile } from "@chancery/test/support/test_files";
@@ -26,7 +26,7 @@ async function createOffice() {
 
 test("a deputy gets waiting and new steps", async () => {
   const { applicant, first, deputy, request } = await createOffice();
-  await nameDeputy(first, deputy);
+  await setDeputy(first, deputy);
   server.clock.advanceTime(1000);
   const laterRequest = await submitRequest(applicant);
   assert.deepEqual(await listInboxIds(deputy, "pending"), [
@@ -37,7 +37,7 @@ test("a deputy gets waiting and new steps", async () => {
 
 test("a deputy's decision is recorded as made for the approver", async () => {
   const { first, deputy, request } = await createOffice();
-  await nameDeputy(first, deputy);
+  await setDeputy(first, deputy);
   const { steps } = await decideRequest(deputy, request);
   assert.deepEqual(
     [steps[0].approverId, steps[0].deputy.id],
@@ -49,7 +49,7 @@ testInServerTimeZones(
   "a delegation covers whole days of the office's zone",
   async () => {
     const { first, deputy } = await createOffice();
-    await nameDeputy(first, deputy, "2027-02-03", "2027-02-04");
+    await setDeputy(first, deputy, "2027-02-03", "2027-02-04");
     for (const [time, expectedCount] of [
       ["2027-02-02T23:59:59+08:00", 0],
       ["2027-02-03T00:00:00+08:00", 1],
@@ -67,7 +67,7 @@ test("an expired delegation gives no access to a request's files", async () => {
   const { applicant, first, deputy } = await createOffice();
   const { url } = await uploadTestFile(applicant);
   await submitRequest(applicant, "trip", EXAMPLE_TRIP, { attachments: [url] });
-  await nameDeputy(first, deputy);
+  await setDeputy(first, deputy);
   assert.equal((await deputy.sendRequest("GET", url)).status, 200);
   server.clock.setTime("2027-02-06T00:00:00+08:00");
   assert.equal((await deputy.sendRequest("GET", url)).status, 404);
@@ -77,13 +77,13 @@ test("a deputy does not see what the approver decided earlier", async () => {
   const { first, deputy, request } = await createOffice();
   await decideRequest(first, request);
   server.clock.advanceTime(1000);
-  await nameDeputy(first, deputy);
+  await setDeputy(first, deputy);
   await assert.rejects(getRequest(deputy, request), { status: 404 });
 });
 
 test("a removed deputy can no longer decide", async () => {
   const { first, deputy, request } = await createOffice();
-  await nameDeputy(first, deputy);
+  await setDeputy(first, deputy);
   await first.call("removeDelegation");
   await assert.rejects(decideRequest(deputy, request), { status: 404 });
 });
@@ -91,15 +91,15 @@ test("a removed deputy can no longer decide", async () => {
 test("a deputy cannot pass steps on to their own deputy", async () => {
   const { first, deputy, request, createApprover } = await createOffice();
   const secondDeputy = await createApprover();
-  await nameDeputy(first, deputy);
-  await nameDeputy(deputy, secondDeputy);
+  await setDeputy(first, deputy);
+  await setDeputy(deputy, secondDeputy);
   assert.deepEqual(await listInboxIds(secondDeputy, "pending"), []);
   await assert.rejects(decideRequest(secondDeputy, request), { status: 404 });
 });
 
 test("a deputy cannot decide their own request", async () => {
   const { first, deputy, request } = await createOffice();
-  await nameDeputy(first, deputy);
+  await setDeputy(first, deputy);
   const ownRequest = await submitRequest(deputy);
   assert.deepEqual(await listInboxIds(deputy, "pending"), [request.id]);
   await assert.rejects(decideRequest(deputy, ownRequest), { status: 403 });
@@ -107,7 +107,7 @@ test("a deputy cannot decide their own request", async () => {
 
 test("a deputy who is the next approver decides their own step by its stepId", async () => {
   const { first, second, request } = await createOffice();
-  await nameDeputy(first, second);
+  await setDeputy(first, second);
   await decideRequest(second, request);
   await assert.rejects(decideRequest(second, request), { status: 409 });
   const { status } = await decideRequest(second, request, {
@@ -119,19 +119,19 @@ test("a deputy who is the next approver decides their own step by its stepId", a
 
 test("staff cannot be a deputy", async () => {
   const { first, applicant } = await createOffice();
-  await assert.rejects(nameDeputy(first, applicant), {
+  await assert.rejects(setDeputy(first, applicant), {
     code: "approver_role_required"
   });
 });
 
 test("nobody is their own deputy", async () => {
   const { first } = await createOffice();
-  await assert.rejects(nameDeputy(first, first), { code: "deputy_is_self" });
+  await assert.rejects(setDeputy(first, first), { code: "deputy_is_self" });
 });
 
 test("a delegation that has already ended is refused", async () => {
   const { first, deputy } = await createOffice();
-  await assert.rejects(nameDeputy(first, deputy, "2027-01-25", "2027-01-31"), {
+  await assert.rejects(setDeputy(first, deputy, "2027-01-25", "2027-01-31"), {
     code: "delegation_in_past"
   });
 });

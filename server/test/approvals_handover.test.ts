@@ -8,7 +8,7 @@ import {
   getRequest,
   listApproverIds,
   listInboxIds,
-  nameDeputy,
+  setDeputy,
   submitRequest
 } from "@chancery/test/support/test_approvals";
 
@@ -101,7 +101,7 @@ test("in a chain outside the admin's scope, the head of its unit replaces the pe
 test("the successor takes over a deputy role", async () => {
   const { first, second, createApprover } = await createApprovalOffice(server);
   const deputy = await createApprover();
-  await nameDeputy(first, deputy);
+  await setDeputy(first, deputy);
   await disableUser(deputy, second);
   const { granted } = await first.call("getDelegations");
   assert.equal(granted.deputy.id, second.id);

@@ -8,7 +8,7 @@ import {
   decideRequest,
   EXAMPLE_TRIP,
   getRequest,
-  nameDeputy,
+  setDeputy,
   submitLeave,
   submitRequest,
   withdrawRequest
@@ -33,7 +33,7 @@ testInServerTimeZones(
     const { applicant, first, createApprover } =
       await createApprovalOffice(server);
     const deputy = await createApprover();
-    await nameDeputy(first, deputy);
+    await setDeputy(first, deputy);
     for (let round = 0; round < ROUND_COUNT; round++) {
       const request = await submitRequest(applicant);
       const successfulResult = await getOnlySuccess([
@@ -116,8 +116,8 @@ test("one decision of a deputy for both approvers settles one step, however ofte
   const { applicant, first, second, createApprover } =
     await createApprovalOffice(server);
   const deputy = await createApprover();
-  await nameDeputy(first, deputy);
-  await nameDeputy(second, deputy);
+  await setDeputy(first, deputy);
+  await setDeputy(second, deputy);
   const request = await submitRequest(applicant);
   await getOnlySuccess(
     Array.from({ length: ROUND_COUNT }, () => decideRequest(deputy, request))

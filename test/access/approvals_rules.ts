@@ -3,7 +3,7 @@ import {
   buildExpenseForm,
   decideRequest,
   EXAMPLE_TRIP,
-  nameDeputy,
+  setDeputy,
   submitRequest
 } from "../support/test_approvals";
 import {
@@ -29,7 +29,7 @@ async function createTripRequest({ owner }: AccessFixture) {
 }
 
 async function createDelegationRequest({ head, admin }: AccessFixture) {
-  await nameDeputy(head, admin, FUTURE_DATE, FUTURE_DATE);
+  await setDeputy(head, admin, FUTURE_DATE, FUTURE_DATE);
   return { caller: head, loadRecords: () => head.call("getDelegations") };
 }
 

@@ -159,7 +159,7 @@ async function assertEqualToFreshFetch(view) {
   // The open timeline has followed every event; a new one reads the cache.
   for (const { timeline } of [view, openChat(view.client, view.id)]) {
     await waitUntil(async () => {
-      await timeline.loadOlder();
+      await timeline.loadOlderPage();
       return !timeline.store.getState().hasOlder;
     });
     const messages = timeline.store

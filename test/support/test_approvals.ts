@@ -105,7 +105,7 @@ export function listApproverIds({ steps }: ApprovalRequest) {
   return steps.map(step => step.approverId);
 }
 
-export function nameDeputy(
+export function setDeputy(
   approver: TestUser,
   deputy: TestUser,
   startDate = "2027-02-01",

@@ -122,7 +122,7 @@ test("the newest 1,000 messages can be read offline after a restart", async cont
   });
   await bo.restart();
   while (!bo.timeline.store.getState().failedLoad)
-    await bo.timeline.loadOlder();
+    await bo.timeline.loadOlderPage();
   assert.deepEqual(getShownSeqs(bo), listSeqs(11, 1010));
 });
 
@@ -152,7 +152,7 @@ test("an incoming message rewrites one chunk of the cache", async context => {
 
 test("history loads 30 messages a page", async context => {
   const { tablet } = await openLongChat(context);
-  await tablet.timeline.loadOlder();
+  await tablet.timeline.loadOlderPage();
   assert.deepEqual(getShownSeqs(tablet), listSeqs(41, 100));
 });
 
@@ -162,7 +162,7 @@ test("a recall that overtakes a history response is applied to it", async contex
     await ann.chat.recallMessage(ann.messages[40].id);
     await flushPromises();
   });
-  await tablet.timeline.loadOlder();
+  await tablet.timeline.loadOlderPage();
   assert.equal(tablet.messages[0].state, "recalled");
 });
 
@@ -172,7 +172,7 @@ test("after a jump, new messages appear only once paging reaches them", async co
   await sendTexts(ann, 1);
   assert.deepEqual(getShownSeqs(tablet), listSeqs(6, 35));
   while (tablet.timeline.store.getState().hasNewer)
-    await tablet.timeline.loadNewer();
+    await tablet.timeline.loadNewerPage();
   assert.deepEqual(getShownSeqs(tablet), listSeqs(6, 101));
 });
 

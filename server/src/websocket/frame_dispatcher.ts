@@ -79,7 +79,7 @@ export class FrameDispatcher {
     session: SocketSession,
     { type, data }: FrameEnvelope
   ): Promise<void> {
-    await this.context.userRateLimiter.consume(session.userId);
+    await this.context.userRateLimiter.consumeQuota(session.userId);
     const handleFrame = this.handlers[type] as FrameHandler<unknown>;
     await handleFrame({
       session,

@@ -69,7 +69,7 @@ export async function assertClientMatchesServer(member) {
     RECOVERY_TIMEOUT_MS
   );
   await waitUntil(async () => {
-    await member.timeline.loadOlder();
+    await member.timeline.loadOlderPage();
     return !member.timeline.store.getState().hasOlder;
   });
   assert.deepEqual(

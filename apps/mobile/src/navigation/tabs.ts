@@ -7,7 +7,7 @@ import type { IconComponent } from "../components/ui";
 import { useUnreadMessageCount } from "../features/chat";
 import { MessagesScreen } from "../features/chat/screens/MessagesScreen";
 import { DirectoryScreen } from "../features/directory/screens/DirectoryScreen";
-import { useAttentionCount } from "../features/me";
+import { useMeBadgeCount } from "../features/me";
 import { MeScreen } from "../features/me/screens/MeScreen";
 import { WorkbenchScreen } from "../features/workbench/screens/WorkbenchScreen";
 import type { TabParamList } from "./types";
@@ -33,6 +33,6 @@ export const tabs: TabDefinition[] = [
     name: "Me",
     icon: UserRound,
     component: MeScreen,
-    useBadgeCount: useAttentionCount
+    useBadgeCount: useMeBadgeCount
   }
 ];

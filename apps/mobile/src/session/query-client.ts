@@ -156,24 +156,26 @@ export function subscribeToInvalidations(
   { realtime, sendQueue }: UserSession,
   network: NetworkMonitor
 ): Unsubscribe {
-  const invalidate = (topic?: Topic): void =>
+  const invalidateQueries = (topic?: Topic): void =>
     void invalidateTopic(queryClient, topic);
 
   const unsubscribers = [
     subscribeToAppState(state => {
       if (state !== "active") return;
       realtime.checkConnection();
-      invalidate();
+      invalidateQueries();
     }),
-    realtime.events.subscribe("topic.change", ({ topic }) => invalidate(topic)),
+    realtime.events.subscribe("topic.change", ({ topic }) =>
+      invalidateQueries(topic)
+    ),
     subscribeToReconnects(queryClient, realtime),
-    realtime.events.subscribe("session.resync", () => invalidate()),
+    realtime.events.subscribe("session.resync", () => invalidateQueries()),
     network.subscribe(isOnline => {
-      if (isOnline) invalidate();
+      if (isOnline) invalidateQueries();
     }),
     sendQueue.events.subscribe("sent", ({ kind, payload }) => {
       if (kind === "request")
-        invalidate(routes[(payload as QueuedRequest).route].topic);
+        invalidateQueries(routes[(payload as QueuedRequest).route].topic);
     })
   ];
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());

@@ -91,7 +91,7 @@ export class ChatTimeline {
 
     this.jumpToLatestMessage();
     if (replica.needsCatchUp(id)) sync.scheduleCatchUp(id);
-    if (this.sentMessages.length < DEFAULT_PAGE_SIZE) void this.loadOlder();
+    if (this.sentMessages.length < DEFAULT_PAGE_SIZE) void this.loadOlderPage();
     void people.refreshPeople([
       ...(replica.getConversation(id)?.previewMemberIds ?? []),
       ...this.sentMessages.flatMap(listMessageUserIds)
@@ -99,7 +99,7 @@ export class ChatTimeline {
     return () => unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
   }
 
-  async loadOlder(): Promise<void> {
+  async loadOlderPage(): Promise<void> {
     const { hasOlder, activeLoad } = this.store.getState();
     if (!hasOlder || activeLoad) return;
     const oldest = this.sentMessages[0];
@@ -109,7 +109,7 @@ export class ChatTimeline {
     else await this.trackLoad("older", () => this.fetchOlderPage(oldest));
   }
 
-  async loadNewer(): Promise<void> {
+  async loadNewerPage(): Promise<void> {
     const { hasNewer, activeLoad } = this.store.getState();
     const newest = this.sentMessages.at(-1);
     if (!hasNewer || activeLoad || !newest) return;

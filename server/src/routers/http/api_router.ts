@@ -39,7 +39,7 @@ async function authorizeRequest(
   const accessToken =
     /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
   const actor = await authenticateToken(context, accessToken);
-  await context.userRateLimiter.consume(actor.id);
+  await context.userRateLimiter.consumeQuota(actor.id);
   if (!hasMinimumRole(actor.role, minimumRole))
     throw createForbiddenError(
       `This route requires role ${minimumRole}; the caller has role ${actor.role}`

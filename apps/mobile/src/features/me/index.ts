@@ -1,3 +1,3 @@
 export * from "./lock/AppLockProvider";
 export * from "./lock/LockOffer";
-export * from "./use-attention-count";
+export * from "./badge-counts";

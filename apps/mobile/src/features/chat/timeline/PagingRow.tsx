@@ -28,7 +28,9 @@ export function PagingRow({
     return (
       <Touchable
         feedback="scale"
-        onPress={() => (isOlder ? timeline.loadOlder() : timeline.loadNewer())}
+        onPress={() =>
+          isOlder ? timeline.loadOlderPage() : timeline.loadNewerPage()
+        }
         style={styles.row}
       >
         <NoticeLine text={t("chatScreens.timeline.pageFailed")} />

@@ -95,7 +95,7 @@ export function EmptyTimeline(): ReactNode {
     return (
       <ErrorState
         error={failedLoad.error}
-        onRetry={() => timeline.loadOlder()}
+        onRetry={() => timeline.loadOlderPage()}
       />
     );
   return hasOlder ? (

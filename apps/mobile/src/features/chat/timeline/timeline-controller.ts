@@ -103,12 +103,12 @@ export class TimelineController {
     const { hasNewer, failedLoad } = this.timeline.store.getState();
     if (hasNewer && distanceToEnd <= distanceToStart) {
       if (distanceToEnd < PREFETCH_DISTANCE && failedLoad?.kind !== "newer")
-        void this.timeline.loadNewer();
+        void this.timeline.loadNewerPage();
     } else if (
       distanceToStart < PREFETCH_DISTANCE &&
       failedLoad?.kind !== "older"
     ) {
-      void this.timeline.loadOlder();
+      void this.timeline.loadOlderPage();
     }
   }
 

@@ -19,7 +19,7 @@ import { EmailChangeCard } from "../EmailChangeCard";
 import { PreferenceRows } from "../PreferenceRows";
 import { ProfileHeader } from "../ProfileHeader";
 import { SecurityRows } from "../SecurityRows";
-import { useFailedItemCount } from "../use-attention-count";
+import { useFailedItemCount } from "../badge-counts";
 import { useSignOut } from "../use-sign-out";
 
 export function MeScreen(): ReactNode {

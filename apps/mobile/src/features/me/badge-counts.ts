@@ -9,7 +9,7 @@ export function useFailedItemCount(): number {
 }
 
 /** The Me tab's badge: the items that failed to send, and a pending e-mail change. */
-export function useAttentionCount(): number {
+export function useMeBadgeCount(): number {
   const pendingEmail = useStore(
     useSession().userStore,
     account => account.pendingEmail
