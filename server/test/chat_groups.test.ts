@@ -94,7 +94,7 @@ test("a direct chat takes no third member", async () => {
   });
 });
 
-test("a leaving owner passes the group to the longest-standing member", async () => {
+test("a leaving owner transfers the group to the longest-standing member", async () => {
   const [id, ann, bo, cy] = await createTestChat(server, 3);
   await bo.removeMember(id, bo);
   await cy.addMember(id, bo);
@@ -120,14 +120,14 @@ test("a disabled user's messages stay readable", async () => {
   assert.equal((await bo.getMessage(message)).body, "hello");
 });
 
-test("a newcomer sees nothing from before they joined", async () => {
+test("a new member sees nothing from before they joined", async () => {
   const [id, ann, bo] = await createTestChat(server, 3);
   await ann.chat.sendMessage(id, "before");
-  const newcomer = await createChatUser(server);
-  await bo.addMember(id, newcomer);
+  const newMember = await createChatUser(server);
+  await bo.addMember(id, newMember);
   assert.deepEqual(
-    (await newcomer.listMessages(id)).map(message => message.system),
-    [{ type: "members_added", userIds: [newcomer.id] }]
+    (await newMember.listMessages(id)).map(message => message.system),
+    [{ type: "members_added", userIds: [newMember.id] }]
   );
 });
 
