@@ -9,7 +9,7 @@ import {
 
 const SEED = 20270301;
 
-export interface Mutation {
+interface Mutation {
   path: string[];
   value: unknown;
 }

@@ -37,7 +37,7 @@ async function findControl(page: Page, role: Role, label: string | RegExp) {
   return scope.getByRole(role, { name }).first();
 }
 
-export function tapControl(role: Role, label: string | RegExp): TourAction {
+function tapControl(role: Role, label: string | RegExp): TourAction {
   return async page => (await findControl(page, role, label)).click();
 }
 

@@ -12,7 +12,7 @@ const SIZE_LIMITS = { "font-size": 29, "line-height": 36 };
 const INPUT_FONT_SIZE = 16;
 
 /** react-native-web has no font scale, so these rules override each inline text size. */
-export function buildLargeTextCss() {
+function buildLargeTextCss() {
   const rules = Object.entries(SIZE_LIMITS).flatMap(([property, sizeLimit]) =>
     Array.from(
       { length: sizeLimit },

@@ -54,7 +54,7 @@ export function selectSummariesByIds(
   return database.any(bindSummariesByIds({ userId, ids }));
 }
 
-export interface SummaryFilter {
+interface SummaryFilter {
   ids?: string[];
   /** The sort key of the previous page's last row. */
   after?: [lastMessageAt: string, id: string] | null;

@@ -177,7 +177,7 @@ export function selectMessagePosition(
   );
 }
 
-export interface MessageSearchFilter {
+interface MessageSearchFilter {
   searchQuery: string;
   conversationIds: string[];
   /** The sort key of the previous page's last row. */
