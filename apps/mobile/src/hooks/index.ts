@@ -11,6 +11,7 @@ export * from "./use-cached-file";
 export * from "./use-connection";
 export * from "./use-debounced-value";
 export * from "./use-draft";
+export * from "./use-file-picker";
 export * from "./use-is-screen-visible";
 export * from "./use-mark-as-read";
 export * from "./use-queued-requests";

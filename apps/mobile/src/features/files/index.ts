@@ -4,7 +4,6 @@ export * from "./fields/PhotoGridField";
 export * from "./FileCacheMaintenance";
 export { PhotoGrid } from "./pictures/PhotoGrid";
 export * from "./use-file-chooser";
-export * from "./use-file-picker";
 export * from "./use-open-attachment";
 export * from "./use-save-to-photos";
 export * from "./use-share-file";

@@ -11,9 +11,9 @@ import {
   useOverlay,
   useToast
 } from "../../components/ui";
+import { useFilePicker } from "../../hooks";
 import type { LocalMedia } from "../../platform";
 import { useDriveAttachmentPicker } from "../drive";
-import { useFilePicker } from "./use-file-picker";
 
 type PickFiles = (maxCount: number) => Promise<FormFile[]>;
 

@@ -6,9 +6,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useActionSheet } from "../../components/ui";
-import { useApiMutation, useSession } from "../../hooks";
+import { useApiMutation, useFilePicker, useSession } from "../../hooks";
 import type { LocalMedia } from "../../platform";
-import { useFilePicker } from "../files";
 
 const AVATAR_TOPICS: Topic[] = ["accounts", "directory"];
 

@@ -10,9 +10,8 @@ import {
   type FieldProps
 } from "../../../components/form";
 import { Button, IconButton } from "../../../components/ui";
-import { useSession } from "../../../hooks";
+import { useFilePicker, useSession } from "../../../hooks";
 import { spacing } from "../../../styles";
-import { useFilePicker } from "../../files";
 import { AppIcon } from "../AppIcon";
 
 /** The value is the URL of an uploaded picture, or empty. */

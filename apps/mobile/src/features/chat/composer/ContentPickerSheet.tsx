@@ -17,11 +17,10 @@ import {
   type IconComponent,
   type LabeledAction
 } from "../../../components/ui";
-import { useSession } from "../../../hooks";
+import { useFilePicker, useSession } from "../../../hooks";
 import { createStyles, radius, spacing } from "../../../styles";
 import { useDirectoryPicker } from "../../directory";
 import { useDriveAttachmentPicker } from "../../drive";
-import { useFilePicker } from "../../files";
 
 const MAX_PICK_COUNT = 9;
 

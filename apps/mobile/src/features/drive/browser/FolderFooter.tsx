@@ -7,13 +7,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../../components/ui";
 import { spacing } from "../../../styles";
-import { useUploadPicker } from "../uploads/use-upload-picker";
+import { useUploadDocuments } from "../uploads/use-upload-documents";
+import { useUploadPhotos } from "../uploads/use-upload-photos";
 import { useCreateFolder } from "../use-create-folder";
 
 export function FolderFooter({ folder }: { folder: DriveItem }): ReactNode {
   const { t } = useTranslation();
   const createFolder = useCreateFolder();
-  const { uploadDocuments, uploadPhotos } = useUploadPicker();
+  const uploadDocuments = useUploadDocuments();
+  const uploadPhotos = useUploadPhotos();
   const target = { parentId: folder.id };
   return (
     <View style={styles.row}>

@@ -14,7 +14,7 @@ import {
 import { useAppNavigation } from "../../../navigation";
 import { PendingUploads } from "../uploads/PendingUploads";
 import { usePendingUploads } from "../uploads/use-pending-uploads";
-import { useUploadPicker } from "../uploads/use-upload-picker";
+import { useUploadDocuments } from "../uploads/use-upload-documents";
 import { useItemActions } from "../use-item-actions";
 import { FolderFooter } from "./FolderFooter";
 import { ItemList } from "./ItemList";
@@ -25,7 +25,7 @@ import type { Listing } from "./use-listing";
 function ListingContent({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { uploadDocuments } = useUploadPicker();
+  const uploadDocuments = useUploadDocuments();
   const { folder } = listing;
   const hasUploads = usePendingUploads().some(
     upload => upload.payload.target.parentId === folder?.id

@@ -17,7 +17,7 @@ import { useListing, type DriveTab } from "../browser/use-listing";
 import { DriveItemRow } from "../DriveItemRow";
 import { isMyFiles, type NamedDriveItem } from "../item-text";
 import { PendingUploads } from "../uploads/PendingUploads";
-import { useUploadPicker } from "../uploads/use-upload-picker";
+import { useUploadDocuments } from "../uploads/use-upload-documents";
 import { useCreateFolder } from "../use-create-folder";
 
 type OpenedFolder = Pick<DriveItem, "id" | "name">;
@@ -46,7 +46,7 @@ export function DrivePicker({
 }: DrivePickerProps): ReactNode {
   const { t } = useTranslation();
   const createFolder = useCreateFolder();
-  const { uploadDocuments } = useUploadPicker();
+  const uploadDocuments = useUploadDocuments();
   const [tab, setTab] = useState(
     initialPath ? getTabOfPath(initialPath) : "personal"
   );

@@ -14,7 +14,7 @@ import type { StackScreenProps } from "../../../navigation";
 import { DetailsTab } from "../details/DetailsTab";
 import { HistoryTab } from "../details/HistoryTab";
 import { VersionsTab } from "../details/VersionsTab";
-import { useUploadPicker } from "../uploads/use-upload-picker";
+import { useUploadDocuments } from "../uploads/use-upload-documents";
 import { useItemActions } from "../use-item-actions";
 
 const TAB_COMPONENTS = {
@@ -33,7 +33,7 @@ export function DriveItemScreen({
   const { t } = useTranslation();
   const showActionSheet = useActionSheet();
   const listActions = useItemActions();
-  const { uploadDocuments } = useUploadPicker();
+  const uploadDocuments = useUploadDocuments();
   const [tab, setTab] = useState<ItemTab>("details");
   const query = useApiQuery("getDriveItem", {
     params: { id: route.params.itemId }

@@ -1,8 +1,8 @@
 import type { LocalFile } from "@chancery/client";
 import { MAX_ATTACHMENT_BYTES } from "@chancery/shared";
 import { useTranslation } from "react-i18next";
-import { useToast } from "../../components/ui";
-import { useFormatters } from "../../i18n";
+import { useToast } from "../components/ui/toast-context";
+import { useFormatters } from "../i18n";
 import {
   usePlatform,
   type DocumentPickerOptions,
@@ -10,7 +10,7 @@ import {
   type LocalMedia,
   type LocalVideo,
   type MediaLibraryOptions
-} from "../../platform";
+} from "../platform";
 
 /** Each method resolves with nothing if the user cancels or the pick fails, which it has then explained. */
 interface FilePicker {
