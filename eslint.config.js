@@ -99,7 +99,7 @@ export default defineConfig(
   js.configs.recommended,
   {
     languageOptions: { globals: globals.node },
-    rules: { eqeqeq: "error" }
+    rules: { eqeqeq: "error", curly: ["error", "multi-line", "consistent"] }
   },
   {
     files: ["**/*.{ts,tsx}"],

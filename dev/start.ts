@@ -15,8 +15,9 @@ function printSampleLogins(): void {
   for (const [workId, name, title, role = "staff"] of Object.values(
     SAMPLE_STAFF
   ).flat()) {
-    if (featuredWorkIds.includes(workId))
+    if (featuredWorkIds.includes(workId)) {
       console.log(`  ${workId}  ${role.padEnd(8)}  ${name}, ${title}`);
+    }
   }
 }
 

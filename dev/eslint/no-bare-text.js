@@ -5,8 +5,9 @@ const TEXT_FLAGS = ts.TypeFlags.StringLike | ts.TypeFlags.NumberLike;
 /** Also true in an attribute, and in a fragment whose parent is unknown. */
 function isInsideText({ parent }) {
   const parentName = parent.openingElement?.name.name ?? "";
-  if (parent.type === "JSXFragment" || parentName === "Fragment")
+  if (parent.type === "JSXFragment" || parentName === "Fragment") {
     return isInsideText(parent);
+  }
   return parent.type !== "JSXElement" || parentName.endsWith("Text");
 }
 
@@ -31,14 +32,20 @@ export const noBareText = {
     return {
       JSXText(node) {
         // JSX drops only the whitespace that contains a line break.
-        if (!/^\s*\n\s*$/.test(node.value) && !isInsideText(node))
+        if (!/^\s*\n\s*$/.test(node.value) && !isInsideText(node)) {
           reportNode(node);
+        }
       },
       JSXExpressionContainer(node) {
-        if (node.expression.type === "JSXEmptyExpression" || isInsideText(node))
+        if (
+          node.expression.type === "JSXEmptyExpression" ||
+          isInsideText(node)
+        ) {
           return;
-        if (canRenderText(services.getTypeAtLocation(node.expression)))
+        }
+        if (canRenderText(services.getTypeAtLocation(node.expression))) {
           reportNode(node);
+        }
       }
     };
   }

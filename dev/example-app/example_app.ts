@@ -51,8 +51,9 @@ async function exchangeToken(
     signal: AbortSignal.timeout(EXCHANGE_TIMEOUT_MS)
   });
   if (response.status === 400 || response.status === 401) return null;
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`The token exchange answered ${response.status}`);
+  }
   return (await response.json()) as Identity;
 }
 

@@ -39,11 +39,12 @@ async function loadChains({ getUser, getUnitId }: SampleOffice): Promise<void> {
     ],
     ["document", [{ headLevel: 1 }, { headLevel: 2 }]]
   ];
-  for (const [type, steps] of chains)
+  for (const [type, steps] of chains) {
     await getUser(FEATURED_WORK_IDS.admin).call("setApprovalChain", {
       params: { id: getUnitId(""), type },
       body: { steps }
     });
+  }
 }
 
 async function loadAllowances({
@@ -54,11 +55,12 @@ async function loadAllowances({
   for (const [kind, days] of [
     ["annual", 15],
     ["personal", 5]
-  ] as const)
+  ] as const) {
     await getUser(FEATURED_WORK_IDS.admin).call("setUnitLeaveAllowance", {
       params: { id: getUnitId("") },
       body: { kind, days, fromYear: now.getFullYear() - 1 }
     });
+  }
 }
 
 async function attachReceipt(
@@ -79,12 +81,13 @@ async function buildFormData(
   applicant: SignedInUser,
   sample: SampleRequest
 ): Promise<RequestFormData> {
-  if (sample.type === "expense")
+  if (sample.type === "expense") {
     return {
       items: await Promise.all(
         sample.items.map(item => attachReceipt(applicant, item))
       )
     };
+  }
   if (sample.type !== "document") return sample.formData;
   const { title, note, text } = sample;
   const file = await uploadToDrive(
@@ -136,6 +139,7 @@ export async function loadSampleApprovals(office: SampleOffice): Promise<void> {
   const monday = getFirstDateOfWeek(today);
   for (const sample of listSampleRequests(dayCount =>
     addLocalDays(monday, dayCount)
-  ))
+  )) {
     await loadRequest(office, sample);
+  }
 }

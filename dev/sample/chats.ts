@@ -23,13 +23,15 @@ async function buildContent(
   { getUser }: SampleOffice,
   [, workId, text, options = {}]: ScriptLine
 ): Promise<Partial<ClientEvents["message.send"]>> {
-  if (options.cardOf)
+  if (options.cardOf) {
     return { kind: "card", cardUserId: getUser(options.cardOf).id };
-  if (!options.generateFile)
+  }
+  if (!options.generateFile) {
     return {
       body: text,
       mentionIds: options.mentions?.map(mentioned => getUser(mentioned).id)
     };
+  }
 
   const { url } = await getUser(workId).call("uploadAttachment", {
     query: { name: text },
@@ -57,15 +59,17 @@ async function sendLine(
     caller.sendMessage(conversationId, { ...content, replyToId })
   );
 
-  if (isRecalled)
+  if (isRecalled) {
     await callAsUser(office, workId, caller => caller.recallMessage(id));
+  }
   if (reactions) {
     const [emoji, workIds] = reactions;
-    for (const user of workIds.map(office.getUser))
+    for (const user of workIds.map(office.getUser)) {
       await user.call("setMessageReaction", {
         params: { id },
         body: { emoji, isActive: true }
       });
+    }
   }
   return id;
 }
@@ -87,8 +91,9 @@ async function loadChat(
     });
 
   const messageIds: string[] = [];
-  for (const line of lines)
+  for (const line of lines) {
     messageIds.push(await sendLine(office, id, line, messageIds));
+  }
   for (const workId of workIds) {
     const readIds = messageIds.slice(
       0,
@@ -96,11 +101,12 @@ async function loadChat(
     );
     await callAsUser(office, workId, caller => caller.markRead(id, readIds));
   }
-  for (const user of pinnedBy.map(office.getUser))
+  for (const user of pinnedBy.map(office.getUser)) {
     await user.call("updateConversationSettings", {
       params: { id },
       body: { isPinned: true }
     });
+  }
 }
 
 export async function loadSampleChats(office: SampleOffice): Promise<void> {

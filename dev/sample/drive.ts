@@ -137,7 +137,8 @@ async function loadSampleActivity(
 
 export async function loadSampleDrive(office: SampleOffice): Promise<void> {
   const idsByName: IdsByName = new Map();
-  for (const file of SAMPLE_FILES)
+  for (const file of SAMPLE_FILES) {
     await uploadSampleFile(office, file, idsByName);
+  }
   await loadSampleActivity(office, idsByName);
 }

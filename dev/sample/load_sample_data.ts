@@ -57,10 +57,11 @@ export async function loadSampleDataOnce(
       const marker = await database.oneOrNone<object>(
         "SELECT FROM pg_tables WHERE tablename = 'incomplete_sample_data'"
       );
-      if (marker)
+      if (marker) {
         await database.none(
           "DROP SCHEMA public, pgboss CASCADE; CREATE SCHEMA public"
         );
+      }
       await runMigrations(settings.DATABASE_URL);
       return hasActiveRootAdmin(database);
     }

@@ -54,8 +54,9 @@ async function sendSampleMail(
 export async function loadSampleMail(office: SampleOffice): Promise<void> {
   for (const thread of SAMPLE_THREADS) {
     let parent: Mail | undefined;
-    for (const mail of thread.mails)
+    for (const mail of thread.mails) {
       parent = await sendSampleMail(office, thread, mail, parent);
+    }
   }
   await office.getUser(FEATURED_WORK_IDS.staff).call("saveMailDraft", {
     params: { id: randomUUID() },

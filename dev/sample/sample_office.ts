@@ -28,8 +28,9 @@ export interface SampleOffice extends SampleOptions {
 
 function getEntry<Value>(map: Map<string, Value>, key: string): Value {
   const value = map.get(key);
-  if (value === undefined)
+  if (value === undefined) {
     throw new Error(`The sample office has no entry for key "${key}"`);
+  }
   return value;
 }
 

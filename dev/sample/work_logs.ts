@@ -99,7 +99,8 @@ export async function loadSampleWorkLogs(office: SampleOffice): Promise<void> {
       params,
       body: { ...content, date, recipientIds }
     });
-    for (const workId of readerWorkIds)
+    for (const workId of readerWorkIds) {
       await office.getUser(workId).call("markWorkLogRead", { params });
+    }
   }
 }

@@ -69,8 +69,9 @@ export function createRouteCaller(
       buildRouteUrl(route, input),
       input.body
     );
-    if (response.ok && route.response === BINARY)
+    if (response.ok && route.response === BINARY) {
       return Buffer.from(await response.arrayBuffer());
+    }
     return parseResponse({
       status: response.status,
       text: await response.text()

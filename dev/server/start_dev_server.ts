@@ -16,8 +16,9 @@ import { createDatabaseIfMissing, getLocalDatabaseUrl } from "./local_postgres";
 function loadSecretKey(dataDirectory: string): string {
   const keyPath = join(dataDirectory, "secret-key");
   mkdirSync(dataDirectory, { recursive: true });
-  if (!existsSync(keyPath))
+  if (!existsSync(keyPath)) {
     writeFileSync(keyPath, randomBytes(32).toString("hex"), { mode: 0o600 });
+  }
   return readFileSync(keyPath, "utf8");
 }
 

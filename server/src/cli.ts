@@ -33,8 +33,9 @@ function parseOptions<Shape extends z.ZodRawShape>(
 }
 
 async function readPassword(): Promise<string> {
-  if (process.stdin.isTTY)
+  if (process.stdin.isTTY) {
     console.error("Type the password, then press Enter and Ctrl-D.");
+  }
   const password = (await text(process.stdin)).replace(/\r?\n$/, "");
   return parseInput(setPasswordInputSchema.pick({ password: true }), {
     password
@@ -73,10 +74,11 @@ const commands = new Map([
 
 async function runCommand(): Promise<void> {
   const command = commands.get(process.argv[2] ?? "");
-  if (!command)
+  if (!command) {
     throw new Error(
       `Expected one of these commands: ${[...commands.keys()].join(", ")}`
     );
+  }
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) throw new Error("DATABASE_URL is required.");
 

@@ -6,11 +6,12 @@ import { isDeadlock } from "./db/errors";
 export function convertToApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
   logger.error({ error }, "Unexpected error");
-  if (isDeadlock(error))
+  if (isDeadlock(error)) {
     return new ApiError(
       503,
       "concurrent_update",
       "The transaction conflicted with another and was rolled back; retry it"
     );
+  }
   return new ApiError(500, "server_error", "Internal server error");
 }

@@ -1,7 +1,8 @@
 function getErrorMessage(error: unknown): string {
   // A failed connection to a host with several addresses is an AggregateError without a message.
-  if (error instanceof AggregateError)
+  if (error instanceof AggregateError) {
     return error.errors.map(getErrorMessage).join("\n");
+  }
   return error instanceof Error ? error.message : String(error);
 }
 

@@ -23,8 +23,9 @@ export class RateLimiter {
   async assertBelowLimit(key: string): Promise<void> {
     const counter = await this.store.get(key);
     const isWindowOpen = (counter?.resetTime?.getTime() ?? 0) > Date.now();
-    if (counter && isWindowOpen && counter.totalHits >= this.limitPerMinute)
+    if (counter && isWindowOpen && counter.totalHits >= this.limitPerMinute) {
       throw this.createError();
+    }
   }
 
   close(): void {

@@ -17,8 +17,9 @@ function getSignInStatus(login: string, password: string) {
 
 async function failSignIns(logins: string[]) {
   const statuses = [];
-  for (const login of logins)
+  for (const login of logins) {
     statuses.push(await getSignInStatus(login, "incorrect"));
+  }
   return statuses;
 }
 

@@ -19,8 +19,9 @@ function signIn({ workId, password }) {
 }
 
 async function lockAccount({ workId }) {
-  for (let attempt = 0; attempt < MAX_LOGIN_FAILURES; attempt++)
+  for (let attempt = 0; attempt < MAX_LOGIN_FAILURES; attempt++) {
     await assert.rejects(signIn({ workId, password: "wrong" }));
+  }
 }
 
 function activateAccount({ workId }, code) {

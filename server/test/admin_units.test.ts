@@ -66,11 +66,12 @@ test("a move transfers the unit's members to the admins of its new parent at onc
 
 test("a unit cannot move into itself or its descendant", async () => {
   const { unit, team } = await createDepartment(server);
-  for (const { id } of [unit, team])
+  for (const { id } of [unit, team]) {
     await assert.rejects(updateUnit(server.admin, unit, { parentId: id }), {
       status: 409,
       code: "unit_cycle"
     });
+  }
 });
 
 test("of two racing moves that would form a cycle, one succeeds", async () => {
@@ -88,8 +89,9 @@ test("of two racing moves that would form a cycle, one succeeds", async () => {
 
 test("a move cannot push a descendant beyond the maximum depth", async () => {
   let parent = await server.createUnit();
-  for (let depth = 3; depth < MAX_UNIT_DEPTH; depth++)
+  for (let depth = 3; depth < MAX_UNIT_DEPTH; depth++) {
     parent = await server.createUnit("Level", parent.id);
+  }
   const { unit, team } = await createDepartment(server);
   await assert.rejects(
     updateUnit(server.admin, unit, { parentId: parent.id }),
@@ -142,8 +144,9 @@ test("the directory lists reordered units in their new order", async () => {
 test("an order must list exactly the unit's children", async () => {
   const { unit, team } = await createDepartment(server);
   await server.createUnit("Works", unit.id);
-  for (const units of [[team], [team, team], [team, unit]])
+  for (const units of [[team], [team, team], [team, unit]]) {
     await assert.rejects(reorderUnits(unit, units), { status: 409 });
+  }
 });
 
 test("an empty unit is deleted with its settings", async () => {

@@ -47,8 +47,9 @@ test("the author lists who has and has not read it", async () => {
 
 test("recipients are paged by name", async () => {
   const unit = await server.createUnit();
-  for (const name of ["Cy", "Bo", "Ann", "Bo"])
+  for (const name of ["Cy", "Bo", "Ann", "Bo"]) {
     await server.createUser({ name, unitId: unit.id });
+  }
   const { id } = await publishAnnouncement(server.admin, {
     targetUnitIds: [unit.id]
   });
@@ -94,8 +95,9 @@ test("a member who joins later does not count", async () => {
 
 test("a disabled recipient counts only after reading", async () => {
   const { member, reader, getCounts } = await createPartlyReadAnnouncement();
-  for (const user of [member, reader])
+  for (const user of [member, reader]) {
     await updateMember(server.admin, user, { status: "disabled" });
+  }
   assert.deepEqual(await getCounts(), { readCount: 1, unreadCount: 0 });
 });
 

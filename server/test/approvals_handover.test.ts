@@ -117,6 +117,7 @@ test("submissions that race a disabling leave no step with the disabled person",
     ...earlierSubmissions,
     ...submitRequests()
   ]);
-  for (const request of requests)
+  for (const request of requests) {
     assert.deepEqual(await getRoute(request), [server.admin.id, second.id]);
+  }
 });

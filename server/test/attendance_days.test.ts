@@ -135,8 +135,9 @@ test("every punch is kept, and the first in and the last out count", async () =>
     ["out", "12:00"],
     ["in", "13:30"],
     ["out", "18:10"]
-  ])
+  ]) {
     await sendPunch(user, type, `2027-03-01T${time}`);
+  }
   const { punches, figures } = await getDay(user, "2027-03-01");
   assert.deepEqual([punches.length, omitZeroFigures(figures)], [4, PRESENT]);
 });

@@ -163,8 +163,9 @@ test("approved absence never counts against a person", () => {
       (history, date, absences, punches) => {
         const before = computeFigures(history, date, [], punches);
         const after = computeFigures(history, date, absences, punches);
-        for (const figure of ["missing", "late", "early", "noClockOut"])
+        for (const figure of ["missing", "late", "early", "noClockOut"]) {
           assert.ok(after[figure] <= before[figure], figure);
+        }
       }
     ),
     OPTIONS

@@ -110,8 +110,9 @@ for (const [name, createViewer] of Object.entries({
       "getAttendanceReport",
       "getAttendanceReportMember",
       "exportAttendanceReport"
-    ])
+    ]) {
       await assert.rejects(viewer.call(route, { params }), { status: 403 });
+    }
   });
 }
 

@@ -176,8 +176,9 @@ test("opening one's own records is not logged", async () => {
 
 test("a view repeated within ten minutes is logged once", async () => {
   const { admin, member } = await createDepartment(server);
-  for (const time of ["10:00", "10:09", "10:10"])
+  for (const time of ["10:00", "10:09", "10:10"]) {
     await viewAttendance(admin, member, time);
+  }
   assert.deepEqual(
     (await listRecordViews(member)).map(view => view.at),
     ["2027-03-01T10:10:00.000Z", "2027-03-01T10:00:00.000Z"]

@@ -41,8 +41,9 @@ let inputCount = 0;
 
 /** Prevents the next input from being a retry, or from naming a record that the last one consumed. */
 function renewRequest(request, { route, createRequest }) {
-  if (request.body?.id)
+  if (request.body?.id) {
     return { ...request, body: { ...request.body, id: randomUUID() } };
+  }
   const isConsumed =
     ["POST", "DELETE"].includes(route?.method) || route?.body === BINARY;
   return isConsumed ? createRequest(fixture) : request;
@@ -65,10 +66,11 @@ async function assertNoFailure(target, mutations, sendInput) {
     const refusal = await sendInput(
       applyMutations({ caller: owner, ...request }, combination)
     );
-    if (!refusal || refusal.code === "account_locked")
+    if (!refusal || refusal.code === "account_locked") {
       request = await renewRequest(request, target);
-    else if (isFailure(refusal, target))
+    } else if (isFailure(refusal, target)) {
       failures.push(`${describeMutations(combination)}: ${refusal.code}`);
+    }
   }
   assert.deepEqual(failures, []);
 }

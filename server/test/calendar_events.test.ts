@@ -98,8 +98,9 @@ test("a range of more than five years is refused", async () => {
 
 test("a range with more than 20,000 occurrences is refused", async () => {
   const owner = await server.createUser();
-  for (let index = 0; index < 12; index++)
+  for (let index = 0; index < 12; index++) {
     await createTestEvent(owner, { rrule: "daily" });
+  }
   const query = { from: "2027-03-01T00:00:00Z", to: "2032-03-01T00:00:00Z" };
   await assert.rejects(owner.call("listEvents", { query }), {
     code: "too_many_occurrences"

@@ -54,10 +54,11 @@ test("a repeated change to one occurrence detaches one event", async () => {
 test("a date without an occurrence returns 404", async () => {
   const series = await createSeries();
   await series.deleteEvent("2027-03-08");
-  for (const only of ["2027-03-08", "2027-03-09", "2027-03-29"])
+  for (const only of ["2027-03-08", "2027-03-09", "2027-03-29"]) {
     await assert.rejects(series.updateEvent({ title: "Moved" }, { only }), {
       status: 404
     });
+  }
 });
 
 test("renaming the series from its third occurrence keeps the first one deleted", async () => {

@@ -78,10 +78,11 @@ test("a unit event has details in the owner's unit and is busy elsewhere", async
 
 test("an event whose details are hidden returns 404 by id", async () => {
   const { colleague, id } = await createEventWithViewers("busy-only");
-  for (const route of ["getEvent", "exportEvent", "deleteEvent"])
+  for (const route of ["getEvent", "exportEvent", "deleteEvent"]) {
     await assert.rejects(colleague.call(route, { params: { id } }), {
       status: 404
     });
+  }
 });
 
 test("an attendee cannot change or delete the event", async () => {

@@ -138,8 +138,9 @@ test("an admin cannot read other people's chats", async () => {
     "getConversation",
     "listMessages",
     "listConversationMembers"
-  ])
+  ]) {
     await assert.rejects(server.admin.call(route, input), { status: 404 });
+  }
   assert.deepEqual(
     await server.admin.call("catchUpConversations", {
       body: { cursors: [{ id, lastSeq: 0, revision: 0, readCounts: [] }] }

@@ -15,8 +15,9 @@ const searchBodies = async (user, query) =>
 
 const [longChatId, author, reader] = await createTestChat(server);
 const acks = [];
-for (let seq = 1; seq <= 70; seq++)
+for (let seq = 1; seq <= 70; seq++) {
   acks[seq] = await author.chat.sendMessage(longChatId, `report ${seq}`);
+}
 
 for (const [title, query, expectedBounds] of [
   ["the newest page has 30 messages", {}, [41, 70]],

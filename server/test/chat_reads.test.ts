@@ -114,11 +114,12 @@ test("a skipped message stays unread when a later one is read", async () => {
 test("repeated and concurrent reads yield one receipt each, with consecutive revisions", async () => {
   const [id, ann, ...readers] = await createTestChat(server, 4);
   const message = await ann.chat.sendMessage(id, "hello");
-  for (const { socket } of [...readers, ...readers])
+  for (const { socket } of [...readers, ...readers]) {
     socket.sendFrame("message.read", {
       conversationId: id,
       messageIds: [message.id, message.id]
     });
+  }
   await Promise.all(
     readers.map(reader => reader.chat.markRead(id, [message.id]))
   );

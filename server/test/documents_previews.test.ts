@@ -92,8 +92,9 @@ test("parallel page requests wait for the conversion and get the requested width
   const pages = await Promise.all(
     [1, 2, 3, 4].map(pageNumber => getPage(file, pageNumber, 600))
   );
-  for (const page of pages)
+  for (const page of pages) {
     assert.equal((await sharp(page).metadata()).width, 600);
+  }
 });
 
 test("Chinese is drawn when the PDF embeds no font", async () => {
@@ -113,11 +114,12 @@ test("previews, pages and thumbnails are hidden from other users", async () => {
     "getAttachmentPreview",
     "getAttachmentPage",
     "getAttachmentThumbnail"
-  ])
+  ]) {
     await assert.rejects(
       server.admin.call(route, { params: { id, pageNumber: 1 } }),
       { status: 404 }
     );
+  }
 });
 
 test("the watermark marks every quarter of a blank page", async () => {

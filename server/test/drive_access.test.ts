@@ -178,11 +178,12 @@ test("loading several pages writes one view event", async () => {
     "two.pdf",
     await generatePdf(["One", "Two"])
   );
-  for (const pageNumber of [1, 2])
+  for (const pageNumber of [1, 2]) {
     await ann.call("getDrivePage", {
       params: { id: file.id, pageNumber },
       query: {}
     });
+  }
   assert.deepEqual(await listOperations(ann, file), [
     "Ann viewed",
     "Ann uploaded"
@@ -192,10 +193,11 @@ test("loading several pages writes one view event", async () => {
 test("only the owner and those who may share see other readers", async () => {
   const file = await uploadFile(ann, financeRoot);
   await bo.call("getDriveContent", { params: file });
-  for (const user of [ann, admin, bo])
+  for (const user of [ann, admin, bo]) {
     assert.deepEqual(await listOperations(user, file), [
       "Bo downloaded",
       "Ann uploaded"
     ]);
+  }
   assert.deepEqual(await listOperations(cy, file), ["Ann uploaded"]);
 });

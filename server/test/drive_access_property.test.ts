@@ -231,8 +231,9 @@ test("flags, listings, search and downloads match the model after random changes
   await fc.assert(
     fc.asyncProperty(commandsArbitrary, async commands => {
       const office = await createOffice();
-      for (const command of commands)
+      for (const command of commands) {
         await COMMANDS[command.name](office, command);
+      }
       await Promise.all(
         office.users.map(user => assertAccessMatchesModel(user, office.items))
       );

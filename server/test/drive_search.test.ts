@@ -90,8 +90,9 @@ test("hidden matches do not use up the limit", async () => {
     reader,
     ["view"]
   );
-  for (let index = 0; index < 3; index++)
+  for (let index = 0; index < 3; index++) {
     await uploadFile(owner, undefined, "ledger.bin");
+  }
   const page = await reader.call("searchDrive", {
     query: { q: "ledger", limit: 1 }
   });

@@ -24,8 +24,9 @@ const bo = await server.createUser();
 
 test("names sort with folders first, numbers by value and Chinese by pinyin", async () => {
   const folder = await createFolder(ann);
-  for (const name of ["Part 10.bin", "预算.bin", "part 2.bin", "报告.bin"])
+  for (const name of ["Part 10.bin", "预算.bin", "part 2.bin", "报告.bin"]) {
     await uploadFile(ann, folder, name);
+  }
   await createFolder(ann, folder, "Zoning");
   assert.deepEqual(await listChildNames(ann, folder), [
     "Zoning",
@@ -152,8 +153,9 @@ test("a file cannot be a parent", async () => {
 
 test("nesting stops at the path length limit", async () => {
   let folder;
-  for (let pathLength = 1; pathLength < MAX_DRIVE_PATH_LENGTH; pathLength++)
+  for (let pathLength = 1; pathLength < MAX_DRIVE_PATH_LENGTH; pathLength++) {
     folder = await createFolder(ann, folder);
+  }
   await assert.rejects(createFolder(ann, folder), { code: "drive_too_deep" });
 });
 

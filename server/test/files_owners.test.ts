@@ -74,11 +74,12 @@ test("an unreadable file is refused exactly as an unknown one", async () => {
     unattachedFile.url,
     hiddenFile.url,
     getAttachmentUrl(randomUUID())
-  ])
+  ]) {
     await assert.rejects(attachUrls(bo, createOwner(), [url]), {
       status: 404,
       details: { fields: { files: "attachment_unavailable" } }
     });
+  }
 });
 
 test("a copy outlives its source", async () => {

@@ -64,10 +64,11 @@ test("metadata has the NFC name and the type of its extension", async () => {
 });
 
 test("a name that is a path is refused", async () => {
-  for (const name of ["../a.txt", "a\\b.txt", ".."])
+  for (const name of ["../a.txt", "a\\b.txt", ".."]) {
     await assert.rejects(uploadTestFile(ann, name), {
       details: { fields: { name: "invalid_file_name" } }
     });
+  }
 });
 
 test("a range request returns 206 with those bytes", async () => {
@@ -89,11 +90,12 @@ test("HTML and SVG are served as downloads of raw bytes", async () => {
 
 test("an unattached upload is hidden from everyone else", async () => {
   const { id } = await uploadTestFile(ann);
-  for (const user of [bo, server.admin])
+  for (const user of [bo, server.admin]) {
     await assert.rejects(
       user.call("getAttachmentContent", { params: { id } }),
       { status: 404 }
     );
+  }
 });
 
 test("parallel uploads with one id give one attachment", async () => {

@@ -64,10 +64,11 @@ test("sending a draft moves it from Drafts to Sent", async () => {
 test("a late save neither overwrites nor un-sends a sent mail", async () => {
   const { ann, bo, phone, tablet } = await createDraft();
   await phone.sendDraft(3, "Final");
-  for (const writer of [phone, tablet])
+  for (const writer of [phone, tablet]) {
     await assert.rejects(writer.saveDraft(2, "Late"), {
       code: "mail_already_sent"
     });
+  }
   assert.deepEqual(await listBodies(bo, "inbox"), ["Final"]);
   assert.deepEqual(await listBodies(ann, "drafts"), []);
 });

@@ -127,8 +127,9 @@ test("text and files are erased once every participant has deleted the mail", as
 test("pages keep the sending order of mails with one timestamp", async () => {
   const [ann, bo] = await createMailUsers(server, 2);
   const expectedIds = [];
-  for (let index = 0; index < 5; index++)
+  for (let index = 0; index < 5; index++) {
     expectedIds.unshift((await sendTestMail(ann, [bo])).id);
+  }
   await server.context.database.none(
     "UPDATE mail_copies SET listed_at = '2027-03-01T08:00:00Z' WHERE user_id = $(id)",
     bo

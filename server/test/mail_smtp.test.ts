@@ -49,8 +49,9 @@ function waitForFailedAttempt(mail) {
 async function sendFiles(bytesByName) {
   const [ann, bo] = await createMailUsers(server, 2);
   const attachments = [];
-  for (const [name, bytes] of Object.entries(bytesByName))
+  for (const [name, bytes] of Object.entries(bytesByName)) {
     attachments.push({ fileId: (await uploadTestFile(ann, name, bytes)).id });
+  }
   const fields = { subject: "关于预算的通知", body: "请查收。", attachments };
   const [copy] = await waitForCopies(await sendTestMail(ann, [bo], fields));
   return copy;

@@ -169,14 +169,17 @@ test("after any sequence of operations, each person's threads match a model", ()
           ...user,
           copies: []
         }));
-        for (const operation of operations)
+        for (const operation of operations) {
           await applyOperation(users, operation);
-        for (const user of users)
-          for (const folder of ["inbox", "sent", "trash"])
+        }
+        for (const user of users) {
+          for (const folder of ["inbox", "sent", "trash"]) {
             assert.deepEqual(
               await listActualThreads(user, folder),
               listExpectedThreads(user, folder)
             );
+          }
+        }
       }
     ),
     { seed: 11, numRuns: 8 }

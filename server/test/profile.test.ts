@@ -113,8 +113,9 @@ test("a failed password check returns 400, since 401 would end the session", asy
 
 test("five failed password checks lock the account, for sign-in too", async () => {
   const user = await server.createUser();
-  for (let count = 0; count < MAX_LOGIN_FAILURES; count++)
+  for (let count = 0; count < MAX_LOGIN_FAILURES; count++) {
     await assert.rejects(checkPassword(user, randomUUID()));
+  }
   const body = { login: user.workId, password: user.password };
   await assert.rejects(checkPassword(user, user.password), { status: 423 });
   await assert.rejects(user.call("signIn", { body }), { status: 423 });

@@ -42,8 +42,9 @@ test("POST /auth/login answers the tokens and the user", async () => {
 
 test("a locked account's refusal has unlockAt", async () => {
   const body = { login: (await createUser()).workId, password: "wrong" };
-  for (let count = 0; count < 5; count++)
+  for (let count = 0; count < 5; count++) {
     await anonymous.sendRequest("POST", "/auth/login", body);
+  }
   const response = await anonymous.sendRequest("POST", "/auth/login", body);
   assert.equal(response.status, 423);
   assertFields((await response.json()).error, {
@@ -83,7 +84,7 @@ test("POST /admin/users/import counts a dry run, an import and its repetition", 
     [true, 2, 0],
     [false, 2, 0],
     [false, 0, 2]
-  ])
+  ]) {
     assertFields(
       await admin.requestJson(
         "POST",
@@ -92,6 +93,7 @@ test("POST /admin/users/import counts a dry run, an import and its repetition", 
       ),
       { created, updated: 0, unchanged, errors: [] }
     );
+  }
 });
 
 test("POST /admin/users/import names a bad row", async () => {

@@ -146,11 +146,12 @@ test("message.recall reaches all members, and a later catch-up", async () => {
     await openGroup();
   const { id } = await sendMessage();
   annSocket.sendFrame("message.recall", { id });
-  for (const socket of [annSocket, boSocket])
+  for (const socket of [annSocket, boSocket]) {
     assertFields(await socket.takeFrame("message.recall"), {
       id,
       conversationId
     });
+  }
   assertFields((await listMessages(`?after=${id}`))[0], {
     id,
     state: "recalled",

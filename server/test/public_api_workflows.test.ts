@@ -18,10 +18,11 @@ const { admin, createUser } = await createRawOffice(await startSuiteServer());
 const rootPath = `/admin/units/${admin.unitId}`;
 const ann = await createUser();
 const approver = await createUser({ role: "approver" });
-for (const type of ["leave", "expense", "trip", "document"])
+for (const type of ["leave", "expense", "trip", "document"]) {
   await admin.requestJson("PUT", `${rootPath}/approval-chains/${type}`, {
     steps: [{ approverId: approver.id }]
   });
+}
 
 function submitRequest(type, formData, applicant = ann) {
   return applicant.requestJson("POST", "/approvals", {
@@ -88,11 +89,12 @@ test("POST /approvals answers the request with its steps", async () => {
 
 test("a draft is submitted under its id", async () => {
   const body = { id: randomUUID(), type: "trip", formData: TRIP };
-  for (const status of ["draft", "pending"])
+  for (const status of ["draft", "pending"]) {
     assertFields(
       await ann.requestJson("POST", "/approvals", { ...body, status }),
       { id: body.id, status }
     );
+  }
 });
 
 test("a withdrawal needs no body", async () => {

@@ -14,8 +14,9 @@ const server = await startSuiteServer({
 
 async function floodChat() {
   const [id, ann, bo] = await createTestChat(server);
-  for (let count = 0; count < ALLOWED_MESSAGE_COUNT; count++)
+  for (let count = 0; count < ALLOWED_MESSAGE_COUNT; count++) {
     await bo.chat.sendMessage(id, "flood");
+  }
   return { id, ann, bo };
 }
 
@@ -40,8 +41,9 @@ test("a flood of failed public requests gets 429 and spares signed-in users", as
     await response.text();
     return response.status;
   };
-  for (let count = 0; count < FAILURE_LIMIT; count++)
+  for (let count = 0; count < FAILURE_LIMIT; count++) {
     assert.equal(await sendBadSignIn(), 400);
+  }
 
   assert.equal(await sendBadSignIn(), 429);
   await server.admin.call("getAccount");

@@ -46,8 +46,9 @@ test("a large audience is notified to refetch one batch at a time", async () => 
 
 test("a waiting app is notified once about each changed topic", async () => {
   const { hub, frames, userIds } = await createHub(REFETCH_BATCH_SIZE + 1);
-  for (const topic of ["directory", "admin", "directory"])
+  for (const topic of ["directory", "admin", "directory"]) {
     hub.broadcastChange(topic);
+  }
   mock.timers.tick(REFETCH_BATCH_INTERVAL_MS);
   mock.timers.tick(REFETCH_BATCH_INTERVAL_MS);
   assert.equal(frames.length, 2 * userIds.length);

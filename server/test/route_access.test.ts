@@ -78,18 +78,21 @@ function assertOutsiderStatus(
   [label, user],
   response
 ) {
-  if (!hasMinimumRole(user.role, route.access))
+  if (!hasMinimumRole(user.role, route.access)) {
     assertStatus(response, [403], label);
-  else if (kind === "ownData" || kind === "allStaff")
+  } else if (kind === "ownData" || kind === "allStaff") {
     assertStatus(response, [200, 204], label);
-  else if (request.refusalCode)
+  } else if (request.refusalCode) {
     assert.equal(JSON.parse(response.text).error?.code, request.refusalCode);
-  else assertStatus(response, [403, 404], label);
+  } else {
+    assertStatus(response, [403, 404], label);
+  }
 }
 
 function assertNoLeak(text, secrets, label) {
-  for (const secret of secrets)
+  for (const secret of secrets) {
     assert.ok(!text.includes(secret), `${label} received ${secret}: ${text}`);
+  }
 }
 
 /** A refused request can be reused. An accepted one may have used up its client-generated id. */
@@ -114,18 +117,21 @@ async function checkOutsider(route, rule, sharedRequest, outsider) {
 async function checkAccepted(caller, route, request) {
   const response = await sendRequest(caller, route, request);
   assertStatus(response, [route.response ? 200 : 204], "the allowed caller");
-  if (route.response && route.response !== BINARY)
+  if (route.response && route.response !== BINARY) {
     route.response.parse(JSON.parse(response.text));
+  }
 }
 
 async function checkSessionRoute(route, rule) {
   const request = await rule.createRequest(fixture);
-  for (const user of [server.anonymous, disabledAdmin])
+  for (const user of [server.anonymous, disabledAdmin]) {
     assertStatus(await sendRequest(user, route, request), [401], "no session");
+  }
 
   const outsiders = rule.kind === "participants" ? NON_PARTICIPANTS : OUTSIDERS;
-  for (const outsider of Object.entries(outsiders))
+  for (const outsider of Object.entries(outsiders)) {
     await checkOutsider(route, rule, request, outsider);
+  }
   await checkAccepted(request.caller ?? owner, route, request);
 }
 
@@ -147,13 +153,15 @@ test("every route and socket event has an access rule", () => {
 for (const [name, rule] of Object.entries(routeRules)) {
   test(`${name} allows ${rule.kind}`, async () => {
     const route = routes[name];
-    if (rule.kind === "public")
+    if (rule.kind === "public") {
       await checkAccepted(
         server.anonymous,
         route,
         await rule.createRequest(fixture)
       );
-    else await checkSessionRoute(route, rule);
+    } else {
+      await checkSessionRoute(route, rule);
+    }
   });
 }
 

@@ -32,7 +32,8 @@ test("a frequent term matches only items that contain it", async () => {
 test("a frequent term is found behind hundreds of newer items without it", async () => {
   const user = await server.createUser();
   await uploadText(user, "oldest.txt", "The first budget");
-  for (let number = 1; number <= 310; number++)
+  for (let number = 1; number <= 310; number++) {
     await uploadFile(user, undefined, `${number}.bin`);
+  }
   assert.deepEqual(await searchNames(user, { q: "budget" }), ["oldest.txt"]);
 });

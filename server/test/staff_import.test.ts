@@ -49,8 +49,9 @@ test("an import creates people in missing units", async () => {
 test("each imported person is mailed an activation code", async () => {
   const records = [createRecord(), createRecord()];
   await importStaff(server.admin, records);
-  for (const { email } of records)
+  for (const { email } of records) {
     assert.ok(await server.mailer.takeCode(email));
+  }
 });
 
 test("a dry run reports what the import then does, and writes nothing", async () => {
@@ -182,8 +183,9 @@ test("a unit path may start at the admin's unit or above, in any case and spacin
   ];
   const records = paths.map(path => createRecord({ unit: path }));
   await importStaff(admin, records);
-  for (const record of records)
+  for (const record of records) {
     assert.equal(await findUnitPath(admin, record), team.path);
+  }
 });
 
 test("a path into another department is refused", async () => {

@@ -71,8 +71,9 @@ function listStrings(name: string, schema: JsonSchema, knownIds: string[]) {
   if (schema.format === "uuid") return ids;
   if (schema.format === "date") return DATES;
   if (schema.format === "date-time") return INSTANTS;
-  if (schema.pattern?.includes("attachments"))
+  if (schema.pattern?.includes("attachments")) {
     return ids.map(id => `/attachments/${id}`);
+  }
   if (name === "cursor") return listCursors(ids[0]);
   if (name === "timeZone") return TIME_ZONES;
   if (name === "month") return DATES.map(date => date.slice(0, 7));

@@ -20,10 +20,11 @@ function listFields(
   validValue: unknown,
   path: string[]
 ): Field[] {
-  if (schema.anyOf)
+  if (schema.anyOf) {
     return schema.anyOf
       .filter(option => option.type !== "null")
       .flatMap(option => listFields(option, validValue, path));
+  }
 
   const children = schema.items ? { 0: schema.items } : schema.properties;
   return [
@@ -50,8 +51,9 @@ export function listMutations(
 /** A path parameter is one text, and a query parameter is a list of texts. */
 export function isExpressibleInUrl({ path, value }: Mutation) {
   if (path.length === 1 || value === null) return false;
-  if (typeof value === "string")
+  if (typeof value === "string") {
     return !Object.hasOwn(RAW_JSON_BY_PLACEHOLDER, value);
+  }
   return typeof value === "number" || path[0] === "query";
 }
 

@@ -84,7 +84,8 @@ export async function sendFrameInput(
   const signal = AbortSignal.timeout(HANG_TIMEOUT_MS);
   for await (const [payload] of on(socket, "message", { signal })) {
     const frame = JSON.parse(payload);
-    if (RESPONSE_FRAME_TYPES.includes(frame.type))
+    if (RESPONSE_FRAME_TYPES.includes(frame.type)) {
       return frame.type === "error" ? frame.data : null;
+    }
   }
 }

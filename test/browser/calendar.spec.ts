@@ -137,8 +137,9 @@ test("a group schedules a meeting for its members", async ({
   await pressButton(page, "Schedule meeting");
   await pressButton(page, "Save");
 
-  for (const member of members)
+  for (const member of members) {
     await expect.poll(() => listStartsOf2027(member)).toHaveLength(1);
+  }
 });
 
 test("a shared series lacks the occurrence that was deleted", async ({

@@ -13,8 +13,9 @@ const MINUTE_MS = 60_000;
 
 async function sendNumberedMessages(sender, conversationId, count) {
   const acks = [];
-  for (let number = 1; number <= count; number++)
+  for (let number = 1; number <= count; number++) {
     acks.push(await sender.chat.sendMessage(conversationId, `Note ${number}`));
+  }
   return acks;
 }
 

@@ -69,8 +69,9 @@ test("a search inside a chat opens a message that is pages back", async ({
 }) => {
   const [id, reader, author] = await createTestChat(server);
   await author.chat.sendMessage(id, "The culvert is blocked");
-  for (let number = 1; number <= 70; number++)
+  for (let number = 1; number <= 70; number++) {
     await reader.chat.sendMessage(id, `Note ${number}`);
+  }
   const page = await openApp(reader);
   await openChat(page, author.name);
   await pressButton(page, "Chat details");

@@ -38,12 +38,13 @@ for (const language of languages) {
 
       await runTour(page, text, stops, async stop => {
         await checkScreen(page, stop);
-        if (screenshotDirectory)
+        if (screenshotDirectory) {
           await writeScreenshots(
             page,
             join(screenshotDirectory, language),
             stop.name
           );
+        }
       });
     });
   }

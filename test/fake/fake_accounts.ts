@@ -27,8 +27,9 @@ function endSessions(
   const sessions = [...context.sessions].filter(isSelected);
   sessions.forEach(session => context.sessions.delete(session));
   for (const connection of context.connections) {
-    if (isSelected(connection.session))
+    if (isSelected(connection.session)) {
       connection.close(SocketCloseCode.unauthorized);
+    }
   }
   return sessions.length;
 }
@@ -40,10 +41,11 @@ function createCredentialVerifier(context: FakeContext) {
 
   function assertUnlocked(loginKey: string) {
     const unlockAt = unlockTimes.get(loginKey);
-    if (unlockAt && unlockAt > context.getTime())
+    if (unlockAt && unlockAt > context.getTime()) {
       throw new ApiError(423, "account_locked", "The account is locked", {
         unlockAt: unlockAt.toISOString()
       });
+    }
   }
 
   function recordFailure(loginKey: string) {
@@ -66,8 +68,9 @@ function createCredentialVerifier(context: FakeContext) {
       assertUnlocked(loginKey);
       throw new ApiError(401, "invalid_credentials", "Wrong login or password");
     }
-    if (user.status === "disabled")
+    if (user.status === "disabled") {
       throw new ApiError(403, "account_disabled", "The account is disabled");
+    }
     failureCounts.delete(loginKey);
     return user;
   };
@@ -79,8 +82,9 @@ function createSessionRoutes(context: FakeContext): FakeRouteHandlers {
       const session = [...context.sessions].find(
         ({ refreshToken }) => refreshToken === body.refreshToken
       );
-      if (!session)
+      if (!session) {
         throw new ApiError(401, "unauthorized", "refreshToken is unknown");
+      }
       const tokens = { accessToken: createId(), refreshToken: createId() };
       Object.assign(session, tokens);
       return { ...tokens, user: context.requireUser(session.userId) };
@@ -137,16 +141,18 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
       requestPasswordCode({ body }) {
         const user = findUser(context, body.login);
         // The middle three groups of a UUID have the format XXXX-XXXX-XXXX.
-        if (user)
+        if (user) {
           context.codesByEmail.set(
             user.email,
             createId().slice(9, 23).toUpperCase()
           );
+        }
       },
       setPassword({ body }) {
         const user = findUser(context, body.login);
-        if (!user || context.codesByEmail.get(user.email) !== body.code)
+        if (!user || context.codesByEmail.get(user.email) !== body.code) {
           throw createFieldError("code", "invalid_code");
+        }
         context.codesByEmail.delete(user.email);
         context.passwordsByUserId.set(user.id, body.password);
         endSessions(context, session => session.userId === user.id);
@@ -161,14 +167,16 @@ export function createFakeAccounts(context: FakeContext): FakeModule {
         }
       },
       decideEmailChange({ actor, body }) {
-        if (actor.pendingEmail !== body.email)
+        if (actor.pendingEmail !== body.email) {
           throw new ApiError(409, "concurrent_update", "email is not pending");
+        }
         if (body.accepted) actor.email = body.email;
         actor.pendingEmail = null;
       },
       changePassword({ actor, session, body }) {
-        if (context.passwordsByUserId.get(actor.id) !== body.currentPassword)
+        if (context.passwordsByUserId.get(actor.id) !== body.currentPassword) {
           throw createFieldError("currentPassword", "wrong_password");
+        }
         context.passwordsByUserId.set(actor.id, body.password);
         endSessions(
           context,

@@ -164,12 +164,13 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
       }),
       withdrawApprovalRequest({ params }) {
         const request = requireRequest(params.id);
-        if (!isRequestWithdrawable(request))
+        if (!isRequestWithdrawable(request)) {
           throw new ApiError(
             409,
             "request_not_withdrawable",
             "The first step is not pending"
           );
+        }
         return storeRequest({
           ...request,
           status: "withdrawn",
@@ -179,8 +180,9 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
       decideApprovalRequest({ actor, params, body }) {
         const request = requireRequest(params.id);
         const step = getDecidableStep(request, actor.id);
-        if (!step)
+        if (!step) {
           throw new ApiError(409, "step_not_waiting", "No step is waiting");
+        }
         Object.assign(step, body, { decidedAt: getNow() });
         return storeRequest({
           ...request,

@@ -55,22 +55,24 @@ export function createFakeApps(context: FakeContext): FakeModule {
         return { token, url: url.href, expiresAt: expiresAt.toISOString() };
       },
       exchangeHandoffToken({ params, body }) {
-        if (secretsByAppId.get(params.id) !== body.secret)
+        if (secretsByAppId.get(params.id) !== body.secret) {
           throw new ApiError(
             401,
             "app_credentials_invalid",
             `secret is not the secret of app ${params.id}`
           );
+        }
         const handoff = handoffsByToken.get(body.token);
         if (
           handoff?.appId !== params.id ||
           handoff.expiresAt <= context.getTime()
-        )
+        ) {
           throw new ApiError(
             401,
             "handoff_token_invalid",
             "token is unknown, expired, used or issued for another app"
           );
+        }
         handoffsByToken.delete(body.token);
         const { id, workId, name } = handoff.user;
         return { id, workId, name };

@@ -95,16 +95,18 @@ function createFrameHandlers(state: FakeChatState): FakeFrameHandlers {
     "message.send"(connection, input) {
       const message =
         state.findMessage(input.id) ?? appendMessage(state, connection, input);
-      if (message.senderId !== connection.session.userId)
+      if (message.senderId !== connection.session.userId) {
         throw createIdConflictError(input.id);
+      }
       connection.sendFrame({
         type: "message.ack",
         data: createMessageAck(message)
       });
     },
     "message.read"(connection, { id, messageIds }) {
-      for (const messageId of messageIds)
+      for (const messageId of messageIds) {
         markMessageRead(state, connection, messageId);
+      }
       if (id) connection.sendFrame({ type: "read.ack", data: { id } });
     },
     "message.recall"({ session }, { id }) {
@@ -140,8 +142,9 @@ export function createFakeChat(context: FakeContext): FakeModule {
           actor.id,
           params.id
         );
-        if (message.senderId !== actor.id)
+        if (message.senderId !== actor.id) {
           throw createForbiddenError("The caller is not the sender");
+        }
         const recipientIds = conversation.record.memberIds.filter(
           id => id !== actor.id && conversation.canSeeMessage(id, message)
         );

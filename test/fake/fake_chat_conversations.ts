@@ -114,8 +114,9 @@ export function createConversationRoutes(
         lastMessageAt: context.getTime().toISOString()
       });
       state.conversations.push(conversation);
-      if (type === "group")
+      if (type === "group") {
         conversation.appendSystemLine(actor.id, { type: "group_created" });
+      }
       return conversation.record;
     },
     updateConversationSettings({ actor, params, body }) {

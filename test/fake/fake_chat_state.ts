@@ -33,8 +33,9 @@ export class FakeChatState {
     const message = this.findMessage(id);
     const conversation =
       message && this.requireConversation(userId, message.conversationId);
-    if (!message || !conversation?.canSeeMessage(userId, message))
+    if (!message || !conversation?.canSeeMessage(userId, message)) {
       throw createNotFoundError("Message", id);
+    }
     return { conversation, message };
   }
 

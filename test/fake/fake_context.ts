@@ -92,8 +92,9 @@ export class FakeContext {
       if (
         connection !== excludedConnection &&
         userIds.includes(connection.session.userId)
-      )
+      ) {
         connection.sendFrame(frame);
+      }
     }
   }
 }

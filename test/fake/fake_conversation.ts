@@ -38,9 +38,10 @@ export class FakeConversation {
     const previousIds = [...this.memberships.keys()];
     const { memberIds } = Object.assign(this.record, changes);
     const lastSeq = this.messages.length;
-    for (const id of previousIds.filter(id => !memberIds.includes(id)))
+    for (const id of previousIds.filter(id => !memberIds.includes(id))) {
       this.memberships.delete(id);
-    for (const id of memberIds.filter(id => !previousIds.includes(id)))
+    }
+    for (const id of memberIds.filter(id => !previousIds.includes(id))) {
       this.memberships.set(id, {
         joinedSeq: lastSeq + 1,
         badgeClearedSeq: lastSeq,
@@ -49,6 +50,7 @@ export class FakeConversation {
         isPinned: false,
         isMuted: false
       });
+    }
     this.revision += 1;
     this.context.sendToUsers([...previousIds, ...memberIds], {
       type: "conversation.update",
@@ -73,12 +75,13 @@ export class FakeConversation {
     };
     this.messages.push(message);
     this.record.lastMessageAt = message.sentAt;
-    for (const userId of this.record.memberIds)
+    for (const userId of this.record.memberIds) {
       this.context.sendToUsers(
         [userId],
         { type: "message.send", data: this.createViewerCopy(userId, message) },
         origin
       );
+    }
     return message;
   }
 

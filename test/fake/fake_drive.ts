@@ -46,13 +46,14 @@ export function createFakeDrive(context: FakeContext): FakeModule {
     routes: {
       initDriveUpload({ actor, body }) {
         const { id = createId(), name, sha256, proof } = body;
-        if (context.uploadProofsBySha256.get(sha256) !== proof)
+        if (context.uploadProofsBySha256.get(sha256) !== proof) {
           return {
             uploadUrl: buildRouteUrl(routes.uploadDriveFile, {
               params: { id },
               query: { name, sha256 }
             })
           };
+        }
         const item = itemsByUploadId.get(id) ?? createItem(actor, body);
         itemsByUploadId.set(id, item);
         return { item };

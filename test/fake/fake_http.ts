@@ -28,8 +28,9 @@ function matchRoute(method: string, path: string) {
     (first, second) =>
       Object.keys(first.params).length - Object.keys(second.params).length
   );
-  if (!matches[0])
+  if (!matches[0]) {
     throw new ApiError(404, "not_found", `No route matches ${method} ${path}`);
+  }
   return matches[0];
 }
 

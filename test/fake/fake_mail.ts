@@ -66,8 +66,9 @@ export function createFakeMail(context: FakeContext): FakeModule {
   }
 
   function saveDraft(from: User, id: string, input: MailDraftInput) {
-    if (getMailbox(from.id).get(id)?.sentAt)
+    if (getMailbox(from.id).get(id)?.sentAt) {
       throw new ApiError(409, "mail_already_sent", `Mail ${id} was sent`);
+    }
     storeCopy(from.id, buildDraft(from, { ...input, id }));
   }
 
@@ -76,13 +77,14 @@ export function createFakeMail(context: FakeContext): FakeModule {
     if (storedMail?.sentAt) return storedMail;
     const draft = buildDraft(from, input);
     const mail = { ...draft, revision: 0, sentAt: draft.listedAt };
-    for (const recipientId of listMailRecipientIds(input))
+    for (const recipientId of listMailRecipientIds(input)) {
       storeCopy(recipientId, {
         ...mail,
         folder: "inbox",
         read: false,
         replyToId: null
       });
+    }
     return storeCopy(from.id, { ...mail, folder: "sent" });
   }
 

@@ -107,11 +107,13 @@ export class FakeServer {
     const session = [...this.context.sessions].find(
       candidate => candidate.accessToken === accessToken
     );
-    if (!session)
+    if (!session) {
       throw new ApiError(401, "unauthorized", "The access token is unknown");
+    }
     const actor = this.context.requireUser(session.userId);
-    if (!hasMinimumRole(actor.role, minimumRole))
+    if (!hasMinimumRole(actor.role, minimumRole)) {
       throw createForbiddenError(`This route requires role ${minimumRole}`);
+    }
     return { actor, session };
   }
 
@@ -126,12 +128,13 @@ export class FakeServer {
       access === "public" ? {} : this.authorizeRequest(accessToken, access);
     const handler = this.routeHandlers[name] as
       ((request: object) => unknown) | undefined;
-    if (!handler || body === BINARY)
+    if (!handler || body === BINARY) {
       throw new ApiError(
         501,
         "server_error",
         `The fake server has no handler for route ${name}`
       );
+    }
     return handler({
       ...caller,
       params: params && parseInput(params, request.params),

@@ -39,16 +39,18 @@ export class FakeSocket {
       onOpen: listeners.onOpen,
       onClose: disconnect,
       onMessage: text => {
-        if (!this.shouldDropServerFrame(JSON.parse(text)))
+        if (!this.shouldDropServerFrame(JSON.parse(text))) {
           forwardFrame(() => listeners.onMessage(text));
+        }
       }
     });
     this.disconnectCallbacks.add(disconnect);
 
     return {
       send: text => {
-        if (!this.shouldDropClientFrame(JSON.parse(text)))
+        if (!this.shouldDropClientFrame(JSON.parse(text))) {
           forwardFrame(() => endpoint.send(text));
+        }
       },
       close: () => disconnect(ABNORMAL_CLOSURE)
     };
@@ -56,7 +58,8 @@ export class FakeSocket {
 
   /** Ends every open connection and discards its undelivered frames. */
   dropConnections() {
-    for (const disconnect of [...this.disconnectCallbacks])
+    for (const disconnect of [...this.disconnectCallbacks]) {
       disconnect(ABNORMAL_CLOSURE);
+    }
   }
 }

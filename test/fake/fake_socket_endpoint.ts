@@ -54,17 +54,19 @@ export function createFakeSocketEndpoint(
     }
 
     function dispatchFrame(frame: ClientFrame) {
-      if (!connection) openSession(frame);
-      else if (frame.type === "session.ping")
+      if (!connection) {
+        openSession(frame);
+      } else if (frame.type === "session.ping") {
         sendFrame({
           type: "session.pong",
           data: { serverTime: context.getTime().toISOString() }
         });
-      else
+      } else {
         handlers[frame.type]?.(
           connection,
           parseInput(clientEventSchemas[frame.type], frame.data) as never
         );
+      }
     }
 
     function receiveText(text: string) {

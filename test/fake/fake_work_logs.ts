@@ -27,8 +27,9 @@ export function createFakeWorkLogs(context: FakeContext): FakeModule {
 
   function saveLog(author: User, id: string, content: WorkLogContent) {
     const previous = logsById.get(id);
-    if (previous && previous.authorId !== author.id)
+    if (previous && previous.authorId !== author.id) {
       throw createIdConflictError(id);
+    }
     const now = context.getTime().toISOString();
     logsById.set(id, {
       ...content,

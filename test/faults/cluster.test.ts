@@ -124,8 +124,9 @@ test("a database outage loses no message", async context => {
     databaseProxy.dropConnections();
   }
   await waitUntil(async () => (await getHealthStatus(secondNode)) === 503);
-  for (const { databaseProxy } of cluster.nodes)
+  for (const { databaseProxy } of cluster.nodes) {
     databaseProxy.faults.isRefusing = false;
+  }
   await traffic.assertDeliveredOnceInOrder();
 });
 
@@ -176,8 +177,9 @@ test("a stalled reader is disconnected and catches up", async context => {
   ]);
   proxy.pauseResponses();
   // 24 MB in all, which exceeds the kernel's socket buffers and the server's limit together.
-  for (let index = 0; index < 800; index++)
+  for (let index = 0; index < 800; index++) {
     await ann.waitForMessage(ann.sendText("…".repeat(10_000)));
+  }
 
   proxy.resumeResponses();
   await waitUntil(() => bo.client.socket.attemptTimes.length > 1);

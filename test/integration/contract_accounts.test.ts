@@ -29,11 +29,12 @@ for (const target of [
 
     test("the fifth failure locks the account", async () => {
       const user = await target.createUser();
-      for (let attempt = 1; attempt < 5; attempt++)
+      for (let attempt = 1; attempt < 5; attempt++) {
         await assert.rejects(signIn(user.workId, "wrong"), {
           status: 401,
           code: "invalid_credentials"
         });
+      }
       await assert.rejects(signIn(user.workId, "wrong"), { status: 423 });
       await assert.rejects(signIn(user.workId, user.password), {
         code: "account_locked"
@@ -78,8 +79,9 @@ for (const target of [
 
     test("a people search is paged in name order", async context => {
       const { api } = await startSession(context);
-      for (const name of ["Quill Baker", "Quill Adams"])
+      for (const name of ["Quill Baker", "Quill Adams"]) {
         await target.createUser({ name });
+      }
       const query = { q: "quill", limit: 1 };
       const firstPage = await api.call("listUsers", { query });
       const secondPage = await api.call("listUsers", {

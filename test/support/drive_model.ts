@@ -47,8 +47,9 @@ function isManager(user: ModelUser, root: ModelItem) {
   if (
     user.role === "admin" &&
     listLineage<ModelUnit>(root.owner).includes(user.unit)
-  )
+  ) {
     return true;
+  }
   return listGrantees(user).some(
     ({ id }) => root.flagsByGranteeId.get(id)?.length === DRIVE_FLAGS.length
   );

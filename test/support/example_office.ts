@@ -38,10 +38,11 @@ export async function createExampleOffice(
     params,
     body: { ...EXAMPLE_CALENDAR, ...calendar }
   });
-  if (rule !== null)
+  if (rule !== null) {
     await server.admin.call("setAttendanceRule", {
       params,
       body: { ...EXAMPLE_RULE, ...rule }
     });
+  }
   return { unit, user: await server.createUser({ unitId: unit.id }) };
 }

@@ -86,8 +86,9 @@ export class MemoryFileTransport implements FileTransport {
 
   async downloadFile({ url, headers, file, signal }: TransferRequest) {
     const response = await fetch(url, { headers, signal });
-    if (response.status !== 200)
+    if (response.status !== 200) {
       return { status: response.status, text: await response.text() };
+    }
     this.bytesByFileId.set(
       file.id,
       new Uint8Array(await response.arrayBuffer())

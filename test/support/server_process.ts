@@ -72,8 +72,9 @@ export async function startServerProcess(variables: Record<string, string>) {
   });
   const exitEvent = once(child, "exit");
   await waitUntil(() => {
-    if (child.exitCode !== null)
+    if (child.exitCode !== null) {
       throw new Error(`The server exited with code ${child.exitCode}`);
+    }
     return isPortOpen(port);
   });
 

@@ -31,8 +31,9 @@ export async function startSmtpServer(port = 0) {
         .then(email => {
           if (
             email.attachments.some(file => refusedFileNames.has(file.filename))
-          )
+          ) {
             throw createRefusal(552);
+          }
           mails.push({
             ...email,
             envelopeSender: envelope.mailFrom ? envelope.mailFrom.address : "",

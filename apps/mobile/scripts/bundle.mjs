@@ -55,8 +55,9 @@ function checkAutolinking() {
   assert.notEqual(libraries.length, 0, "Autolinking found no native library");
   for (const platform of PLATFORMS) {
     assert.ok(project[platform], `Autolinking found no ${platform} project`);
-    for (const { name, platforms } of libraries)
+    for (const { name, platforms } of libraries) {
       assert.ok(platforms[platform], `${name} is not linked for ${platform}`);
+    }
   }
   console.log(`Autolinking: ${libraries.length} libraries on both platforms`);
 }

@@ -206,8 +206,9 @@ describe("the password", () => {
 
   it("locks the account at the fifth failure", async () => {
     await renderLockedApp();
-    for (let count = 0; count < MAX_LOGIN_FAILURES; count++)
+    for (let count = 0; count < MAX_LOGIN_FAILURES; count++) {
       await submitPassword(createId());
+    }
     expect(await screen.findByText(/is locked until/)).toBeOnTheScreen();
   });
 });

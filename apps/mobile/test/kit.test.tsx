@@ -239,13 +239,14 @@ describe("overlays", () => {
   }
 
   function performSystemBack() {
-    if (Platform.OS === "android")
+    if (Platform.OS === "android") {
       act(() => DeviceEventEmitter.emit("hardwareBackPress"));
-    else
+    } else {
       fireEvent(
         screen.getByRole("button", { name: "Dismiss" }),
         "accessibilityEscape"
       );
+    }
   }
 
   test("the system's back action closes a sheet and keeps its screen", async () => {

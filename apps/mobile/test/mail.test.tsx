@@ -181,8 +181,9 @@ test("a draft that conflicts with another device is kept under a new id", async 
   server.setRouteHandlers({
     saveMailDraft: ({ params }) => {
       savedIds.push(params.id);
-      if (params.id === savedIds[0])
+      if (params.id === savedIds[0]) {
         throw new ApiError(409, "mail_draft_conflict", "Changed elsewhere");
+      }
     }
   });
   await pressButton("Write a mail");

@@ -24,10 +24,11 @@ async function mountQuery(queryFn, metas) {
     { subscribe: subscribeToNothing }
   );
   const queryKey = getApiQueryKey("listEventReminders");
-  for (const meta of metas)
+  for (const meta of metas) {
     new QueryObserver(queryClient, { queryKey, queryFn, meta }).subscribe(
       () => undefined
     );
+  }
   await jest.advanceTimersByTimeAsync(0);
   queryFn.mockClear();
 

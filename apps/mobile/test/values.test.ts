@@ -65,8 +65,9 @@ describe("on Friday 5 March 2027", () => {
 
 test("the response cache evicts its oldest entry, also across a restart", () => {
   const store = new JsonStore(new MemoryStorage(), "");
-  for (let index = 0; index <= MAX_CACHED_RESPONSES; index++)
+  for (let index = 0; index <= MAX_CACHED_RESPONSES; index++) {
     new ResponseCache(store).writeResponse(String(index), index);
+  }
   const cache = new ResponseCache(store);
   expect([cache.readResponse("0"), cache.readResponse("1")]).toEqual([
     undefined,

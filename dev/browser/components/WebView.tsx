@@ -20,11 +20,12 @@ function isSameOrigin(url: string): boolean {
 function getSourceAttributes(
   source: WebViewSource
 ): IframeHTMLAttributes<HTMLIFrameElement> {
-  if ("html" in source)
+  if ("html" in source) {
     return {
       srcDoc: `<script>${BRIDGE_SCRIPT}</script>${source.html}`,
       sandbox: "allow-scripts"
     };
+  }
   // The sandbox keeps a third party's page from navigating the app's own window.
   const sandbox = isSameOrigin(source.url)
     ? undefined

@@ -98,8 +98,9 @@ export class BannerNotifications implements Notifications {
 
   private showDueNotifications(): void {
     for (const { notification, showAt } of this.scheduledById.values()) {
-      if (showAt.getTime() <= Date.now())
+      if (showAt.getTime() <= Date.now()) {
         void this.showNotification(notification);
+      }
     }
   }
 }

@@ -28,8 +28,9 @@ const VIBRATION_DURATION_MS = 10;
 
 function playVibration(): void {
   // Chromium logs an error for a vibration that precedes the first tap.
-  if (navigator.userActivation.hasBeenActive)
+  if (navigator.userActivation.hasBeenActive) {
     Vibration.vibrate(VIBRATION_DURATION_MS);
+  }
 }
 
 function explainSiteSettings(): Promise<void> {

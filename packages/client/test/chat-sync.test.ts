@@ -58,8 +58,9 @@ async function openLongChat(context, onResponse = async () => {}) {
 
 function recordEvents(view) {
   const events = [];
-  for (const type of ["messageReceived", "messageRecalled"])
+  for (const type of ["messageReceived", "messageRecalled"]) {
     view.chat.events.subscribe(type, () => events.push(type));
+  }
   return events;
 }
 
@@ -121,8 +122,9 @@ test("the newest 1,000 messages can be read offline after a restart", async cont
     listMessages: () => Promise.reject(new Error("offline"))
   });
   await bo.restart();
-  while (!bo.timeline.store.getState().failedLoad)
+  while (!bo.timeline.store.getState().failedLoad) {
     await bo.timeline.loadOlderPage();
+  }
   assert.deepEqual(getShownSeqs(bo), listSeqs(11, 1010));
 });
 
@@ -171,8 +173,9 @@ test("after a jump, new messages appear only once paging reaches them", async co
   await tablet.timeline.jumpToMessage({ seq: 20 });
   await sendTexts(ann, 1);
   assert.deepEqual(getShownSeqs(tablet), listSeqs(6, 35));
-  while (tablet.timeline.store.getState().hasNewer)
+  while (tablet.timeline.store.getState().hasNewer) {
     await tablet.timeline.loadNewerPage();
+  }
   assert.deepEqual(getShownSeqs(tablet), listSeqs(6, 101));
 });
 

@@ -71,8 +71,9 @@ test("an unanswered heartbeat ends the connection after 40 seconds of silence", 
 
 test("a refused token is refreshed and used without a further wait", async context => {
   const { server, socket, realtime } = await connectClient(context);
-  for (const session of server.context.sessions)
+  for (const session of server.context.sessions) {
     session.accessToken = "expired";
+  }
   socket.dropConnections();
   await advanceSeconds(context.mock, 2);
   assert.equal(realtime.isReady, true);

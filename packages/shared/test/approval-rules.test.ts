@@ -66,8 +66,9 @@ test("leave is half a day for each working half-day in its span", () => {
           const isUsualDay =
             calendar.weekdays.includes((dayIndex % 7) + 1) &&
             !calendar.holidays.includes(date);
-          if (isUsualDay || calendar.extraWorkdays.includes(date))
+          if (isUsualDay || calendar.extraWorkdays.includes(date)) {
             expectedDays += 0.5;
+          }
         }
         assert.equal(countDays(calendar, first, last), expectedDays);
       }

@@ -8,8 +8,9 @@ function findDuplicates(values: string[]) {
 
 function listPlaceholders(translation: object, prefix = ""): string[] {
   return Object.entries(translation).flatMap(([key, value]) => {
-    if (typeof value !== "string")
+    if (typeof value !== "string") {
       return listPlaceholders(value, `${prefix}${key}.`);
+    }
     // A singular form may spell out its count.
     const placeholders = key.endsWith("_one")
       ? []

@@ -41,11 +41,12 @@ export function joinCluster(
   const timer = setInterval(() => {
     // Unconditional, because a peer that has never reached Redis can also end sessions.
     checkSessions();
-    if (needsResync)
+    if (needsResync) {
       hub.applyEvent({
         type: "broadcast",
         frame: { type: "session.resync", data: {} }
       });
+    }
     needsResync = false;
   }, RESYNC_INTERVAL_MS);
 

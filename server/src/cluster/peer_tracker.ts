@@ -28,8 +28,9 @@ export class PeerTracker {
   removeTimedOutPeers(nowMs: number): number {
     const previousCount = this.peersById.size;
     for (const [serverId, peer] of this.peersById) {
-      if (nowMs - peer.receivedAtMs > PEER_TIMEOUT_MS)
+      if (nowMs - peer.receivedAtMs > PEER_TIMEOUT_MS) {
         this.peersById.delete(serverId);
+      }
     }
     return previousCount - this.peersById.size;
   }

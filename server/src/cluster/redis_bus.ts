@@ -66,8 +66,9 @@ export class RedisBus<Event> {
 
   /** The events of one tick share a publication. */
   publishEvent(event: Event): void {
-    if (this.pendingEvents.length === 0)
+    if (this.pendingEvents.length === 0) {
       process.nextTick(() => void this.publishPendingEvents(false));
+    }
     this.pendingEvents.push(event);
   }
 
@@ -103,8 +104,9 @@ export class RedisBus<Event> {
       this.lastEchoAtMs = performance.now();
       return;
     }
-    if (!this.peers.recordPublication(serverId, sequence, performance.now()))
+    if (!this.peers.recordPublication(serverId, sequence, performance.now())) {
       this.options.onPossibleLoss();
+    }
     if (isFinal) this.peers.removePeer(serverId);
     for (const event of events) this.options.onEvent(event);
   }
@@ -113,7 +115,8 @@ export class RedisBus<Event> {
     void this.publishPendingEvents(false);
     const nowMs = performance.now();
     const isDisconnected = nowMs - this.lastEchoAtMs > PEER_TIMEOUT_MS;
-    if (this.peers.removeTimedOutPeers(nowMs) > 0 || isDisconnected)
+    if (this.peers.removeTimedOutPeers(nowMs) > 0 || isDisconnected) {
       this.options.onPossibleLoss();
+    }
   }
 }

@@ -103,8 +103,9 @@ async function readWithLibreOffice(
   const derivedPath = await exportPdf(input, { singlePageSheets });
   if (!derivedPath) return null;
   const content = readPdf(await readFile(derivedPath));
-  if (singlePageSheets && shouldUseDefaultPageSize(content.pages))
+  if (singlePageSheets && shouldUseDefaultPageSize(content.pages)) {
     return readWithLibreOffice(input, false);
+  }
   return { ...content, layout: "office", derivedPath };
 }
 
@@ -122,11 +123,12 @@ async function readOfficeArchive(
   }
   try {
     const content = await readWithLibreOffice({ ...input, libreOfficePath });
-    if (content)
+    if (content) {
       return {
         ...content,
         unshownText: findUnshownText(text, content.pageTexts)
       };
+    }
   } catch (error) {
     if (!(error instanceof DocumentError) || text === "") throw error;
   }
@@ -148,16 +150,19 @@ async function readOleDocument(
   bytes: Buffer,
   input: ConvertInput
 ): Promise<Content> {
-  if (bytes.includes(ENCRYPTED_PACKAGE_STREAM))
+  if (bytes.includes(ENCRYPTED_PACKAGE_STREAM)) {
     throw new DocumentError("locked");
+  }
   // LibreOffice does not say why it cannot open a file. A complete one most likely has a password.
-  if (bytes.length % OLE_SECTOR_BYTES === 0)
+  if (bytes.length % OLE_SECTOR_BYTES === 0) {
     return readLegacyDocument(input, "locked");
+  }
 
   const content = await readLegacyDocument(input, "damaged");
   // It opens a truncated workbook as an empty one.
-  if (content.pageTexts.join("").trim() === "")
+  if (content.pageTexts.join("").trim() === "") {
     throw new DocumentError("damaged");
+  }
   return content;
 }
 

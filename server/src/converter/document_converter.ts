@@ -15,8 +15,9 @@ export function findLibreOffice(setting?: string): string | null {
         .find(existsSync) ?? null
     );
   }
-  if (!existsSync(setting))
+  if (!existsSync(setting)) {
     throw new SettingsError(`LIBREOFFICE_PATH=${setting} does not exist.`);
+  }
   return resolve(setting);
 }
 

@@ -29,8 +29,9 @@ async function readMetadata(bytes: Buffer, page = 0): Promise<Metadata> {
   const metadata = await decodeImage(bytes, page)
     .metadata()
     .catch(throwDamagedError);
-  if (metadata.width * metadata.height > MAX_IMAGE_PIXELS)
+  if (metadata.width * metadata.height > MAX_IMAGE_PIXELS) {
     throw new DocumentError("too_large");
+  }
   return metadata;
 }
 
@@ -40,8 +41,9 @@ export async function listImagePages(bytes: Buffer): Promise<PageSize[]> {
   const pageCount = format === "tiff" ? pages : 1;
   if (pageCount > MAX_PAGE_COUNT) throw new DocumentError("too_large");
   const sizes: PageSize[] = [];
-  for (let page = 0; page < pageCount; page++)
+  for (let page = 0; page < pageCount; page++) {
     sizes.push((await readMetadata(bytes, page)).autoOrient);
+  }
   return sizes;
 }
 

@@ -68,8 +68,9 @@ export async function exportPdf(
     }
   );
   const [exitCode] = (await once(child, "exit")) as [number | null];
-  if (exitCode !== null && LAUNCH_FAILURE_EXIT_CODES.includes(exitCode))
+  if (exitCode !== null && LAUNCH_FAILURE_EXIT_CODES.includes(exitCode)) {
     throw new Error(`LibreOffice could not be started: exitCode=${exitCode}`);
+  }
   // Exceeding a resource limit ends it with a signal. A file that it cannot open gives 0 or 1, by version.
   if (exitCode === null || exitCode > 1) throw new DocumentError("too_large");
   const [pdfName] = await readdir(pdfDirectory);

@@ -27,8 +27,9 @@ function unpackParts(bytes: Buffer): Unzipped {
   return unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       unpackedBytes += originalSize;
-      if (unpackedBytes > MAX_UNPACKED_BYTES)
+      if (unpackedBytes > MAX_UNPACKED_BYTES) {
         throw new DocumentError("too_large");
+      }
       return (
         [SHARED_STRINGS_PART, MANIFEST_PART].includes(name) ||
         TEXT_PART_PATTERNS.some(pattern => pattern.test(name))
@@ -49,8 +50,9 @@ function formatLines(partText: string): string {
 function extractArchiveText(parts: Unzipped): string {
   const readPart = (name: string): string =>
     strFromU8(parts[name] ?? new Uint8Array());
-  if (readPart(MANIFEST_PART).includes("encryption-data"))
+  if (readPart(MANIFEST_PART).includes("encryption-data")) {
     throw new DocumentError("locked");
+  }
 
   const names = Object.keys(parts).sort(naturalOrder.compare);
   const textPartNames = TEXT_PART_PATTERNS.flatMap(pattern =>

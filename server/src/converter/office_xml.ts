@@ -58,12 +58,14 @@ export function extractPartText(
 
   function updateDepths(tag: SaxesTagPlain, change: 1 | -1): void {
     const localName = getLocalName(tag);
-    if (TEXT_ELEMENTS.has(localName) || TEXT_ELEMENTS.has(tag.name))
+    if (TEXT_ELEMENTS.has(localName) || TEXT_ELEMENTS.has(tag.name)) {
       depths.text += change;
+    }
     if (SKIPPED_ELEMENTS.has(localName)) depths.skipped += change;
     if (CELL_ELEMENTS.has(localName)) depths.cell += change;
-    if (localName === "c" && tag.attributes.t === "s")
+    if (localName === "c" && tag.attributes.t === "s") {
       depths.sharedString += change;
+    }
   }
 
   function appendText(text: string): void {

@@ -38,8 +38,9 @@ export class PdfDocument implements PageSource {
   /** In points, after the page's rotation. */
   getPageSize(pageIndex: number): PageSize {
     const floats = readFromWasm(8, pointer => {
-      if (!pdfium.FPDF_GetPageSizeByIndexF(this.handle, pageIndex, pointer))
+      if (!pdfium.FPDF_GetPageSizeByIndexF(this.handle, pageIndex, pointer)) {
         throw new DocumentError("damaged");
+      }
     });
     return {
       width: Math.ceil(floats.readFloatLE(0)),

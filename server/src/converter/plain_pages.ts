@@ -59,8 +59,9 @@ async function drawPlainPage(lines: PlainPage, size: PageSize): Promise<Sharp> {
   const background = "white";
   const text = lines.map(line => line.trimEnd()).join("\n");
   // sharp throws for text that draws nothing.
-  if (!/[\p{L}\p{N}\p{P}\p{S}]/u.test(text))
+  if (!/[\p{L}\p{N}\p{P}\p{S}]/u.test(text)) {
     return sharp({ create: { ...size, channels: 3, background } });
+  }
 
   const scale = size.width / PLAIN_PAGE_SIZE.width;
   const margin = Math.round(MARGIN_POINTS * scale);

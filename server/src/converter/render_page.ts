@@ -74,7 +74,8 @@ export async function renderPage({
   document.idleTimer.refresh();
 
   const page = await document.source.drawPage(pageIndex, size);
-  if (watermarkText !== null)
+  if (watermarkText !== null) {
     page.composite([await createWatermarkOverlay(watermarkText, size)]);
+  }
   return page.jpeg({ quality: 82 }).toBuffer().catch(throwDamagedError);
 }

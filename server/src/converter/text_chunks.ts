@@ -33,8 +33,9 @@ export function findUnshownText(fullText: string, pageTexts: string[]): string {
   const listLexemes = (text: string): string[] =>
     tokenizeText(text).map(token => token.lexeme);
   const shownLexemes = new Set<string>();
-  for (const text of pageTexts)
+  for (const text of pageTexts) {
     listLexemes(text).forEach(lexeme => shownLexemes.add(lexeme));
+  }
   return fullText
     .split("\n")
     .filter(line => listLexemes(line).some(lexeme => !shownLexemes.has(lexeme)))
@@ -56,8 +57,9 @@ export function buildTextIndex(pages: PageText[]): TextIndex {
   for (const { pageNumber, text: pageText } of pages) {
     if (!/[\p{L}\p{N}]/u.test(pageText)) continue;
     for (const { 0: segment, index } of pageText.matchAll(SEGMENT_PATTERN)) {
-      if (characterCount >= MAX_INDEXED_CHARACTERS)
+      if (characterCount >= MAX_INDEXED_CHARACTERS) {
         return { chunks, textStatus: "partly_indexed" };
+      }
       const continuesChinese =
         /\p{sc=Han}$/u.test(overlap) && pageNumber !== null;
       const separator = index === 0 && !continuesChinese ? "\n" : "";

@@ -39,8 +39,9 @@ export class WorkerPool {
 
   close(): void {
     this.isClosed = true;
-    for (const worker of [...this.idleWorkers, ...this.busyWorkers])
+    for (const worker of [...this.idleWorkers, ...this.busyWorkers]) {
       worker.stop();
+    }
   }
 
   private async acquireSlot(): Promise<void> {

@@ -35,8 +35,9 @@ function forkWorker(): ChildProcess {
 
 /** V8 aborts at its heap limit, and the kernel kills a process when memory runs out. */
 function createExitError(signal: NodeJS.Signals | null): Error {
-  if (signal === "SIGABRT" || signal === "SIGKILL")
+  if (signal === "SIGABRT" || signal === "SIGKILL") {
     return new DocumentError("too_large");
+  }
   if (signal === "SIGSEGV") return new DocumentError("damaged");
   return new Error(`The document worker exited: signal=${signal}`);
 }
@@ -51,8 +52,9 @@ export class WorkerProcess {
     this.child.on("exit", (_code, signal) =>
       this.stop(createExitError(signal))
     );
-    if (this.child.pid)
+    if (this.child.pid) {
       setPriority(this.child.pid, Math.max(getPriority(), options.niceness));
+    }
   }
 
   get isRunning(): boolean {
@@ -65,10 +67,12 @@ export class WorkerProcess {
     input: Parameters<WorkerTasks[Name]>[0]
   ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
     const response = await this.sendRequest({ name, input });
-    if (response.type === "result")
+    if (response.type === "result") {
       return response.result as Awaited<ReturnType<WorkerTasks[Name]>>;
-    if (response.type === "document_error")
+    }
+    if (response.type === "document_error") {
       throw new DocumentError(response.reason);
+    }
     // The WebAssembly heap may be inconsistent after an exception.
     this.stop();
     throw response.error;

@@ -11,8 +11,9 @@ export function createPage<Item>(
 ): Page<Item> {
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
-  if (rows.length <= limit || lastItem === undefined)
+  if (rows.length <= limit || lastItem === undefined) {
     return { items, nextCursor: null };
+  }
   return {
     items,
     nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString(

@@ -62,8 +62,9 @@ export class JobQueue {
   /** The number of jobs that wait to start or to be retried, by job name. */
   async countWaitingJobs(): Promise<Map<string, number>> {
     const counts = new Map<string, number>();
-    for (const name of this.workerIds.keys())
+    for (const name of this.workerIds.keys()) {
       counts.set(name, await this.boss.getQueueSize(name));
+    }
     return counts;
   }
 

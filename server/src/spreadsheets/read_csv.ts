@@ -22,10 +22,12 @@ function parseRows(text: string, options: Options): SheetRow[] {
       const cells = record.map(cell =>
         normalizeCellText(cell).replace(TEXT_GUARD, "$1$2")
       );
-      if (cells.some(Boolean))
+      if (cells.some(Boolean)) {
         rows.push({ number: records + empty_lines, cells });
-      if (rows.length > MAX_SHEET_ROWS)
+      }
+      if (rows.length > MAX_SHEET_ROWS) {
         throw createStaffFileError("staff_file_too_large");
+      }
       return null;
     }
   });

@@ -49,10 +49,11 @@ async function readXlsxStaffSheet(bytes: Buffer): Promise<StaffSheet> {
   const sheets = (await readXlsxSheets(bytes)).filter(sheet =>
     hasHeaderRow(sheet.rows)
   );
-  if (sheets.length > 1)
+  if (sheets.length > 1) {
     throw createStaffFileError("staff_file_several_sheets", {
       sheets: sheets.map(sheet => sheet.name).join(", ")
     });
+  }
   return { encoding: null, rows: sheets[0]?.rows ?? [] };
 }
 
@@ -60,8 +61,9 @@ function readCsvStaffSheet(
   bytes: Buffer,
   encoding: string = chardet.detect(bytes) ?? ""
 ): StaffSheet {
-  if (!iconv.encodingExists(encoding))
+  if (!iconv.encodingExists(encoding)) {
     throw createStaffFileError("unknown_encoding", { encoding });
+  }
   return {
     encoding,
     rows: readCsvRows(iconv.decode(bytes, encoding), hasHeaderRow)
@@ -81,11 +83,12 @@ async function readStaffSheet({
 
 function parseStaffSheet({ encoding, rows }: StaffSheet): StaffFile {
   const header = findHeaderRow(rows);
-  if (!header)
+  if (!header) {
     throw createStaffFileError(
       "staff_file_header_missing",
       encoding ? { encoding } : {}
     );
+  }
 
   const indexesByField = mapColumnIndexes(header.cells);
   const usedIndexes = [...indexesByField.values()];
@@ -97,8 +100,9 @@ function parseStaffSheet({ encoding, rows }: StaffSheet): StaffFile {
         index => cells[index] && cells[index] !== header.cells[index]
       )
   );
-  if (dataRows.length > MAX_STAFF_FILE_ROWS)
+  if (dataRows.length > MAX_STAFF_FILE_ROWS) {
     throw createStaffFileError("staff_file_too_large");
+  }
 
   const maxCellCount = encoding ? header.cells.length : Infinity;
   return {

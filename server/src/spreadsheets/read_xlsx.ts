@@ -26,11 +26,12 @@ function resolveCellText(
   workbook: Workbook
 ): string {
   const { t: type = "n", s: styleIndex = "0" } = attributes;
-  if (type === "n")
+  if (type === "n") {
     return formatCellNumber(
       Number(content),
       workbook.formatCodes[Number(styleIndex)]
     );
+  }
   const text =
     type === "s" ? (workbook.sharedStrings[Number(content)] ?? "") : content;
   return text.replace(ESCAPED_CHARACTER, (_match, hex: string) =>
@@ -68,28 +69,34 @@ async function readSheetRows(
 
   function finishCell(cell: XmlElement): void {
     columnNumber = parseColumnNumber(cell.attributes.r) || columnNumber + 1;
-    if (content && columnNumber <= MAX_COLUMN_COUNT)
+    if (content && columnNumber <= MAX_COLUMN_COUNT) {
       cells[columnNumber - 1] = normalizeCellText(
         resolveCellText(cell, content, workbook)
       );
+    }
     content = "";
   }
 
   function finishRow(row: XmlElement): void {
     rowNumber = Number(row.attributes.r) || rowNumber + 1;
     if (cells.some(Boolean)) cellsByRowNumber.set(rowNumber, cells);
-    if (cellsByRowNumber.size > MAX_SHEET_ROWS)
+    if (cellsByRowNumber.size > MAX_SHEET_ROWS) {
       throw createStaffFileError("staff_file_too_large");
+    }
     cells = [];
     columnNumber = 0;
   }
 
   await visitPart(partName, element => {
-    if (element.name === "v" || isStringText(element)) content += element.text;
-    else if (element.name === "c") finishCell(element);
-    else if (element.name === "row") finishRow(element);
-    else if (element.name === "mergeCell")
+    if (element.name === "v" || isStringText(element)) {
+      content += element.text;
+    } else if (element.name === "c") {
+      finishCell(element);
+    } else if (element.name === "row") {
+      finishRow(element);
+    } else if (element.name === "mergeCell") {
       fillMergedRange(cellsByRowNumber, element.attributes.ref);
+    }
   });
   return [...cellsByRowNumber].map(([number, sparseCells]) => ({
     number,
@@ -102,15 +109,17 @@ export async function readXlsxSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
     const visitPart = await openXlsxPackage(bytes);
     const workbook = await readWorkbook(visitPart);
-    if (workbook.sheets.length === 0)
+    if (workbook.sheets.length === 0) {
       throw createStaffFileError("staff_file_unsupported");
+    }
 
     const sheets: Sheet[] = [];
-    for (const { name, partName } of workbook.sheets)
+    for (const { name, partName } of workbook.sheets) {
       sheets.push({
         name,
         rows: await readSheetRows(visitPart, partName, workbook)
       });
+    }
     return sheets;
   } catch (error) {
     throw error instanceof ApiError

@@ -67,10 +67,12 @@ export function mapColumnIndexes(headers: string[]): Map<StaffField, number> {
     const match = matchHeader(header);
     if (!match) return;
     const bestRank = bestByField.get(match.field)?.rank ?? Infinity;
-    if (match.rank === bestRank)
+    if (match.rank === bestRank) {
       throw createStaffFileError("staff_file_duplicate_column", { header });
-    if (match.rank < bestRank)
+    }
+    if (match.rank < bestRank) {
       bestByField.set(match.field, { index, rank: match.rank });
+    }
   });
   return new Map([...bestByField].map(([field, { index }]) => [field, index]));
 }

@@ -121,9 +121,11 @@ function createDuplicateFinder(): (
       if (!cells[field]) continue;
       const key = `${field}:${cells[field].toLowerCase()}`;
       const firstRowNumber = rowNumbersByKey.get(key);
-      if (firstRowNumber)
+      if (firstRowNumber) {
         codesByField.set(field, `staff_row_duplicate:${firstRowNumber}`);
-      else rowNumbersByKey.set(key, rowNumber);
+      } else {
+        rowNumbersByKey.set(key, rowNumber);
+      }
     }
     return codesByField;
   };
@@ -149,8 +151,9 @@ export function parseStaffRows(
       continue;
     }
     const cells: StaffCells = {};
-    for (const [field, index] of indexesByField)
+    for (const [field, index] of indexesByField) {
       cells[field] = allCells[index] ?? "";
+    }
 
     const result = staffValuesSchema.safeParse(cells, {
       error: mapIssueToFieldError
@@ -162,15 +165,17 @@ export function parseStaffRows(
       ),
       ...findCorruptCells(cells)
     ]);
-    for (const [field, code] of codesByField)
+    for (const [field, code] of codesByField) {
       errors.push({
         row,
         field,
         code,
         value: (cells[field] ?? "").slice(0, MAX_QUOTED_CELL_LENGTH)
       });
-    if (result.success && codesByField.size === 0)
+    }
+    if (result.success && codesByField.size === 0) {
       rows.push({ ...result.data, row });
+    }
   }
   return { rows, errors };
 }

@@ -55,8 +55,9 @@ export async function openXlsxPackage(bytes: Buffer): Promise<VisitPart> {
     if (
       unpackedBytes > MAX_UNPACKED_BYTES ||
       archive.entryCount > MAX_ENTRY_COUNT
-    )
+    ) {
       throw createStaffFileError("staff_file_too_large");
+    }
     entriesByName.set(entry.fileName.toLowerCase(), entry);
   }
 

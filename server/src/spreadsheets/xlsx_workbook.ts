@@ -19,18 +19,20 @@ async function readSheetList(
 ): Promise<Workbook["sheets"]> {
   const partNamesById = new Map<string | undefined, string>();
   await visitPart("xl/_rels/workbook.xml.rels", ({ attributes }) => {
-    if (attributes.Target)
+    if (attributes.Target) {
       partNamesById.set(
         attributes.Id,
         posix.resolve("/xl", attributes.Target).slice(1)
       );
+    }
   });
   const sheets: Workbook["sheets"] = [];
   await visitPart("xl/workbook.xml", ({ name, attributes }) => {
     const partName = partNamesById.get(attributes["r:id"]);
     const isVisible = (attributes.state ?? "visible") === "visible";
-    if (name === "sheet" && partName && isVisible)
+    if (name === "sheet" && partName && isVisible) {
       sheets.push({ name: attributes.name ?? "", partName });
+    }
   });
   return sheets;
 }
@@ -53,10 +55,12 @@ async function readFormatCodes(
   const codesById = new Map<string | undefined, string | undefined>();
   const formatCodes: Workbook["formatCodes"] = [];
   await visitPart("xl/styles.xml", ({ attributes, parent }) => {
-    if (parent?.name === "numFmts")
+    if (parent?.name === "numFmts") {
       codesById.set(attributes.numFmtId, attributes.formatCode);
-    if (parent?.name === "cellXfs")
+    }
+    if (parent?.name === "cellXfs") {
       formatCodes.push(codesById.get(attributes.numFmtId));
+    }
   });
   return formatCodes;
 }

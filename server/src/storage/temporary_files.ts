@@ -35,7 +35,8 @@ export async function deleteStaleTemporaryFiles(
     const path = join(root, name);
     const stats = await statFileIfExists(path);
     // File times come from the system clock, so the context's clock does not apply.
-    if (stats && Date.now() - stats.mtimeMs > STALE_AGE_MS)
+    if (stats && Date.now() - stats.mtimeMs > STALE_AGE_MS) {
       await rm(path, { recursive: true, force: true });
+    }
   }
 }

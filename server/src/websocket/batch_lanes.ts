@@ -65,12 +65,13 @@ export class BatchLanes<Request> {
   }
 
   private reserveCapacity(): void {
-    if (this.pendingCount >= MAX_PENDING_REQUESTS)
+    if (this.pendingCount >= MAX_PENDING_REQUESTS) {
       throw new ApiError(
         429,
         "rate_limited",
         `${MAX_PENDING_REQUESTS} requests are already waiting for the database`
       );
+    }
     this.pendingCount += 1;
   }
 
@@ -85,8 +86,9 @@ export class BatchLanes<Request> {
   }
 
   private getOpenBatch(lane: Lane<Request>): Batch<Request> {
-    if (lane.openBatch && lane.openBatch.requests.length < MAX_BATCH_SIZE)
+    if (lane.openBatch && lane.openBatch.requests.length < MAX_BATCH_SIZE) {
       return lane.openBatch;
+    }
     const requests: Request[] = [];
     const result = lane.tail.then(async () => {
       // Frames that have already arrived on other sockets join this batch.

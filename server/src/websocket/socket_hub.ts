@@ -60,8 +60,9 @@ export class SocketHub {
     this.revocationsDuringAuthentication.add(revokedSessionIds);
     try {
       const session = await authenticate();
-      if (revokedSessionIds.includes(session.sessionId))
+      if (revokedSessionIds.includes(session.sessionId)) {
         session.connection.close(SocketCloseCode.unauthorized);
+      }
       if (session.connection.isOpen) {
         const sessions = this.sessionsByUserId.get(session.userId) ?? new Set();
         this.sessionsByUserId.set(session.userId, sessions.add(session));
@@ -139,23 +140,27 @@ export class SocketHub {
       }
     }
     if (connections.length === 0) return;
-    if (isRefetchFrame(frame))
+    if (isRefetchFrame(frame)) {
       return this.refetchThrottle.sendFrame(connections, frame);
+    }
 
     const serializedFrame = serializeFrame(frame);
-    for (const connection of connections)
+    for (const connection of connections) {
       connection.sendSerialized(serializedFrame);
+    }
   }
 
   private closeLocalSessions(
     userId: string,
     sessionIds: readonly string[]
   ): void {
-    for (const revokedSessionIds of this.revocationsDuringAuthentication)
+    for (const revokedSessionIds of this.revocationsDuringAuthentication) {
       revokedSessionIds.push(...sessionIds);
+    }
     for (const session of this.sessionsByUserId.get(userId) ?? []) {
-      if (sessionIds.includes(session.sessionId))
+      if (sessionIds.includes(session.sessionId)) {
         session.connection.close(SocketCloseCode.unauthorized);
+      }
     }
   }
 }

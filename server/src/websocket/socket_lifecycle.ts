@@ -72,12 +72,13 @@ export function handleSocket(
         type: "error",
         data: { status, code, message, id: getRequestId(envelope), ...details }
       });
-      if (!session)
+      if (!session) {
         connection.close(
           status >= 500
             ? SocketCloseCode.serverError
             : SocketCloseCode.unauthorized
         );
+      }
     }
   }
 

@@ -6,8 +6,9 @@ export async function listAxeViolations(
   page: Page,
   options: axe.RunOptions = {}
 ) {
-  if (await page.evaluate("typeof axe === 'undefined'"))
+  if (await page.evaluate("typeof axe === 'undefined'")) {
     await page.evaluate(axe.source);
+  }
   const runOptions = {
     iframes: false,
     resultTypes: ["violations"],

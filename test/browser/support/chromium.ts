@@ -10,9 +10,10 @@ export function findChromium() {
     EXECUTABLE_NAMES.flatMap(name =>
       PATH.split(delimiter).map(directory => join(directory, name))
     ).find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(
       `None of ${EXECUTABLE_NAMES.join(", ")} is on PATH. Install Chromium or set CHROMIUM_PATH.`
     );
+  }
   return executablePath;
 }

@@ -82,16 +82,18 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
         apps.push(app);
         const context = await browser.newContext(contextOptions);
         contexts.push(context);
-        if (!hasNotificationBanners)
+        if (!hasNotificationBanners) {
           await context.addInitScript(hideNotificationBanners);
+        }
         context.on("weberror", event =>
           errorLog.messages.push(String(event.error().stack))
         );
         context.on("console", message => {
-          if (message.type() === "error")
+          if (message.type() === "error") {
             errorLog.messages.push(
               `${message.text()} (${message.location().url})`
             );
+          }
         });
 
         const page = await context.newPage();

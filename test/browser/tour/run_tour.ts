@@ -23,12 +23,13 @@ export async function runTour(
 
   async function closeTopLayer() {
     const layerCount = await layers.count();
-    if (await scrim.isVisible())
+    if (await scrim.isVisible()) {
       await scrim.click({ position: { x: 5, y: 5 } });
-    else
+    } else {
       await tapButton(
         new RegExp(`^(${text.common.back}|${text.common.close})$`)
       )(page);
+    }
     await expect(layers).toHaveCount(layerCount - 1);
   }
 
@@ -38,10 +39,11 @@ export async function runTour(
       if (index > 0) await waitUntilIdle();
       await runAction(page);
     }
-    if (stop.route)
+    if (stop.route) {
       await expect(
         page.getByTestId(`route-${stop.route}`).last()
       ).toBeVisible();
+    }
     await waitUntilIdle();
     await onStop(stop);
     await visitStops(stop.stops ?? []);
@@ -49,8 +51,9 @@ export async function runTour(
   }
 
   async function visitStops(siblings: TourStop[]) {
-    for (const stop of siblings)
+    for (const stop of siblings) {
       await test.step(stop.name, () => visitStop(stop));
+    }
   }
 
   await layers.first().waitFor();

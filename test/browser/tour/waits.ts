@@ -13,8 +13,9 @@ export function waitForStableDom(page: Page) {
       attributes: true,
       characterData: true
     });
-    while (frameCount++ < requiredCount)
+    while (frameCount++ < requiredCount) {
       await new Promise(requestAnimationFrame);
+    }
     observer.disconnect();
   }, STABLE_FRAME_COUNT);
 }

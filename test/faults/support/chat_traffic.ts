@@ -42,8 +42,9 @@ function startSender(member) {
   member.client.session.sendQueue.store.subscribe(({ items }, previous) => {
     if (items.length > 0 || previous.items.length === 0) return;
     sender.acknowledgedCount += 1;
-    if (sender.sentIds.length < MESSAGES_PER_SENDER)
+    if (sender.sentIds.length < MESSAGES_PER_SENDER) {
       setImmediate(sendNextMessage);
+    }
   });
   sendNextMessage();
   return sender;

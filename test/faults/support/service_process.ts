@@ -29,8 +29,9 @@ async function startService(
   const exitEvent = once(child, "exit");
   process.once("exit", () => child.kill("SIGKILL"));
   await waitUntil(() => {
-    if (child.exitCode !== null)
+    if (child.exitCode !== null) {
       throw new Error(`${command} exited with code ${child.exitCode}`);
+    }
     return isPortOpen(port);
   }, STARTUP_TIMEOUT_MS);
 

@@ -26,8 +26,9 @@ export async function startTcpProxy(target: NetConnectOpts) {
       upstream.destroy();
     };
     connections.set(client, upstream);
-    for (const socket of [client, upstream])
+    for (const socket of [client, upstream]) {
       socket.on("error", closeConnection).on("close", closeConnection);
+    }
     client.on("data", () => {
       if (client.bytesRead <= faults.requestByteLimit) return;
       faults.requestByteLimit = Infinity;

@@ -58,8 +58,9 @@ export function useApiMutation<Name extends RouteName>(
     onSuccess,
     // A refusal often means that the screen is stale, and a lost response may hide a committed write.
     onSettled: () => {
-      for (const topic of [routes[name].topic, ...invalidates])
+      for (const topic of [routes[name].topic, ...invalidates]) {
         void invalidate(topic);
+      }
     }
   });
   const { mutateAsync } = mutation;

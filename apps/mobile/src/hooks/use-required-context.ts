@@ -5,7 +5,8 @@ export function useRequiredContext<Value>(
   providerName: string
 ): Value {
   const value = useContext(context);
-  if (value === null)
+  if (value === null) {
     throw new Error(`This component must be rendered inside ${providerName}`);
+  }
   return value;
 }

@@ -22,8 +22,9 @@ export function translateFailure(
 
 /** The message to show the user for any thrown value. */
 export function translateError(t: TFunction, error: unknown): string {
-  if (error instanceof ApiError)
+  if (error instanceof ApiError) {
     return translateFailure(t, { code: error.code, ...error.details });
+  }
   if (!(error instanceof DeviceError)) return t("common.unexpectedError");
   return error.reason === "denied"
     ? t("common.permissionDenied", {

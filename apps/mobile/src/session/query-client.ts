@@ -174,8 +174,9 @@ export function subscribeToInvalidations(
       if (isOnline) invalidateQueries();
     }),
     sendQueue.events.subscribe("sent", ({ kind, payload }) => {
-      if (kind === "request")
+      if (kind === "request") {
         invalidateQueries(routes[(payload as QueuedRequest).route].topic);
+      }
     })
   ];
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());

@@ -22,8 +22,9 @@ export class ResponseCache {
     const isNew = !this.queryHashes.delete(queryHash);
     this.queryHashes.add(queryHash);
     const [oldestHash] = this.queryHashes;
-    if (oldestHash && this.queryHashes.size > MAX_CACHED_RESPONSES)
+    if (oldestHash && this.queryHashes.size > MAX_CACHED_RESPONSES) {
       this.deleteResponse(oldestHash);
+    }
     try {
       // A refetch only reorders the index, which is not worth a write of its own.
       if (isNew) this.store.writeValue(INDEX_KEY, [...this.queryHashes]);

@@ -53,8 +53,13 @@ describe("WebView", () => {
   test("only an allowed origin's messages are delivered", () => {
     const onMessage = jest.fn();
     const view = renderWebView({ onMessage });
-    for (const url of ["https://apps.example", "https://other.example", "null"])
+    for (const url of [
+      "https://apps.example",
+      "https://other.example",
+      "null"
+    ]) {
       view.onMessage({ nativeEvent: { url, data: url } });
+    }
     expect(onMessage.mock.calls).toEqual([["https://apps.example"]]);
   });
 });

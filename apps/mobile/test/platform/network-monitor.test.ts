@@ -18,7 +18,8 @@ test("listeners receive only changes, and an unprobed connection is online", () 
   const listener = jest.fn();
   createNetworkMonitor("https://chancery.example").subscribe(listener);
   const [reportState] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  for (const isInternetReachable of [null, true, false, false, true])
+  for (const isInternetReachable of [null, true, false, false, true]) {
     reportState({ isConnected: true, isInternetReachable });
+  }
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });

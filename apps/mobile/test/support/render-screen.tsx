@@ -17,8 +17,9 @@ const Stack = createNativeStackNavigator();
 const openConnections: Connection[] = [];
 
 afterEach(() => {
-  for (const { sessionManager } of openConnections.splice(0))
+  for (const { sessionManager } of openConnections.splice(0)) {
     sessionManager.stopSession();
+  }
 });
 
 function PreviousScreen() {
@@ -39,8 +40,9 @@ export async function renderScreen(
     password: user.password
   });
   const state = connection.sessionManager.store.getState();
-  if (state.status !== "signedIn")
+  if (state.status !== "signedIn") {
     throw new Error(`Unexpected session status ${state.status}`);
+  }
 
   render(
     <AppProviders platform={platform}>

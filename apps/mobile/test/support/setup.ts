@@ -31,7 +31,8 @@ const IGNORED_LOG_PATTERNS = [
 for (const level of ["warn", "error"] as const) {
   const writeLog = console[level];
   console[level] = (...parts) => {
-    if (!IGNORED_LOG_PATTERNS.some(pattern => pattern.test(String(parts[0]))))
+    if (!IGNORED_LOG_PATTERNS.some(pattern => pattern.test(String(parts[0])))) {
       writeLog(...parts);
+    }
   };
 }

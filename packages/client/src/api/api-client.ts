@@ -83,12 +83,13 @@ export class ApiClient {
     transfer: TransferOptions = {}
   ): Promise<Response> {
     const { files, serverUrl } = this.options;
-    if (!(await files.hasFile(file)))
+    if (!(await files.hasFile(file))) {
       throw new ApiError(
         400,
         "local_file_missing",
         `Local file ${file.id} does not exist`
       );
+    }
     return (await this.sendAuthorizedRequest(headers =>
       files.uploadFile({
         method,

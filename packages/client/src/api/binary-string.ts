@@ -5,9 +5,10 @@ const CHUNK_BYTES = 8192;
 export function convertToBinaryString(buffer: ArrayBuffer): string {
   const bytes = new Uint8Array(buffer);
   const chunks: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES)
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     chunks.push(
       String.fromCharCode(...bytes.subarray(offset, offset + CHUNK_BYTES))
     );
+  }
   return chunks.join("");
 }

@@ -47,12 +47,13 @@ export function parseResponse({ status, text }: HttpResponse): unknown {
     );
   }
   // The response came from a proxy or a captive portal, so it is not the server's decision.
-  if (status === 413)
+  if (status === 413) {
     throw new ApiError(
       status,
       "payload_too_large",
       "A proxy refused the request size"
     );
+  }
   throw status >= 500
     ? new ApiError(
         status,

@@ -112,8 +112,9 @@ export class ChatClient {
     conversationId: string,
     { text, mentionIds, replyTo }: ChatDraft
   ): void {
-    if (text === "" && !replyTo) this.drafts.deleteRecord(conversationId);
-    else
+    if (text === "" && !replyTo) {
+      this.drafts.deleteRecord(conversationId);
+    } else {
       this.drafts.saveRecords({
         [conversationId]: {
           text,
@@ -121,6 +122,7 @@ export class ChatClient {
           replyTo: replyTo && { id: replyTo.id, seq: replyTo.seq }
         }
       });
+    }
   }
 
   /** The quote for a draft's `replyTo`, if that message is cached. */

@@ -42,8 +42,9 @@ export function createChatEvents(
     // A message that was read or recalled while its names loaded is no longer in these ranges.
     const unreadRanges = getUnreadRanges(conversation);
     for (const message of messages) {
-      if (containsSeq(unreadRanges, message.seq))
+      if (containsSeq(unreadRanges, message.seq)) {
         events.emit("messageReceived", { message, conversation });
+      }
     }
   }
 

@@ -126,12 +126,13 @@ export class ChatFetcher {
     const statesById = new Map(items.map(state => [state.id, state]));
     for (const conversation of conversations) {
       const state = statesById.get(conversation.id);
-      if (!state || isCacheInvalid(conversation, state))
+      if (!state || isCacheInvalid(conversation, state)) {
         replica.removeConversation(conversation.id);
-      else
+      } else {
         replica.updateConversation(state.id, current =>
           mergeState(current, state)
         );
+      }
     }
 
     const ids = [...statesById.keys()];
@@ -197,9 +198,11 @@ export class ChatFetcher {
       const changes = items.find(
         ({ conversation }) => conversation.id === beforeRequest.id
       );
-      if (!changes || isCacheInvalid(beforeRequest, changes.conversation))
+      if (!changes || isCacheInvalid(beforeRequest, changes.conversation)) {
         this.replica.removeConversation(beforeRequest.id);
-      else this.saveChanges(beforeRequest, changes);
+      } else {
+        this.saveChanges(beforeRequest, changes);
+      }
     }
   }
 

@@ -76,8 +76,9 @@ export class ChatOutbox {
   ): string {
     const content = convertToMessageContent(outgoing);
     const files = listOutgoingFiles(outgoing);
-    if (files.some(({ size }) => size > MAX_ATTACHMENT_BYTES))
+    if (files.some(({ size }) => size > MAX_ATTACHMENT_BYTES)) {
       throw createFieldError("attachmentUrl", "attachment_too_large", 413);
+    }
     const input = parseInput(sendMessageInputSchema, {
       ...content,
       id: createId(),
@@ -126,7 +127,7 @@ export class ChatOutbox {
       { type: "message.send", data: input },
       "message.ack"
     );
-    if (isPlainMessage(input))
+    if (isPlainMessage(input)) {
       receiveLiveMessage(this.services, {
         ...ack,
         senderId: userId,
@@ -136,6 +137,7 @@ export class ChatOutbox {
         revision: 0,
         readBy: []
       });
+    }
     const cachedSeq =
       replica.getConversation(ack.conversationId)?.cursor.lastSeq ?? 0;
     if (cachedSeq < ack.seq) await sync.catchUpConversation(ack.conversationId);
@@ -150,15 +152,17 @@ export class ChatOutbox {
   /** Catch-up can bring a message whose ack was lost. */
   private removeDeliveredItems(messages: Message[]): void {
     for (const { id } of this.listItems()) {
-      if (messages.some(message => message.id === id))
+      if (messages.some(message => message.id === id)) {
         this.services.sendQueue.removeItem(id);
+      }
     }
   }
 
   private eraseCopies(recalledMessage: Message): void {
     for (const { id, payload } of this.listItems()) {
-      if (payload.input.forwardedFromId === recalledMessage.id)
+      if (payload.input.forwardedFromId === recalledMessage.id) {
         this.services.sendQueue.discardItem(id);
+      }
     }
     this.publishMessages();
   }
@@ -191,10 +195,11 @@ export class ChatOutbox {
 
   private publishMessages(): void {
     const messagesByConversationId: RecordsById<ChatMessage[]> = {};
-    for (const item of this.listItems())
+    for (const item of this.listItems()) {
       (messagesByConversationId[item.payload.input.conversationId] ??= []).push(
         this.convertToMessage(item)
       );
+    }
     this.store.setState(messagesByConversationId, true);
   }
 }

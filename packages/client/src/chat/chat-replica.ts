@@ -158,17 +158,19 @@ export class ChatReplica {
     const erasedMessages = new Map<string, Message>();
     const applyTrackedPatch: MessagePatch = message => {
       const patchedMessage = patch(message);
-      if (patchedMessage.state !== message.state)
+      if (patchedMessage.state !== message.state) {
         erasedMessages.set(message.id, message);
+      }
       return patchedMessage;
     };
 
-    if (cursor)
+    if (cursor) {
       this.messageCache.patchMessages(
         conversationId,
         { ...cursor, firstSeq: Math.max(firstSeq, cursor.firstSeq) },
         applyTrackedPatch
       );
+    }
     this.updateConversation(conversationId, conversation => ({
       ...conversation,
       lastMessage:

@@ -49,8 +49,9 @@ export class ChatSync {
       for (const ids of splitIntoBatches(
         changedIds,
         MAX_CONVERSATIONS_PER_CATCH_UP
-      ))
+      )) {
         await this.catchUpBatch(ids);
+      }
     } catch (error) {
       this.store.setState({ error: error as Error });
       throw error;

@@ -70,17 +70,19 @@ export class ChatTimeline {
       replica.events.subscribe(
         "messagesAppended",
         ({ conversationId, messages }) => {
-          if (conversationId === id && !this.store.getState().hasNewer)
+          if (conversationId === id && !this.store.getState().hasNewer) {
             this.showMessages(
               joinMessages(this.sentMessages, messages) ?? messages
             );
+          }
         }
       ),
       replica.events.subscribe(
         "messagesPatched",
         ({ conversationId, patch }) => {
-          if (conversationId === id)
+          if (conversationId === id) {
             this.publishMessages(this.sentMessages.map(patch));
+          }
         }
       ),
       replica.events.subscribe("conversationRemoved", ({ conversationId }) => {
@@ -114,13 +116,15 @@ export class ChatTimeline {
     const newest = this.sentMessages.at(-1);
     if (!hasNewer || activeLoad || !newest) return;
     const cachedPage = this.readCachedPage(newest.seq + DEFAULT_PAGE_SIZE);
-    if (cachedPage[0]?.seq === newest.seq + 1) this.addPage(cachedPage);
-    else
+    if (cachedPage[0]?.seq === newest.seq + 1) {
+      this.addPage(cachedPage);
+    } else {
       await this.trackLoad("newer", () =>
         this.fetchPage({ after: newest.id }, page =>
           this.addPage(page.filter(({ seq }) => seq > newest.seq))
         )
       );
+    }
   }
 
   /** Makes `messages` include the target, and returns it. Returns undefined if the load failed. */
@@ -137,11 +141,13 @@ export class ChatTimeline {
           : [];
       const query =
         "seq" in target ? { aroundSeq: target.seq } : { around: target.id };
-      if (cachedPage.some(isTarget)) this.showMessages(cachedPage);
-      else
+      if (cachedPage.some(isTarget)) {
+        this.showMessages(cachedPage);
+      } else {
         await this.trackLoad("jump", () =>
           this.fetchPage(query, page => this.showMessages(page))
         );
+      }
     }
     return this.sentMessages.find(isTarget);
   }
@@ -164,16 +170,18 @@ export class ChatTimeline {
   private async loadFirstPage(): Promise<void> {
     const { sync, replica } = this.services;
     await sync.catchUpConversation(this.conversationId);
-    if (!replica.getConversation(this.conversationId))
+    if (!replica.getConversation(this.conversationId)) {
       throw createNotFoundError("Conversation", this.conversationId);
+    }
     this.showMessages(this.sentMessages);
     const oldest = this.sentMessages[0];
     if (
       oldest &&
       this.store.getState().hasOlder &&
       this.sentMessages.length < DEFAULT_PAGE_SIZE
-    )
+    ) {
       await this.fetchOlderPage(oldest);
+    }
   }
 
   private fetchOlderPage(oldest: Message): Promise<void> {
@@ -208,8 +216,9 @@ export class ChatTimeline {
       () => null,
       (error: Error) => ({ kind, error })
     );
-    if (generation === this.generation)
+    if (generation === this.generation) {
       this.store.setState({ activeLoad: null, failedLoad });
+    }
   }
 
   private cancelLoad(): void {

@@ -22,8 +22,9 @@ export async function evictFiles(
   { fileCache }: ChatOptions,
   fileNames: FileNames
 ): Promise<void> {
-  for (const [url, name] of Object.entries(fileNames))
+  for (const [url, name] of Object.entries(fileNames)) {
     await fileCache.evictAttachment(resolveFileSource(url, name));
+  }
 }
 
 /** The message cache holds only the newest messages, so it cannot list every file that was downloaded. */

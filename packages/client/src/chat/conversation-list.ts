@@ -50,8 +50,9 @@ export function createConversationListStore(
     }));
   }
 
-  for (const source of [conversationStore, ...unsentStores])
+  for (const source of [conversationStore, ...unsentStores]) {
     source.subscribe(updateList);
+  }
   updateList();
   return store;
 }

@@ -21,8 +21,9 @@ import {
 
 /** An event for an unknown conversation, or one that skips a number, shows that another was missed. */
 function catchUpAfterGap({ replica, sync }: ChatServices, id: string): void {
-  if (!replica.getConversation(id) || replica.needsCatchUp(id))
+  if (!replica.getConversation(id) || replica.needsCatchUp(id)) {
     sync.scheduleCatchUp(id);
+  }
 }
 
 /**
@@ -44,8 +45,9 @@ export function receiveLiveMessage(
     replica.updateConversation(id, current =>
       setLastMessage(current, message, userId)
     );
-    if (seq === conversation.cursor.lastSeq + 1)
+    if (seq === conversation.cursor.lastSeq + 1) {
       replica.appendMessages(id, [message]);
+    }
   }
   catchUpAfterGap(services, id);
 }
@@ -89,15 +91,16 @@ function receiveRevision(
 
 function receiveRead(services: ChatServices, event: MessageReadEvent): void {
   const { conversationId, seqs, receiptRevision } = event;
-  if (receiptRevision === undefined)
+  if (receiptRevision === undefined) {
     receiveSeenSeqs(services, conversationId, seqs);
-  else
+  } else {
     receiveChange(
       services,
       conversationId,
       { counter: "receiptRevision", value: receiptRevision, seqs },
       createReceiptPatch(event)
     );
+  }
 }
 
 /** Applies the socket's chat events to the replica. */

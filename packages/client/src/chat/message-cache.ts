@@ -17,8 +17,9 @@ function listChunkKeys(
     let seq = firstSeq;
     seq <= lastSeq;
     seq += CHUNK_SIZE - (seq % CHUNK_SIZE)
-  )
+  ) {
     keys.push(getChunkKey(conversationId, seq));
+  }
   return keys;
 }
 
@@ -70,17 +71,21 @@ export class MessageCache {
     for (const key of listChunkKeys(conversationId, window)) {
       const messages = this.readChunk(key);
       const patchedMessages = messages.map(patch);
-      if (patchedMessages.some((message, index) => message !== messages[index]))
+      if (
+        patchedMessages.some((message, index) => message !== messages[index])
+      ) {
         this.writeChunk(key, patchedMessages);
+      }
     }
   }
 
   deleteMessages(conversationId: string, window: SeqWindow): void {
-    for (const key of listChunkKeys(conversationId, window))
+    for (const key of listChunkKeys(conversationId, window)) {
       this.writeChunk(
         key,
         this.readChunk(key).filter(message => !isInWindow(message, window))
       );
+    }
   }
 
   private readChunk(key: string): Message[] {

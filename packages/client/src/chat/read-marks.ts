@@ -79,8 +79,9 @@ export class ReadMarks {
     for (const conversationId of Object.keys(
       this.pendingMarks.store.getState()
     )) {
-      while (this.listMarks(conversationId).length > 0)
+      while (this.listMarks(conversationId).length > 0) {
         await this.sendOldestMarks(conversationId);
+      }
     }
     this.retryTimer.recordSuccess();
   }

@@ -86,23 +86,26 @@ export class RealtimeConnection {
       serverUrl.replace(/^http/, "ws") + SOCKET_PATH,
       {
         onOpen: () => {
-          if (this.socket === socket)
+          if (this.socket === socket) {
             socket.send(
               JSON.stringify({
                 type: "session.open",
                 data: { token }
               } satisfies ClientFrame)
             );
+          }
         },
         onMessage: text => {
-          if (this.socket === socket)
+          if (this.socket === socket) {
             this.receiveFrame(JSON.parse(text) as ServerFrame);
+          }
         },
         onClose: code => {
           if (this.socket !== socket) return;
           this.scheduleReconnect();
-          if (code === SocketCloseCode.unauthorized)
+          if (code === SocketCloseCode.unauthorized) {
             void this.refreshToken(token);
+          }
         }
       }
     );

@@ -16,8 +16,9 @@ export function sendSocketRequest<Type extends AckType>(
   frame: ClientFrame & { data: { id: string } },
   ackType: Type
 ): Promise<ServerEvents[Type]> {
-  if (realtime.store.getState().status === "disconnected")
+  if (realtime.store.getState().status === "disconnected") {
     return Promise.reject(createNetworkError());
+  }
   if (realtime.isReady) realtime.sendFrame(frame);
 
   const cleanUpCallbacks: (() => void)[] = [];
@@ -34,8 +35,9 @@ export function sendSocketRequest<Type extends AckType>(
       realtime.events.subscribe(
         "error",
         ({ id, status, code, message, ...details }) => {
-          if (id === frame.data.id)
+          if (id === frame.data.id) {
             reject(new ApiError(status, code, message, details));
+          }
         }
       ),
       realtime.store.subscribe(({ status }) => {

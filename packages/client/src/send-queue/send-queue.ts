@@ -152,8 +152,9 @@ export class SendQueue {
     }
 
     clearTimeout(this.timer);
-    if (nextDeadline < Infinity)
+    if (nextDeadline < Infinity) {
       this.timer = setTimeout(() => this.processItems(), nextDeadline - now);
+    }
   }
 
   private async attemptSend(item: QueueItem): Promise<void> {
@@ -173,8 +174,9 @@ export class SendQueue {
 
   private async sendItem(item: QueueItem, signal: AbortSignal): Promise<void> {
     const sendPayload = this.senders.get(item.kind);
-    if (!sendPayload)
+    if (!sendPayload) {
       throw new Error(`No sender is registered for kind ${item.kind}`);
+    }
 
     let { uploadedFileIds } = item;
     for (const file of item.files.filter(

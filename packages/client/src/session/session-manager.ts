@@ -49,8 +49,9 @@ export class SessionManager {
       body: { ...credentials, deviceName: this.options.deviceName }
     });
     this.stopSession();
-    if (this.stores.unsent.readValue(UNSENT_OWNER_KEY) !== user.id)
+    if (this.stores.unsent.readValue(UNSENT_OWNER_KEY) !== user.id) {
       await this.deleteUserData();
+    }
     this.stores.unsent.writeValue(UNSENT_OWNER_KEY, user.id);
     await this.options.tokenStorage.saveTokens(tokens);
     this.stores.cache.writeValue(CACHED_USER_KEY, user);
@@ -60,8 +61,9 @@ export class SessionManager {
   /** Deletes everything, unsent items included. Offline, the server's session ends at the next connection. */
   async signOut(): Promise<void> {
     const session = this.stopSession();
-    if (session)
+    if (session) {
       this.pendingSignOuts.addSignOut(session.tokens.getAccessToken());
+    }
     await Promise.all([
       this.deleteUserData(),
       this.options.tokenStorage.clearTokens()

@@ -24,10 +24,12 @@ export class TokenManager implements AccessTokenProvider {
   }
 
   async refreshAccessToken(rejectedToken: string): Promise<string> {
-    if (this.isExpired)
+    if (this.isExpired) {
       throw new ApiError(401, "unauthorized", "The session has expired");
-    if (rejectedToken !== this.tokens.accessToken)
+    }
+    if (rejectedToken !== this.tokens.accessToken) {
       return this.tokens.accessToken;
+    }
     this.pendingRefresh ??= this.requestTokens().finally(
       () => (this.pendingRefresh = null)
     );

@@ -17,8 +17,9 @@ export class JsonStore {
   }
 
   writeValue(key: string, value: unknown): void {
-    if (!this.isClosed)
+    if (!this.isClosed) {
       this.storage.set(this.prefix + key, JSON.stringify(value));
+    }
   }
 
   deleteValue(key: string): void {

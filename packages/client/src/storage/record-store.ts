@@ -12,8 +12,9 @@ export class RecordStore<Value> {
     private readonly keyPrefix: string
   ) {
     const records: RecordsById<Value> = {};
-    for (const key of jsonStore.listKeys(keyPrefix))
+    for (const key of jsonStore.listKeys(keyPrefix)) {
       records[key.slice(keyPrefix.length)] = jsonStore.readValue(key) as Value;
+    }
     this.store = createStore(() => records);
   }
 
@@ -32,8 +33,9 @@ export class RecordStore<Value> {
         JSON.stringify(record) !== JSON.stringify(this.getRecord(id))
     );
     if (changedEntries.length === 0) return;
-    for (const [id, record] of changedEntries)
+    for (const [id, record] of changedEntries) {
       this.jsonStore.writeValue(this.keyPrefix + id, record);
+    }
     this.store.setState(Object.fromEntries(changedEntries));
   }
 

@@ -99,11 +99,13 @@ export function resolveApprovalRoute(
   const approversById = new Map<string, UserSummary>();
   for (const candidate of candidates) {
     if (!candidate) return { approvers: null, error: "chain_head_missing" };
-    if (candidate.id !== applicantId)
+    if (candidate.id !== applicantId) {
       approversById.set(candidate.id, candidate);
+    }
   }
-  if (approversById.size > 0)
+  if (approversById.size > 0) {
     return { approvers: [...approversById.values()], error: null };
+  }
   return nearestHead
     ? { approvers: [nearestHead], error: null }
     : { approvers: null, error: "no_approver" };

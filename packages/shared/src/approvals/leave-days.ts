@@ -67,8 +67,9 @@ export function countLeave(
   getCalendar: (date: string) => WorkCalendar,
   span: LeaveSpan
 ): LeaveCount {
-  if (countDaysBetween(span.startDate, span.endDate) >= MAX_REQUEST_SPAN_DAYS)
+  if (countDaysBetween(span.startDate, span.endDate) >= MAX_REQUEST_SPAN_DAYS) {
     return { error: "request_span_too_long" };
+  }
   const halfDays = listWorkingHalfDays(getCalendar, span);
   const first = halfDays[0];
   const last = halfDays.at(-1);

@@ -38,12 +38,13 @@ function checkSpan(
   { start, end, maxDays, endField }: SpanCheck
 ): void {
   const dayCount = (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
-  if (dayCount <= 0 || dayCount > maxDays)
+  if (dayCount <= 0 || dayCount > maxDays) {
     context.addIssue({
       code: "custom",
       path: [endField],
       message: dayCount <= 0 ? "end_before_start" : `span_too_long:${maxDays}`
     });
+  }
 }
 
 const eventFieldsSchema = timeSpanSchema.extend({

@@ -9,8 +9,9 @@ import { MAX_GROUP_MEMBERS, MIN_GROUP_MEMBERS } from "./limits";
 import { subtractSeqRanges, type SeqRanges } from "./seq-ranges";
 
 export function assertGroupSizeAllowed(memberCount: number): void {
-  if (memberCount > MAX_GROUP_MEMBERS)
+  if (memberCount > MAX_GROUP_MEMBERS) {
     throw createFieldError("memberIds", "group_too_large");
+  }
 }
 
 /** The members of a new conversation, creator first. Throws if their number does not fit its type. */
@@ -19,25 +20,29 @@ export function resolveInitialMemberIds(
   { type, memberIds }: CreateConversationInput
 ): string[] {
   const uniqueIds = [...new Set([creatorId, ...memberIds])];
-  if (type === "direct" && uniqueIds.length !== 2)
+  if (type === "direct" && uniqueIds.length !== 2) {
     throw createFieldError("memberIds", "direct_chat_member_count");
-  if (type === "group" && uniqueIds.length < MIN_GROUP_MEMBERS)
+  }
+  if (type === "group" && uniqueIds.length < MIN_GROUP_MEMBERS) {
     throw createFieldError("memberIds", "group_too_small");
+  }
   assertGroupSizeAllowed(uniqueIds.length);
   return uniqueIds;
 }
 
 export function assertIsGroup({ id, type }: Conversation): void {
-  if (type !== "group")
+  if (type !== "group") {
     throw new ApiError(400, "not_a_group", `Conversation ${id} is not a group`);
+  }
 }
 
 export function assertIsGroupOwner(
   { id, ownerId }: Conversation,
   userId: string
 ): void {
-  if (ownerId !== userId)
+  if (ownerId !== userId) {
     throw createForbiddenError(`The caller does not own group ${id}`);
+  }
 }
 
 /** The messages that count towards the badge. */

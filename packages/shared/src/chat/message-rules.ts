@@ -59,31 +59,35 @@ export function assertRecallAllowed(
   userId: string,
   now: Date
 ): void {
-  if (message.senderId !== userId || message.system)
+  if (message.senderId !== userId || message.system) {
     throw createForbiddenError(
       `Message ${message.id} was not written by the caller`
     );
+  }
   if (
     message.state !== "recalled" &&
     !isMessageRecallable(message, userId, now)
-  )
+  ) {
     throw new ApiError(
       409,
       "recall_window_passed",
       `Message ${message.id} is older than ${RECALL_WINDOW_MS} ms`
     );
+  }
 }
 
 /** Refuses a system line or a recalled message as the target of a reaction or a forward. */
 export function assertMessageHasContent(message: Message): void {
-  if (message.state === "recalled")
+  if (message.state === "recalled") {
     throw new ApiError(
       409,
       "message_recalled",
       `Message ${message.id} was recalled`
     );
-  if (message.kind === "system")
+  }
+  if (message.kind === "system") {
     throw createForbiddenError(`Message ${message.id} is a system line`);
+  }
 }
 
 export function createRecalledMessage(
@@ -159,8 +163,9 @@ export function applyReaction(
   const currentUserIds =
     reactions.find(reaction => reaction.emoji === emoji)?.userIds ?? [];
   if (currentUserIds.includes(userId) === isActive) return reactions;
-  if (currentUserIds.length === 0)
+  if (currentUserIds.length === 0) {
     return [...reactions, { emoji, userIds: [userId] }];
+  }
   const userIds = isActive
     ? [...currentUserIds, userId]
     : currentUserIds.filter(id => id !== userId);

@@ -146,12 +146,13 @@ export const sendMessageInputSchema = z
       isPresent: boolean,
       isExpected: boolean
     ): void => {
-      if (isPresent !== isExpected)
+      if (isPresent !== isExpected) {
         context.addIssue({
           code: "custom",
           path: [field],
           message: isExpected ? "required" : "invalid_value"
         });
+      }
     };
     if (kind === "text") checkField("body", body.trim() !== "", true);
     checkField("cardUserId", Boolean(cardUserId), kind === "card");

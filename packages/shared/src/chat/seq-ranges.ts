@@ -10,9 +10,11 @@ export function mergeRanges(ranges: SeqRanges): SeqRanges {
   const mergedRanges: SeqRanges = [];
   for (const [start, end] of sortedRanges) {
     const previousRange = mergedRanges.at(-1);
-    if (previousRange && start <= previousRange[1])
+    if (previousRange && start <= previousRange[1]) {
       previousRange[1] = Math.max(previousRange[1], end);
-    else mergedRanges.push([start, end]);
+    } else {
+      mergedRanges.push([start, end]);
+    }
   }
   return mergedRanges;
 }
@@ -45,8 +47,9 @@ export function subtractSeqRanges(
     let nextStart = start;
     for (const [excludedStart, excludedEnd] of excludedRanges) {
       if (excludedStart >= end) break;
-      if (excludedStart > nextStart)
+      if (excludedStart > nextStart) {
         remainingRanges.push([nextStart, excludedStart]);
+      }
       nextStart = Math.max(nextStart, excludedEnd);
     }
     if (nextStart < end) remainingRanges.push([nextStart, end]);

@@ -9,8 +9,9 @@ const MAX_REPORTED_ISSUES = 50;
  * `:<limit>`. A schema's own checks pass an `ErrorCode` as their message.
  */
 export function mapIssueToFieldError(issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined || issue.input === null || issue.input === "")
+  if (issue.input === undefined || issue.input === null || issue.input === "") {
     return "required";
+  }
   switch (issue.code) {
     case "too_big":
       if (issue.origin === "string") return `too_long:${issue.maximum}`;

@@ -109,8 +109,9 @@ export async function lockSpacesOfItems(
     { itemIds, lockedSpaceIds },
     getId
   );
-  if (movedItemIds.length > 0)
+  if (movedItemIds.length > 0) {
     await lockSpacesOfItems(transaction, movedItemIds);
+  }
 }
 
 export async function updateSpaceCategories(

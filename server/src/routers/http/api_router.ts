@@ -40,10 +40,11 @@ async function authorizeRequest(
     /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
   const actor = await authenticateToken(context, accessToken);
   await context.userRateLimiter.consumeQuota(actor.id);
-  if (!hasMinimumRole(actor.role, minimumRole))
+  if (!hasMinimumRole(actor.role, minimumRole)) {
     throw createForbiddenError(
       `This route requires role ${minimumRole}; the caller has role ${actor.role}`
     );
+  }
   return actor;
 }
 
@@ -61,12 +62,13 @@ async function parseBody(
     } satisfies BinaryRequest;
   }
   // Otherwise the body would be ignored, and a PATCH would succeed without changing anything.
-  if (!request.is("json"))
+  if (!request.is("json")) {
     throw new ApiError(
       400,
       "malformed_request",
       "This route requires a body with Content-Type application/json"
     );
+  }
   await readJsonBody(request, response);
   return parseInput(route.body, request.body ?? {});
 }
@@ -87,10 +89,13 @@ function createRequestHandler(
       query: route.query && parseInput(route.query, request.query),
       body: await parseBody(route, request, response)
     });
-    if (!route.response) response.status(204).end();
-    else if (route.response === BINARY)
+    if (!route.response) {
+      response.status(204).end();
+    } else if (route.response === BINARY) {
       await sendBinary(request, response, result as BinaryResponse);
-    else response.json(result);
+    } else {
+      response.json(result);
+    }
   };
 }
 
@@ -100,8 +105,9 @@ function createFailureLimiter(): RequestHandler {
     const address = request.ip ?? "";
     await limiter.assertBelowLimit(address);
     response.once("finish", () => {
-      if (response.statusCode >= 400 && response.statusCode < 500)
+      if (response.statusCode >= 400 && response.statusCode < 500) {
         void limiter.recordHit(address);
+      }
     });
     next();
   };

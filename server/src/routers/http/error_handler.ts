@@ -9,14 +9,16 @@ function convertExpressError(error: unknown): ApiError | null {
     error instanceof ApiError ||
     !(error instanceof Error) ||
     !("status" in error)
-  )
+  ) {
     return null;
-  if (error.status === 413)
+  }
+  if (error.status === 413) {
     return new ApiError(
       413,
       "payload_too_large",
       `The JSON body exceeds ${MAX_JSON_BODY_BYTES} bytes`
     );
+  }
   if (error.status !== 400 && error.status !== 415) return null;
   const cause =
     error instanceof URIError

@@ -26,9 +26,10 @@ export async function sendBinary(
     "Accept-Ranges": "bytes",
     "Content-Length": range ? range.end - range.start + 1 : binary.size
   });
-  if (range)
+  if (range) {
     response
       .status(206)
       .set("Content-Range", `bytes ${range.start}-${range.end}/${binary.size}`);
+  }
   await pipeline(stream, response);
 }

@@ -112,12 +112,13 @@ export function decideEmailChange(
   return runInTransaction(context.database, async transaction => {
     await lockCredentials(transaction, actor.id);
     const { pendingEmail } = await selectAccount(transaction, actor.id);
-    if (pendingEmail !== email)
+    if (pendingEmail !== email) {
       throw new ApiError(
         409,
         "concurrent_update",
         "email is not the account's pending address"
       );
+    }
     if (accepted) {
       await applyEmailChange(transaction, context.clock.now(), {
         userId: actor.id,

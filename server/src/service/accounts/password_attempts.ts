@@ -94,8 +94,9 @@ export async function runWithVerifiedPassword<Result>(
         loginKey,
         now
       );
-      if (lockedUntil && Date.parse(lockedUntil) > now.getTime())
+      if (lockedUntil && Date.parse(lockedUntil) > now.getTime()) {
         return createLockedError(lockedUntil);
+      }
 
       const isHashUnchanged =
         credentials?.passwordHash === candidate?.passwordHash;
@@ -108,8 +109,9 @@ export async function runWithVerifiedPassword<Result>(
         });
       }
       await deleteLoginFailures(transaction, loginKey);
-      if (credentials.status === "disabled")
+      if (credentials.status === "disabled") {
         return new ApiError(403, "account_disabled", "The account is disabled");
+      }
       return action(transaction, credentials.userId);
     }
   );

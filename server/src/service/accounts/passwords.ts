@@ -45,8 +45,9 @@ export function requestPasswordCode(
     if (
       status === "disabled" ||
       (await hasCodeRequestSince(transaction, userId, purpose, throttleStart))
-    )
+    ) {
       return;
+    }
     await enqueueAccountCodes(context, transaction, [userId], purpose);
   });
 }
@@ -86,8 +87,9 @@ async function runWithCurrentPassword(
     );
   } catch (error) {
     // Status 401 would make the app treat its session as expired.
-    if (error instanceof ApiError && error.code === "invalid_credentials")
+    if (error instanceof ApiError && error.code === "invalid_credentials") {
       throw createFieldError("currentPassword", "wrong_password");
+    }
     throw error;
   }
 }

@@ -27,8 +27,9 @@ export async function verifyPassword(
   passwordHash: string | null,
   password: string
 ): Promise<boolean> {
-  if (passwordHash !== null)
+  if (passwordHash !== null) {
     return verify(passwordHash, password.normalize("NFKC"));
+  }
   await hashPassword(password);
   return false;
 }

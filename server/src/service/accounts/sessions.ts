@@ -72,12 +72,13 @@ export async function authenticateToken(
   const actor =
     sessionId &&
     (await selectActor(context.database, sessionId, context.clock.now()));
-  if (!actor)
+  if (!actor) {
     throw new ApiError(
       401,
       "unauthorized",
       "The access token is missing, expired or revoked"
     );
+  }
   return actor;
 }
 
@@ -110,25 +111,27 @@ export async function refreshSession(
       });
       return null;
     }
-    if (!isReplay)
+    if (!isReplay) {
       await rotateTokenHash(
         transaction,
         session.id,
         hashRefreshToken(context, nextToken),
         now
       );
+    }
     return {
       accessToken: signAccessToken(context, session.id),
       refreshToken: nextToken,
       user: await selectAccount(transaction, session.userId)
     };
   });
-  if (!tokens)
+  if (!tokens) {
     throw new ApiError(
       401,
       "unauthorized",
       "refreshToken is unknown, expired or already used"
     );
+  }
   return tokens;
 }
 

@@ -31,12 +31,13 @@ export function reinviteMember(
   return runInTransaction(context.database, async transaction => {
     await requireAdministeredUser(transaction, actor, userId);
     const { status, passwordHash } = await lockCredentials(transaction, userId);
-    if (status === "disabled" || passwordHash !== null)
+    if (status === "disabled" || passwordHash !== null) {
       throw new ApiError(
         409,
         "member_not_invitable",
         `User ${userId} is activated or disabled`
       );
+    }
 
     await enqueueAccountCodes(context, transaction, [userId], "activation");
     await insertAuditEvent(transaction, context.clock.now(), {

@@ -71,10 +71,11 @@ async function transferHeadedUnits(
   for (const update of updates) {
     for (const unit of unitsByHeadId.get(update.next.id) ?? []) {
       const isInScope = isInAdminScope(change.admin, unit.pathIds);
-      if (endsApprovalDuties(update.previous, update.next))
+      if (endsApprovalDuties(update.previous, update.next)) {
         await replaceUnitHead(change, unit, isInScope ? successor : null);
-      else if (isInScope && (await isInOtherBranch(change, update, unit)))
+      } else if (isInScope && (await isInOtherBranch(change, update, unit))) {
         await replaceUnitHead(change, unit, null);
+      }
     }
   }
 }
@@ -87,11 +88,12 @@ export async function transferDuties(
 ): Promise<void> {
   const { context, transaction, admin } = change;
   for (const { previous, next } of updates) {
-    if (endsApprovalDuties(previous, next))
+    if (endsApprovalDuties(previous, next)) {
       await transferApprovalDuties(context, transaction, admin, {
         userId: next.id,
         successorId: successor?.id
       });
+    }
   }
   await transferHeadedUnits(change, updates, successor);
 }

@@ -132,15 +132,18 @@ export async function applyMemberEdits(
   { additions, updates }: MemberEdits,
   successor: User | null = null
 ): Promise<void> {
-  for (const batch of splitIntoBatches(additions, BATCH_SIZE))
+  for (const batch of splitIntoBatches(additions, BATCH_SIZE)) {
     await insertMembers(change, batch);
-  for (const batch of splitIntoBatches(updates, BATCH_SIZE))
+  }
+  for (const batch of splitIntoBatches(updates, BATCH_SIZE)) {
     await updateMembers(change, batch);
+  }
 
   // Successors are chosen after every row is written, so nothing passes to someone who is leaving too.
   await transferDuties(change, updates, successor);
   for (const update of updates) {
-    if (hasChangedField(update, "status"))
+    if (hasChangedField(update, "status")) {
       await applyStatusChange(change, update);
+    }
   }
 }

@@ -25,10 +25,11 @@ export function runOrganizationChange<Result>(
       current?.role !== "admin" ||
       current.status !== "active" ||
       current.unitId !== admin.unitId
-    )
+    ) {
       throw createForbiddenError(
         "The caller's admin scope changed while the request waited for the organization lock"
       );
+    }
     transaction.afterCommit(() => {
       context.hub.broadcastChange("directory");
       context.hub.broadcastChange("admin");

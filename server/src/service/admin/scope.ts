@@ -23,10 +23,11 @@ export async function requireAdministeredUnit(
 ): Promise<UnitRow> {
   const unit = await selectUnit(database, unitId);
   if (!unit) throw createNotFoundError("Unit", unitId);
-  if (!isInAdminScope(actor, unit.pathIds))
+  if (!isInAdminScope(actor, unit.pathIds)) {
     throw createForbiddenError(
       `Unit ${unitId} is outside the caller's admin scope`
     );
+  }
   return unit;
 }
 

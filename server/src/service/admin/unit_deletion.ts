@@ -30,14 +30,16 @@ export function deleteUnit(
 ): Promise<void> {
   return runOrganizationChange(context, actor, async ({ transaction, now }) => {
     await requireAdministeredUnit(transaction, actor, unitId);
-    if (await hasDirectMembers(transaction, unitId))
+    if (await hasDirectMembers(transaction, unitId)) {
       throw new ApiError(409, "unit_has_members", `Unit ${unitId} has members`);
-    if ((await selectChildUnits(transaction, unitId)).length > 0)
+    }
+    if ((await selectChildUnits(transaction, unitId)).length > 0) {
       throw new ApiError(
         409,
         "unit_has_children",
         `Unit ${unitId} has child units`
       );
+    }
 
     await releaseUnitSpace(transaction, unitId);
     await insertAuditEvent(transaction, now, {

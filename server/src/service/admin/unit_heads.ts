@@ -16,10 +16,12 @@ export async function requireAdministeredApprover(
   field: string
 ): Promise<User> {
   const user = await requireAdministeredUser(transaction, admin, userId);
-  if (user.status === "disabled")
+  if (user.status === "disabled") {
     throw createFieldError(field, "user_disabled");
-  if (!hasMinimumRole(user.role, "approver"))
+  }
+  if (!hasMinimumRole(user.role, "approver")) {
     throw createFieldError(field, "approver_role_required");
+  }
   return user;
 }
 

@@ -34,8 +34,9 @@ import { requireAdministeredUnit } from "./scope";
 import { replaceUnitHead, requireAdministeredApprover } from "./unit_heads";
 
 function rethrowNameConflict(error: unknown): never {
-  if (getViolatedConstraint(error) === "units_sibling_name")
+  if (getViolatedConstraint(error) === "units_sibling_name") {
     throw createFieldError("name", "unit_name_taken", 409);
+  }
   throw error;
 }
 
@@ -43,12 +44,13 @@ export async function assertUnitCapacity(
   database: Queryable,
   addedCount: number
 ): Promise<void> {
-  if ((await countUnits(database)) + addedCount > MAX_UNIT_COUNT)
+  if ((await countUnits(database)) + addedCount > MAX_UNIT_COUNT) {
     throw new ApiError(
       409,
       "too_many_units",
       `Adding ${addedCount} units would exceed the limit of ${MAX_UNIT_COUNT}`
     );
+  }
 }
 
 /** The caller has checked scope, depth and capacity. A parent precedes its children in `units`. */
@@ -56,8 +58,9 @@ export async function addUnits(
   { transaction, admin, now }: OrganizationChange,
   units: Pick<OrgUnit, "id" | "name" | "parentId">[]
 ): Promise<void> {
-  for (const unit of units)
+  for (const unit of units) {
     await insertUnit(transaction, unit).catch(rethrowNameConflict);
+  }
   await insertAuditEvents(
     transaction,
     now,
@@ -82,8 +85,9 @@ export function createUnit(
       actor,
       input.parentId
     );
-    if (parent.pathIds.length >= MAX_UNIT_DEPTH)
+    if (parent.pathIds.length >= MAX_UNIT_DEPTH) {
       throw createFieldError("parentId", "unit_too_deep");
+    }
     await assertUnitCapacity(transaction, 1);
     await addUnits(change, [{ id, ...input }]);
     return requireAdministeredUnit(transaction, actor, id);
@@ -96,14 +100,16 @@ async function assertMovable(
   parentId: string
 ): Promise<void> {
   const parent = await requireAdministeredUnit(transaction, admin, parentId);
-  if (parent.pathIds.includes(unit.id))
+  if (parent.pathIds.includes(unit.id)) {
     throw createFieldError("parentId", "unit_cycle", 409);
+  }
 
   const subtree = await selectSubtreeUnits(transaction, unit.id);
   const maxDepth = Math.max(...subtree.map(({ pathIds }) => pathIds.length));
   const depthIncrease = parent.pathIds.length + 1 - unit.pathIds.length;
-  if (maxDepth + depthIncrease > MAX_UNIT_DEPTH)
+  if (maxDepth + depthIncrease > MAX_UNIT_DEPTH) {
     throw createFieldError("parentId", "unit_too_deep");
+  }
 }
 
 async function renameOrMoveUnit(
@@ -121,8 +127,9 @@ async function renameOrMoveUnit(
     name,
     parentId: parentId ?? unit.parentId
   }).catch(rethrowNameConflict);
-  if (isMove)
+  if (isMove) {
     await recordMembershipChanges(transaction, now, { withinUnitId: unit.id });
+  }
 
   const { path } = await requireAdministeredUnit(transaction, admin, unit.id);
   await insertAuditEvent(transaction, now, {
@@ -174,12 +181,13 @@ export function reorderUnits(
     if (
       children.length !== unitIds.length ||
       !children.every(child => listedIds.has(child.id))
-    )
+    ) {
       throw new ApiError(
         409,
         "concurrent_update",
         `unitIds must list each child of unit ${parentId} once`
       );
+    }
 
     await updateUnitOrder(transaction, unitIds);
     await insertAuditEvent(transaction, now, {

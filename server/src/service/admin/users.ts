@@ -52,10 +52,12 @@ export function updateUser(
   return runOrganizationChange(context, actor, async change => {
     const { transaction, now } = change;
     await requireAdministeredUser(transaction, actor, userId);
-    if (fields.unitId)
+    if (fields.unitId) {
       await requireAdministeredUnit(transaction, actor, fields.unitId);
-    if (successorId === userId)
+    }
+    if (successorId === userId) {
       throw createFieldError("successorId", "successor_is_same_member");
+    }
     const successor = successorId
       ? await requireAdministeredApprover(change, successorId, "successorId")
       : null;

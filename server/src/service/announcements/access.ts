@@ -31,9 +31,10 @@ export async function requireAuthoredAnnouncement(
   id: string
 ): Promise<Announcement> {
   const announcement = await requireAnnouncement(database, actor, id);
-  if (announcement.authorId !== actor.id)
+  if (announcement.authorId !== actor.id) {
     throw createForbiddenError(
       `The caller is not the author of announcement ${id}`
     );
+  }
   return announcement;
 }

@@ -38,12 +38,13 @@ async function requireTargetUnits(
   for (const unitId of new Set(unitIds)) {
     const unit = await selectUnit(transaction, unitId);
     if (!unit) throw createFieldError("targetUnitIds", "unknown_unit");
-    if (!isInAdminScope(actor, unit.pathIds))
+    if (!isInAdminScope(actor, unit.pathIds)) {
       throw createFieldError(
         "targetUnitIds",
         "announcement_outside_scope",
         403
       );
+    }
     units.push(unit);
   }
   return units;
@@ -98,14 +99,17 @@ export function publishAnnouncement(
   return runInTransaction(context.database, async transaction => {
     await lockAnnouncement(transaction, id);
     const stored = await selectPublication(transaction, id);
-    if (!stored) await createAnnouncement(context, transaction, actor, input);
-    else if (stored.authorId !== actor.id) throw createIdConflictError(id);
-    else if (stored.inputHash !== hashInput(input))
+    if (!stored) {
+      await createAnnouncement(context, transaction, actor, input);
+    } else if (stored.authorId !== actor.id) {
+      throw createIdConflictError(id);
+    } else if (stored.inputHash !== hashInput(input)) {
       throw new ApiError(
         409,
         "announcement_already_published",
         `Announcement ${id} was published with different content`
       );
+    }
     return requireAnnouncement(transaction, actor, id);
   });
 }
@@ -121,10 +125,11 @@ export async function withdrawAnnouncement(
     id
   );
   if (withdrawnAt) return;
-  if (!canWithdraw)
+  if (!canWithdraw) {
     throw createForbiddenError(
       `The caller may not withdraw announcement ${id}`
     );
+  }
   await updateWithdrawal(database, id, actor.id, clock.now());
   // Admins and members who joined later can read it without being recipients.
   hub.broadcastChange("announcements");

@@ -81,19 +81,21 @@ export function sendAnnouncementReminder(
       actor,
       id
     );
-    if (announcement.withdrawnAt)
+    if (announcement.withdrawnAt) {
       throw new ApiError(
         409,
         "announcement_withdrawn",
         `Announcement ${id} was withdrawn`
       );
+    }
     const nextReminderAt = getNextReminderTime(announcement, clock.now());
-    if (nextReminderAt)
+    if (nextReminderAt) {
       throw new ApiError(
         429,
         "announcement_reminded_recently",
         `Announcement ${id} allows no reminder before ${nextReminderAt}`
       );
+    }
 
     await updateReminderTime(transaction, id, clock.now());
     const userIds = await selectUnreadUserIds(transaction, id);

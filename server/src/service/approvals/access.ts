@@ -25,8 +25,9 @@ export async function canReadApprovalRequest(
     actor.authenticatedAt
   );
   if (!accessRow) return false;
-  if (accessRow.applicantId === actor.id || accessRow.hasReachedUser)
+  if (accessRow.applicantId === actor.id || accessRow.hasReachedUser) {
     return true;
+  }
   return (
     accessRow.status !== "draft" &&
     isVisibleToAdmins(accessRow.type) &&
@@ -51,8 +52,9 @@ async function requireReadableRequest(
   actor: Actor,
   id: string
 ): Promise<ApprovalRequest> {
-  if (!(await canReadApprovalRequest(database, actor, id)))
+  if (!(await canReadApprovalRequest(database, actor, id))) {
     throw createNotFoundError("Request", id);
+  }
   return requireRequest(context, database, id);
 }
 

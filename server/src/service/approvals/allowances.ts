@@ -55,8 +55,9 @@ export async function getLeaveLedger(
   actor: Actor,
   userId: string
 ): Promise<LeaveLedger> {
-  if (userId !== actor.id)
+  if (userId !== actor.id) {
     await requireAdministeredUser(database, actor, userId);
+  }
   const getCalendar = await loadWorkCalendars(database, userId);
   const calendar = getCalendar();
   const today = convertToLocal(clock.now(), calendar.timeZone).date;

@@ -10,8 +10,9 @@ export async function requireApprovers(
 ): Promise<User[]> {
   if (ids.length === 0) return [];
   const users = await requireActiveUsers(database, ids, field);
-  if (!users.every(user => hasMinimumRole(user.role, "approver")))
+  if (!users.every(user => hasMinimumRole(user.role, "approver"))) {
     throw createFieldError(field, "approver_role_required");
+  }
   return users.sort(
     (left, right) => ids.indexOf(left.id) - ids.indexOf(right.id)
   );

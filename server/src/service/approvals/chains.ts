@@ -59,14 +59,18 @@ async function validateStep(
   path: string
 ): Promise<void> {
   // A threshold on a measure that the type lacks would disable the step without anyone noticing.
-  if (step.aboveAmount !== null && !hasRequestMeasure(type, "amount"))
+  if (step.aboveAmount !== null && !hasRequestMeasure(type, "amount")) {
     throw createFieldError(`${path}.aboveAmount`, "threshold_not_applicable");
-  if (step.aboveDays !== null && !hasRequestMeasure(type, "days"))
+  }
+  if (step.aboveDays !== null && !hasRequestMeasure(type, "days")) {
     throw createFieldError(`${path}.aboveDays`, "threshold_not_applicable");
-  if (step.approverId)
+  }
+  if (step.approverId) {
     await requireApprovers(database, [step.approverId], `${path}.approverId`);
-  if (step.headOfUnitId && !(await selectUnit(database, step.headOfUnitId)))
+  }
+  if (step.headOfUnitId && !(await selectUnit(database, step.headOfUnitId))) {
     throw createFieldError(`${path}.headOfUnitId`, "unknown_unit");
+  }
 }
 
 /** For the audit log, which stores plain values. */
@@ -91,8 +95,9 @@ export function setChain(
   return runInTransaction(context.database, async transaction => {
     await lockOrganization(transaction);
     await requireAdministeredUnit(transaction, actor, unitId);
-    for (const [index, step] of steps.entries())
+    for (const [index, step] of steps.entries()) {
       await validateStep(transaction, type, step, `steps.${index}`);
+    }
 
     await replaceChainSteps(transaction, unitId, type, steps);
     const chain = buildChain(

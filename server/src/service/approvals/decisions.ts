@@ -53,10 +53,11 @@ async function requireDecidableStep(
     actor.id,
     actor.authenticatedAt
   );
-  if (!accessRow?.hasReachedUser || request.applicantId === actor.id)
+  if (!accessRow?.hasReachedUser || request.applicantId === actor.id) {
     throw createForbiddenError(
       `The caller is not an approver of request ${request.id}`
     );
+  }
   throw new ApiError(
     409,
     request.status === "withdrawn" ? "request_withdrawn" : "step_not_waiting",

@@ -69,8 +69,9 @@ export function setDelegation(
 ): Promise<void> {
   const { deputyId, startDate, endDate } = input;
   return runInTransaction(context.database, async transaction => {
-    if (deputyId === actor.id)
+    if (deputyId === actor.id) {
       throw createFieldError("deputyId", "deputy_is_self");
+    }
     await lockOrganization(transaction);
     const [deputy] = await requireApprovers(
       transaction,
@@ -88,8 +89,9 @@ export function setDelegation(
       "00:00",
       timeZone
     );
-    if (endsAt <= startsAt)
+    if (endsAt <= startsAt) {
       throw createFieldError("endDate", "delegation_in_past");
+    }
 
     const previous = await deleteGrantedDelegation(transaction, actor.id);
     if (previous) publishDelegationChange(context, transaction, previous);
@@ -109,9 +111,10 @@ export function removeDelegation(
 ): Promise<void> {
   return runInTransaction(context.database, async transaction => {
     const parties = await deleteGrantedDelegation(transaction, actor.id);
-    if (parties)
+    if (parties) {
       await recordDelegationChange(context, transaction, actor, parties, {
         deputy: null
       });
+    }
   });
 }

@@ -93,8 +93,9 @@ function chooseSuccessor(
   const eligible = candidates.filter(({ id }) => id !== request.applicantId);
   const successor =
     eligible.find(({ id }) => !hasDecidedStep(request, id)) ?? eligible[0];
-  if (!successor)
+  if (!successor) {
     throw createFieldError("successorId", "approval_successor_required", 409);
+  }
   return successor;
 }
 
@@ -159,10 +160,11 @@ async function transferApproverRoles(
     { deputyId: userId, successorId: successor.id, withinUnitId },
     now
   );
-  for (const parties of delegations)
+  for (const parties of delegations) {
     await recordDelegationChange(context, transaction, actor, parties, {
       deputy: successor.name
     });
+  }
 }
 
 async function endDelegations({
@@ -173,10 +175,11 @@ async function endDelegations({
 }: Handover): Promise<void> {
   const granted = await deleteGrantedDelegation(transaction, userId);
   const received = await deleteReceivedDelegations(transaction, userId);
-  for (const parties of granted ? [granted, ...received] : received)
+  for (const parties of granted ? [granted, ...received] : received) {
     await recordDelegationChange(context, transaction, actor, parties, {
       deputy: null
     });
+  }
 }
 
 /** Call under `lockOrganization` when a user is disabled or loses the approver role. */

@@ -45,8 +45,9 @@ export async function listInbox(
   actor: Actor,
   { tab, ...query }: InboxQuery
 ): Promise<Page<InboxEntry>> {
-  if (tab !== "submitted" && !hasMinimumRole(actor.role, "approver"))
+  if (tab !== "submitted" && !hasMinimumRole(actor.role, "approver")) {
     throw createForbiddenError(`tab ${tab} requires the approver role`);
+  }
   const entries = await selectInboxEntries(
     context.database,
     { tab, includesDrafts: true },

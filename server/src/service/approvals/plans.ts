@@ -77,11 +77,12 @@ export async function resolveApproverIds(
       "formData.approverIds"
     )
   );
-  if (error)
+  if (error) {
     throw new ApiError(
       409,
       error,
       `The ${type} request has no route: ${ROUTE_ERROR_MESSAGES[error]}`
     );
+  }
   return approvers.map(approver => approver.id);
 }

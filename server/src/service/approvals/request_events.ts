@@ -41,8 +41,9 @@ function notifyStepChange(
     getWaitingStep(previous)?.approverId ===
       getWaitingStep(current)?.approverId &&
     previous.currentStep === current.currentStep
-  )
+  ) {
     return;
+  }
 
   const { id, status, type, applicant } = current;
   const target: NotificationTarget = { category: "approval", recordId: id };
@@ -52,12 +53,13 @@ function notifyStepChange(
     template: "request_waiting",
     params: { type, name: applicant.name }
   });
-  if (status === "approved" || status === "rejected")
+  if (status === "approved" || status === "rejected") {
     hub.showNotification([applicant.id], {
       target,
       template: `request_${status}`,
       params: { type }
     });
+  }
 }
 
 /** Reloads a changed request, and notifies its participants after the commit. */
@@ -72,9 +74,11 @@ export async function publishRequestChange(
       [previous, current].flatMap(listParticipantIds),
       "approvals"
     );
-    if (previous.status === "approved" && current.status === "withdrawn")
+    if (previous.status === "approved" && current.status === "withdrawn") {
       notifyCancellation(context.hub, current);
-    else notifyStepChange(context.hub, previous, current);
+    } else {
+      notifyStepChange(context.hub, previous, current);
+    }
   });
   return current;
 }

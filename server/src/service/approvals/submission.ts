@@ -105,12 +105,13 @@ async function submitRequest(
 }
 
 function assertIsDraft({ id, status }: ApprovalRequest): void {
-  if (status !== "draft")
+  if (status !== "draft") {
     throw new ApiError(
       409,
       "request_already_submitted",
       `Request ${id} is ${status}; only a draft can be changed`
     );
+  }
 }
 
 /** Once a request is submitted, repeating the call changes nothing and returns the request. */

@@ -20,10 +20,11 @@ async function lockOwnRequest(
   id: string
 ): Promise<ApprovalRequest> {
   const request = await lockReadableRequest(context, transaction, actor, id);
-  if (request.applicantId !== actor.id)
+  if (request.applicantId !== actor.id) {
     throw createForbiddenError(
       `The caller is not the applicant of request ${id}`
     );
+  }
   return request;
 }
 
@@ -45,12 +46,13 @@ export function withdrawRequest(
   return runInTransaction(context.database, async transaction => {
     const request = await lockOwnRequest(context, transaction, actor, id);
     if (request.status === "withdrawn") return request;
-    if (!isRequestWithdrawable(request))
+    if (!isRequestWithdrawable(request)) {
       throw new ApiError(
         409,
         "request_not_withdrawable",
         `The first step of request ${id} is not pending`
       );
+    }
     return closeWithdrawnRequest(context, transaction, request);
   });
 }
@@ -63,12 +65,13 @@ export function cancelRequest(
   return runInTransaction(context.database, async transaction => {
     const request = await lockOwnRequest(context, transaction, actor, id);
     if (request.status === "withdrawn") return request;
-    if (!isRequestCancellable(request, context.clock.now()))
+    if (!isRequestCancellable(request, context.clock.now())) {
       throw new ApiError(
         409,
         "request_not_cancellable",
         `Request ${id} is not an approved leave or trip that has yet to start`
       );
+    }
     await removeApprovedAbsence(context, transaction, {
       requestId: id,
       userId: actor.id

@@ -50,22 +50,24 @@ export async function exchangeHandoffToken(
   { secret, token }: HandoffExchange
 ): Promise<HandoffIdentity> {
   const secretHash = hashAppSecret(settings, secret);
-  if (!(await matchesAppSecretHash(database, appId, secretHash)))
+  if (!(await matchesAppSecretHash(database, appId, secretHash))) {
     throw new ApiError(
       401,
       "app_credentials_invalid",
       `secret is not the current secret of app ${appId}`
     );
+  }
 
   const now = clock.now();
   const tokenHash = hashHandoffToken(settings, token);
   const handoff = await consumeHandoffToken(database, appId, tokenHash, now);
   const user = handoff && (await selectActor(database, handoff.sessionId, now));
-  if (!user || !(await selectApp(database, user, "open", appId)))
+  if (!user || !(await selectApp(database, user, "open", appId))) {
     throw new ApiError(
       401,
       "handoff_token_invalid",
       "token is unknown, expired, used, revoked or issued for another app"
     );
+  }
   return { id: user.id, workId: user.workId, name: user.name };
 }

@@ -33,10 +33,12 @@ async function assertValidApp(
   { entryUrl, allowedUnitIds }: AppInput
 ): Promise<void> {
   // The schema also runs on phones, which have no complete URL parser.
-  if (!URL.canParse(entryUrl))
+  if (!URL.canParse(entryUrl)) {
     throw createFieldError("entryUrl", "app_entry_url_invalid");
-  for (const unitId of allowedUnitIds)
+  }
+  for (const unitId of allowedUnitIds) {
     await requireAdministeredUnit(transaction, admin, unitId);
+  }
 }
 
 /** Returns the `iconUrl` to store. */

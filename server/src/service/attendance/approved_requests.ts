@@ -106,10 +106,12 @@ export async function assertCorrectionAcceptable(
   correction: PunchCorrection
 ): Promise<void> {
   const day = (await loadSchedule(database, userId)).getDay(correction.date);
-  if (!day.period.rule || !day.period.isActive)
+  if (!day.period.rule || !day.period.isActive) {
     throw createFieldError("formData.date", "correction_without_rule");
-  if (getCorrectionTimeMs(day, correction) > context.clock.now().getTime())
+  }
+  if (getCorrectionTimeMs(day, correction) > context.clock.now().getTime()) {
     throw createFieldError("formData.time", "correction_in_future");
+  }
 }
 
 /** Adds a punch. The original records stay. */

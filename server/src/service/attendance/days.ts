@@ -61,8 +61,9 @@ function getDueHours(
     !period.rule ||
     !period.isActive ||
     (morning && afternoon)
-  )
+  ) {
     return null;
+  }
   const { timeZone } = period.calendar;
   return {
     shiftStart: convertToLocal(morning ? shift.midday : shift.start, timeZone)

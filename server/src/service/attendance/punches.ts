@@ -57,15 +57,17 @@ function buildPunch(
   input: PunchInput
 ): PunchRow | ApiError {
   const { rule } = currentShift.period;
-  if (!rule)
+  if (!rule) {
     return new ApiError(
       409,
       "no_attendance_rule",
       `No attendance rule applies to user ${userId}`
     );
+  }
   const geofence = checkGeofence(rule, input);
-  if (!geofence.inRange && !input.reason)
+  if (!geofence.inRange && !input.reason) {
     return createFieldError("reason", "punch_reason_required");
+  }
   return {
     ...input,
     ...geofence,

@@ -52,8 +52,9 @@ async function requireSupervisedUnit(
   if (
     isInAdminScope(actor, unit.pathIds) ||
     (await isHeadOfAnyUnit(database, actor.id, unit.pathIds))
-  )
+  ) {
     return unit;
+  }
   throw createForbiddenError(
     `The caller neither heads nor administers unit ${unitId}`
   );
@@ -193,14 +194,16 @@ export async function getAttendanceReportMember(
     action: "attendance_viewed",
     ...view
   });
-  if (!(await canSeeLocations(database, actor, userId)))
+  if (!(await canSeeLocations(database, actor, userId))) {
     return { ...attendance, days: attendance.days.map(hideLocations) };
+  }
   if (
     attendance.days.some(day => day.punches.some(punch => punch.lat !== null))
-  )
+  ) {
     await recordRecordViews(context, actor, {
       action: "locations_viewed",
       ...view
     });
+  }
   return attendance;
 }

@@ -75,13 +75,14 @@ async function loadRows(
       limit: BATCH_SIZE
     });
     rows.push(...batch.map(event => buildRow(event, query)));
-    if (rows.length > MAX_EXPORTED_AUDIT_EVENTS)
+    if (rows.length > MAX_EXPORTED_AUDIT_EVENTS) {
       throw new ApiError(
         413,
         "audit_export_too_large",
         `More than ${MAX_EXPORTED_AUDIT_EVENTS} events match; narrow from and to`,
         { params: { limit: MAX_EXPORTED_AUDIT_EVENTS } }
       );
+    }
   } while (batch.length === BATCH_SIZE);
   return rows;
 }

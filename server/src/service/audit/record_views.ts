@@ -59,15 +59,17 @@ export async function recordRecordViews(
     subjectUserId,
     isSummarized: unitId !== undefined
   }));
-  if (unitId)
+  if (unitId) {
     events.push({
       ...event,
       unitId,
       details: { ...details, memberCount: userIds.length }
     });
+  }
   await runInTransaction(database, async transaction => {
-    for (const batch of splitIntoBatches(events, BATCH_SIZE))
+    for (const batch of splitIntoBatches(events, BATCH_SIZE)) {
       await insertAuditEvents(transaction, now, batch);
+    }
   });
 }
 

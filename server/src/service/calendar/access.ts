@@ -28,8 +28,9 @@ export async function requireReadableEvent(
   id: string
 ): Promise<EventRow> {
   const event = await selectEvent(database, id);
-  if (!event || !canSeeDetails(actor, event))
+  if (!event || !canSeeDetails(actor, event)) {
     throw createNotFoundError("event", id);
+  }
   return event;
 }
 
@@ -39,9 +40,11 @@ export async function lockOwnEvent(
   id: string
 ): Promise<EventRow> {
   const event = await lockEvent(transaction, id);
-  if (!event || !canSeeDetails(actor, event))
+  if (!event || !canSeeDetails(actor, event)) {
     throw createNotFoundError("event", id);
-  if (event.ownerId !== actor.id)
+  }
+  if (event.ownerId !== actor.id) {
     throw createForbiddenError(`Only the owner may change event ${id}`);
+  }
   return event;
 }

@@ -96,8 +96,9 @@ function findFreeSlot(
 ): TimeSpan | null {
   let slot = createSpan(Date.parse(range.start), durationMs);
   for (const blockedTime of blockedTimes.toSorted(compareSpans)) {
-    if (areOverlapping(slot, blockedTime))
+    if (areOverlapping(slot, blockedTime)) {
       slot = createSpan(roundUpToStep(Date.parse(blockedTime.end)), durationMs);
+    }
   }
   return slot.end <= range.end ? slot : null;
 }
@@ -113,7 +114,7 @@ async function expandEvents(
   const expandedEvents: ExpandedEvent[] = [];
   for (const batch of splitIntoBatches(events, EVENTS_PER_BATCH)) {
     await yieldToEventLoop();
-    for (const event of batch)
+    for (const event of batch) {
       expandedEvents.push({
         participantIds: listParticipantIds(event),
         busyTimes: listOccurrences(event, day).map(({ start, end }) => ({
@@ -123,6 +124,7 @@ async function expandEvents(
         blockedTimes: listOccurrences(event, searchRange),
         hasConflict: listOccurrences(event, proposal).length > 0
       });
+    }
   }
   return expandedEvents;
 }

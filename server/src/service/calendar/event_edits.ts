@@ -61,8 +61,9 @@ async function addException(
   series: EventRow,
   date: string
 ): Promise<void> {
-  if (!isOccurrenceDate(series, date))
+  if (!isOccurrenceDate(series, date)) {
     throw createNotFoundError("occurrence", date);
+  }
   await updateEventRow(
     transaction,
     applyChanges(series, { exceptions: [...series.exceptions, date] })
@@ -128,12 +129,13 @@ async function updateWholeEvent(
   for (const detachedEvent of await lockDetachedEvents(
     write.transaction,
     event.id
-  ))
+  )) {
     await saveEventSilently(
       write,
       alignWithSeries(detachedEvent, event, previous),
       detachedEvent
     );
+  }
   return event;
 }
 
@@ -162,8 +164,9 @@ export async function updateEvent(
 
 /** Keeps a request for one occurrence of a former series from changing the event that remains. */
 function assertSameOccurrence(event: EventRow, date: string | undefined): void {
-  if (date && date !== event.firstDate)
+  if (date && date !== event.firstDate) {
     throw createNotFoundError("occurrence", date);
+  }
 }
 
 async function deleteWholeEvent(
@@ -177,8 +180,9 @@ async function deleteWholeEvent(
     const userIds = detachedEvent.attendeeIds.filter(
       id => !event.attendeeIds.includes(id)
     );
-    if (userIds.length > 0)
+    if (userIds.length > 0) {
       announceCancellation(write, detachedEvent, { userIds });
+    }
   }
 }
 
@@ -202,8 +206,9 @@ export function deleteEvent(
   return runInTransaction(context.database, async transaction => {
     const write = { context, transaction, actor };
     const event = await lockOwnEvent(transaction, actor, id);
-    if (only && event.rrule !== "none")
+    if (only && event.rrule !== "none") {
       return deleteOccurrence(write, event, only);
+    }
     assertSameOccurrence(event, only);
     return deleteWholeEvent(write, event);
   });

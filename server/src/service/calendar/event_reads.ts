@@ -44,12 +44,13 @@ function listEntries(
 ): CalendarEntry[] {
   if (!canSeeTimes(actor, row)) return [];
   const occurrences = listOccurrences(row, range);
-  if (!canSeeDetails(actor, row))
+  if (!canSeeDetails(actor, row)) {
     return occurrences.map(({ start, end }) => ({
       title: BUSY_TITLE,
       start,
       end
     }));
+  }
   const event = convertToEvent(row);
   return occurrences.map(occurrence => ({ ...event, ...occurrence }));
 }
@@ -65,18 +66,20 @@ export async function listEvents(
   for (const event of await selectEventsInRange(database, [userId], range)) {
     const entries = listEntries(actor, event, range);
     items.push(...entries);
-    if (canSeeDetails(actor, event))
+    if (canSeeDetails(actor, event)) {
       repeatedValueCount +=
         entries.length * (event.attendeeIds.length + event.exceptions.length);
+    }
     if (
       items.length > MAX_LISTED_OCCURRENCES ||
       repeatedValueCount > MAX_REPEATED_VALUE_COUNT
-    )
+    ) {
       throw new ApiError(
         400,
         "too_many_occurrences",
         `The range between from and to holds more than ${MAX_LISTED_OCCURRENCES} occurrences, or more than ${MAX_REPEATED_VALUE_COUNT} of their attendeeIds and exceptions`
       );
+    }
   }
   return { items: items.sort(compareSpans) };
 }

@@ -40,8 +40,9 @@ function getLocalStart({ start, timeZone }: EventInput): {
 /** Drops duplicates and whatever does not apply to the event's rule. */
 function normalizeEvent(event: EventRow): EventRow {
   const isSeries = event.rrule !== "none";
-  if (isSeries && event.repeatUntil && event.repeatUntil < event.firstDate)
+  if (isSeries && event.repeatUntil && event.repeatUntil < event.firstDate) {
     throw createFieldError("repeatUntil", "repeat_ends_before_start");
+  }
   return {
     ...event,
     ...normalizeSpan(event),

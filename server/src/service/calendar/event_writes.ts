@@ -114,8 +114,9 @@ async function publishEvent(
     NOTIFIED_FIELDS.some(
       field => !isDeepStrictEqual(event[field], previous[field])
     )
-  )
+  ) {
     queueNotice(write, { template: "event_changed", event, userIds: keptIds });
+  }
 }
 
 /** `previous` is the occurrence that a detached event replaces. Does nothing if the id exists. */
@@ -124,8 +125,9 @@ export async function saveNewEvent(
   event: EventRow,
   previous: EventRow = { ...event, attendeeIds: [] }
 ): Promise<void> {
-  if (await insertEvent(write.transaction, event))
+  if (await insertEvent(write.transaction, event)) {
     await publishEvent(write, event, previous);
+  }
 }
 
 export async function saveChangedEvent(

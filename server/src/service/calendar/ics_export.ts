@@ -48,7 +48,7 @@ function addSeries(calendar: ICalCalendar, series: EventRow, now: Date): void {
     name: null,
     generator: () => formatVTimeZone(zoneHistory)
   });
-  if (firstOccurrence)
+  if (firstOccurrence) {
     calendar.createEvent({
       ...icsEvent,
       timezone: timeZone,
@@ -56,13 +56,15 @@ function addSeries(calendar: ICalCalendar, series: EventRow, now: Date): void {
       end: new TZDate(firstOccurrence.end, timeZone),
       repeating: recurrenceLines
     });
-  for (const { date, start, end } of separateOccurrences)
+  }
+  for (const { date, start, end } of separateOccurrences) {
     calendar.createEvent({
       ...icsEvent,
       id: `${series.id}-${date}`,
       start,
       end
     });
+  }
 }
 
 /** At most one of `events` is a series. */
@@ -71,9 +73,11 @@ export function formatIcsFile(events: EventRow[], now: Date): string {
     prodId: { company: "Chancery", product: "Calendar" }
   });
   for (const event of events) {
-    if (event.rrule === "none")
+    if (event.rrule === "none") {
       calendar.createEvent(convertToIcsEvent(event, now));
-    else addSeries(calendar, event, now);
+    } else {
+      addSeries(calendar, event, now);
+    }
   }
   return `${calendar.toString()}\r\n`;
 }

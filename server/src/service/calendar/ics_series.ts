@@ -58,8 +58,9 @@ function formatRule({
   timeZone
 }: EventRow): string {
   const parts = [`FREQ=${rrule.toUpperCase()}`];
-  if (rrule === "monthly")
+  if (rrule === "monthly") {
     parts.push(`BYMONTHDAY=${monthDay === LONGEST_MONTH_DAYS ? -1 : monthDay}`);
+  }
   if (repeatUntil) {
     const lastStart = convertMinutesToInstant(
       repeatUntil,

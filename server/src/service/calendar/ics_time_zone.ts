@@ -58,8 +58,9 @@ export function scanZoneHistory(
     fromMs += millisecondsInWeek
   ) {
     const toMs = fromMs + millisecondsInWeek;
-    if (getOffsetMs(timeZone, fromMs) !== getOffsetMs(timeZone, toMs))
+    if (getOffsetMs(timeZone, fromMs) !== getOffsetMs(timeZone, toMs)) {
       changes.push(findClockChange(timeZone, fromMs, toMs));
+    }
   }
   return { timeZone, firstYear, lastYear, changes };
 }

@@ -44,8 +44,9 @@ export function getOccurrenceTimes(
   date: string
 ): OccurrenceTimes {
   // The stored instant tells apart the two readings of a time that a clock change repeats.
-  if (date === event.firstDate)
+  if (date === event.firstDate) {
     return { date, start: event.start, end: event.end };
+  }
   const start = convertMinutesToInstant(
     date,
     event.startMinute,

@@ -40,11 +40,13 @@ function getFirstDate(pattern: Pattern, move: Move, monthDay: number): string {
     rrule === "none" ||
     anchorDate === pattern.firstDate ||
     newDate < pattern.firstDate
-  )
+  ) {
     return newDate;
+  }
   if (rrule === "daily") return pattern.firstDate;
-  if (rrule === "weekly")
+  if (rrule === "weekly") {
     return addLocalDays(pattern.firstDate, getWeekdayShift(pattern, move));
+  }
   const firstDate = getMonthlyDate(getLocalMonth(pattern.firstDate), monthDay);
   return pattern.rrule === "monthly"
     ? firstDate
@@ -59,8 +61,9 @@ function moveException(
   monthDay: number
 ): string {
   if (move.rrule !== pattern.rrule) return date;
-  if (move.rrule === "weekly")
+  if (move.rrule === "weekly") {
     return addLocalDays(date, getWeekdayShift(pattern, move));
+  }
   return move.rrule === "monthly"
     ? getMonthlyDate(getLocalMonth(date), monthDay)
     : date;
@@ -71,8 +74,9 @@ export function reschedulePattern(pattern: Pattern, move: Move): Pattern {
   const { rrule, anchorDate, newDate } = move;
   const { firstDate, exceptions } = pattern;
   // This also keeps day 31 when a monthly series is edited from its occurrence on 28 February.
-  if (rrule === pattern.rrule && newDate === anchorDate)
+  if (rrule === pattern.rrule && newDate === anchorDate) {
     return { rrule, firstDate, monthDay: pattern.monthDay, exceptions };
+  }
 
   const monthDay = getMonthDay(newDate);
   return {

@@ -55,10 +55,11 @@ export function createConversation(
         data: conversation
       })
     );
-    if (conversation.type === "group")
+    if (conversation.type === "group") {
       await appendSystemLine(context, transaction, conversation, actor.id, {
         type: "group_created"
       });
+    }
     return conversation;
   });
 }

@@ -47,8 +47,9 @@ export function acknowledgeRepeatedMessage(
   if (
     knownMessage.senderId !== session.userId ||
     knownMessage.conversationId !== input.conversationId
-  )
+  ) {
     return createIdConflictError(input.id);
+  }
   sendAck(session, knownMessage);
   return null;
 }

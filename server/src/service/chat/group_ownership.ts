@@ -86,6 +86,7 @@ export async function transferOwnedGroups(
   transaction: Transaction,
   ownerId: string
 ): Promise<void> {
-  for (const group of await lockOwnedGroups(transaction, ownerId))
+  for (const group of await lockOwnedGroups(transaction, ownerId)) {
     await transferGroup(context, transaction, group);
+  }
 }

@@ -99,7 +99,8 @@ export function removeGroupMember(
     const group = await saveGroup(context, transaction, previous, {
       memberIds
     });
-    if (userId === group.ownerId)
+    if (userId === group.ownerId) {
       await transferGroup(context, transaction, group);
+    }
   });
 }

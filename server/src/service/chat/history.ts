@@ -26,8 +26,9 @@ async function resolveAnchorSeq(
     return Math.min(query.aroundSeq ?? lastSeq, lastSeq);
   }
   const anchor = await selectMessagePosition(database, viewer.userId, anchorId);
-  if (anchor?.conversationId !== viewer.conversationId)
+  if (anchor?.conversationId !== viewer.conversationId) {
     throw createNotFoundError("Message", anchorId);
+  }
   return anchor.seq;
 }
 

@@ -44,8 +44,9 @@ export function recallMessage(
     const change = createMessageChange({ ...message, revision });
     await eraseMessage(transaction, change);
     await markSeenByAllMembers(transaction, change);
-    if (message.attachmentUrl)
+    if (message.attachmentUrl) {
       await deleteAttachments(context, transaction, "message", [messageId]);
+    }
     const viewerIds = await selectViewerIds(transaction, change);
     transaction.afterCommit(() =>
       hub.sendToUsers(viewerIds, { type: "message.recall", data: change })

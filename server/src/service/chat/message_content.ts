@@ -23,8 +23,9 @@ async function attachMedia(
   if (!attachmentUrl) return undefined;
   // A socket outlives changes of role and unit, which decide the files that its user may attach.
   const actor = await selectActor(transaction, session.sessionId, now);
-  if (!actor)
+  if (!actor) {
     throw new ApiError(401, "unauthorized", "The session was revoked");
+  }
 
   const [file, thumbnail] = await attachFiles(
     transaction,
@@ -65,8 +66,9 @@ export async function resolveMessageContent(
       ...(await attachMedia(transaction, request, source))
     };
   }
-  if (input.cardUserId)
+  if (input.cardUserId) {
     await requireActiveUsers(transaction, [input.cardUserId], "cardUserId");
+  }
   return {
     kind: input.kind,
     body: input.body,

@@ -40,8 +40,9 @@ async function resolveConversationIds(
     ({ id }) => id
   );
   if (!conversationId) return ids;
-  if (!ids.includes(conversationId))
+  if (!ids.includes(conversationId)) {
     throw createNotFoundError("Conversation", conversationId);
+  }
   return [conversationId];
 }
 

@@ -54,8 +54,9 @@ export async function sendPlainMessages(
 ): Promise<BatchErrors<SendRequest>> {
   const firstRequestsById = new Map<string, SendRequest>();
   for (const request of requests) {
-    if (!firstRequestsById.has(request.input.id))
+    if (!firstRequestsById.has(request.input.id)) {
       firstRequestsById.set(request.input.id, request);
+    }
   }
   const insertedMessages = await insertMessages(
     context.database,

@@ -54,11 +54,12 @@ function publishReads(
       receipt => receipt.receiptRevision !== null
     );
     const receiptRevision = visibleReceipts.at(-1)?.receiptRevision;
-    if (receiptRevision)
+    if (receiptRevision) {
       hub.sendToUsers(
         [senderId],
         createReadFrame(request, visibleReceipts, receiptRevision)
       );
+    }
   }
 }
 
@@ -84,10 +85,11 @@ export async function markMessagesRead(
     );
     const visibleIds = new Set(results.map(result => result.messageId));
     const unknownId = messageIds.find(messageId => !visibleIds.has(messageId));
-    if (unknownId)
+    if (unknownId) {
       errors.set(request, createNotFoundError("Message", unknownId));
-    else if (id)
+    } else if (id) {
       request.session.connection.sendFrame({ type: "read.ack", data: { id } });
+    }
   });
   return errors;
 }
@@ -98,9 +100,10 @@ export async function listMessageRecipients(
   messageId: string
 ): Promise<List<MessageRecipient>> {
   const message = await requireVisibleMessage(database, actor.id, messageId);
-  if (!message.readBy)
+  if (!message.readBy) {
     throw createForbiddenError(
       `Message ${messageId} has no read list for the caller`
     );
+  }
   return { items: await selectMessageRecipients(database, message) };
 }

@@ -34,8 +34,9 @@ async function findQuoteSource(
     session.userId,
     input.replyToId
   );
-  if (source.conversationId !== input.conversationId)
+  if (source.conversationId !== input.conversationId) {
     throw createNotFoundError("Message", source.id);
+  }
   return source;
 }
 
@@ -73,8 +74,9 @@ async function storeMessage(
     clock.now()
   );
   if (!inserted) throw createIdConflictError(input.id);
-  if (mentionIds.length > 0)
+  if (mentionIds.length > 0) {
     await insertMentions(transaction, inserted.message, mentionIds);
+  }
   return inserted.message;
 }
 
@@ -131,8 +133,9 @@ export async function sendRichMessage(
         if (error) throw error;
         return;
       }
-      if (!conversation)
+      if (!conversation) {
         throw createNotFoundError("Conversation", input.conversationId);
+      }
       await sendNewMessage(context, transaction, request, conversation);
     });
   } catch (error) {

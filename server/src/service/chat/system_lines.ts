@@ -28,10 +28,11 @@ export async function appendSystemLine(
     ],
     clock.now()
   );
-  if (!inserted)
+  if (!inserted) {
     throw new Error(
       `senderId ${senderId} is not a member of group ${group.id}`
     );
+  }
   await markSeenByAllMembers(transaction, inserted.message);
   transaction.afterCommit(() =>
     hub.sendToUsers(group.memberIds, {

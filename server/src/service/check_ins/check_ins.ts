@@ -74,10 +74,11 @@ export async function listCheckIns(
     at,
     id
   ]);
-  if (scope === "team")
+  if (scope === "team") {
     await recordRecordViews(context, actor, {
       action: "locations_viewed",
       userIds: [...new Set(page.items.map(checkIn => checkIn.userId))]
     });
+  }
   return page;
 }

@@ -58,9 +58,11 @@ export async function requireActiveUsers(
   field: string
 ): Promise<User[]> {
   const users = await selectUsersByIds(database, ids);
-  if (users.length !== new Set(ids).size)
+  if (users.length !== new Set(ids).size) {
     throw createFieldError(field, "unknown_user");
-  if (users.some(user => user.status === "disabled"))
+  }
+  if (users.some(user => user.status === "disabled")) {
     throw createFieldError(field, "user_disabled");
+  }
   return users;
 }

@@ -64,12 +64,13 @@ function saveResult(
     await deleteDocumentAwaitingLibreOffice(transaction, sha256);
     const record = { ...result, awaitsLibreoffice };
     if (!(await insertDocument(transaction, sha256, record))) return;
-    for (const path of chunkPaths)
+    for (const path of chunkPaths) {
       await insertDocumentChunks(
         transaction,
         sha256,
         await readChunkFile(path)
       );
+    }
   });
 }
 
@@ -84,8 +85,9 @@ function runConversion(context: ServerContext, sha256: string): Promise<void> {
         libreOfficePath
       });
       const derivedKey = { sha256, variant: PAGE_VARIANTS[conversion.layout] };
-      if (conversion.derivedPath)
+      if (conversion.derivedPath) {
         await storeDerivedFile(context, derivedKey, conversion.derivedPath);
+      }
       await saveResult(context, sha256, conversion, conversion.chunkPaths);
     })
   );

@@ -47,8 +47,9 @@ async function requirePages(
   if (!document) throw new ApiError(404, "not_found", "The file was deleted");
   if (document.layout === null) throw createPreviewError(document.textStatus);
   // Content without a known signature is read as text, which is right only for a text file.
-  if (document.layout === "text" && !isPlainText(name))
+  if (document.layout === "text" && !isPlainText(name)) {
     throw createPreviewError("damaged");
+  }
   return document;
 }
 
@@ -62,8 +63,9 @@ export async function getDocumentPreview(
     requirePages(context, file),
     delay(PREVIEW_WAIT_TIMEOUT_MS, null, { ref: false })
   ]);
-  if (!document)
+  if (!document) {
     throw new ApiError(503, "preview_pending", "The conversion is in progress");
+  }
   return {
     pages: document.pages,
     isSimplified: document.layout === "office_text",

@@ -42,16 +42,18 @@ export async function getThumbnail(
   file: StoredFile,
   size: ThumbnailSize
 ): Promise<BinaryResponse> {
-  if (getFileKind(file.name) !== "image")
+  if (getFileKind(file.name) !== "image") {
     throw createPreviewError("unsupported");
+  }
   const key: BlobKey = { sha256: file.sha256, variant: `thumbnail-${size}` };
   const storedSize = await context.blobStore.getSize(key);
-  if (storedSize !== null)
+  if (storedSize !== null) {
     return {
       contentType: CONTENT_TYPE,
       size: storedSize,
       openStream: range => context.blobStore.openStream(key, range)
     };
+  }
   const thumbnail = await createThumbnail(
     context,
     file,

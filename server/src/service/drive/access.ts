@@ -31,10 +31,11 @@ export async function loadItem(
 /** An item that the actor cannot view returns 404, exactly as a missing one. */
 export function assertFlag({ id, flags }: ItemAccess, flag: DriveFlag): void {
   if (!flags.includes("view")) throw createNotFoundError("Drive item", id);
-  if (!flags.includes(flag))
+  if (!flags.includes(flag)) {
     throw createForbiddenError(
       `The caller lacks flag ${flag} on drive item ${id}`
     );
+  }
 }
 
 /** An item in the trash returns 404. */
@@ -67,8 +68,9 @@ export async function requireFile(
   flag: DriveFlag
 ): Promise<FileRecord> {
   const { sha256, ...item } = await requireItem(database, actor, id, flag);
-  if (sha256 === null)
+  if (sha256 === null) {
     throw new ApiError(409, "drive_not_a_file", `Drive item ${id} is a folder`);
+  }
   return { ...item, sha256 };
 }
 
@@ -80,10 +82,12 @@ export async function requireDestinationFolder(
   subtreeHeight = 1
 ): Promise<ItemRecord> {
   const folder = await requireItem(database, actor, id, "upload");
-  if (!folder.isFolder)
+  if (!folder.isFolder) {
     throw createFieldError("parentId", "drive_not_a_folder");
-  if (folder.pathIds.length + subtreeHeight > MAX_DRIVE_PATH_LENGTH)
+  }
+  if (folder.pathIds.length + subtreeHeight > MAX_DRIVE_PATH_LENGTH) {
     throw createFieldError("parentId", "drive_too_deep");
+  }
   return folder;
 }
 

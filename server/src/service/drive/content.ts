@@ -68,7 +68,8 @@ export async function getDrivePage(
     actorId: actor.id,
     since
   });
-  if (!isRecorded)
+  if (!isRecorded) {
     await recordAccess(context, database, actor, itemId, "viewed");
+  }
   return image;
 }

@@ -31,8 +31,9 @@ import { moveItem } from "./move";
 import { resolveParentId } from "./spaces";
 
 function rethrowNameConflict(error: unknown): never {
-  if (getViolatedConstraint(error) === "drive_items_sibling_name")
+  if (getViolatedConstraint(error) === "drive_items_sibling_name") {
     throw createFieldError("name", "drive_name_taken", 409);
+  }
   throw error;
 }
 
@@ -101,8 +102,9 @@ async function assertAttributesAllowed(
   for (const [name, value] of Object.entries(attributes)) {
     const category = categories.find(candidate => candidate.name === name);
     const isChanged = item.attributes[name] !== value;
-    if (category && isChanged && !category.values.includes(value))
+    if (category && isChanged && !category.values.includes(value)) {
       throw createFieldError("attributes", "drive_unknown_attribute_value");
+    }
   }
 }
 
@@ -122,11 +124,12 @@ async function changeLabels(
     context.clock.now()
   ).catch(rethrowNameConflict);
 
-  if (changes.tags || changes.attributes)
+  if (changes.tags || changes.attributes) {
     await recordItemChange(context, transaction, actor, {
       item,
       operation: "labelled"
     });
+  }
   if (labels.name === item.name) return;
   await recordItemChange(context, transaction, actor, {
     item,
@@ -134,12 +137,13 @@ async function changeLabels(
   });
   // A new extension can make the file convertible.
   const { sha256, size, storedTextStatus } = item;
-  if (sha256 !== null && storedTextStatus === null)
+  if (sha256 !== null && storedTextStatus === null) {
     await queueDocumentConversion(context, transaction, {
       sha256,
       size,
       name: labels.name
     });
+  }
 }
 
 export async function updateDriveItem(
@@ -160,10 +164,12 @@ export async function updateDriveItem(
     assertNotRoot(item);
     if (hasLabelChanges) assertFlag(item, "edit");
 
-    if (destinationId && destinationId !== item.parentId)
+    if (destinationId && destinationId !== item.parentId) {
       item = await moveItem(context, transaction, actor, item, destinationId);
-    if (hasLabelChanges)
+    }
+    if (hasLabelChanges) {
       await changeLabels(context, transaction, actor, item, labelChanges);
+    }
     return convertToDriveItem(await loadItem(transaction, actor, id));
   });
 }

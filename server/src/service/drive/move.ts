@@ -34,8 +34,9 @@ async function assertDestinationAllowed(
     destinationId,
     maxPathLength - item.pathIds.length + 1
   );
-  if (destination.pathIds.includes(item.id))
+  if (destination.pathIds.includes(item.id)) {
     throw createFieldError("parentId", "drive_move_into_itself", 409);
+  }
 }
 
 async function assertNoFlagGained(
@@ -48,12 +49,13 @@ async function assertNoFlagGained(
   const hasGainedFlag = currentAccess.some(({ flags }, index) =>
     flags.some(flag => !previousAccess[index]?.flags.includes(flag))
   );
-  if (hasGainedFlag)
+  if (hasGainedFlag) {
     throw new ApiError(
       403,
       "drive_move_raises_rights",
       "The move would give the caller flags that they do not hold"
     );
+  }
 }
 
 /** Numbers the item's name if the destination has it. The caller has locked both spaces. */

@@ -36,8 +36,9 @@ async function assertGranteesExist(
   const grantees = await selectGrantees(transaction, granteeIds);
   for (const { granteeId, granteeType } of grants) {
     const grantee = grantees.find(found => found.granteeId === granteeId);
-    if (grantee?.granteeType !== granteeType)
+    if (grantee?.granteeType !== granteeType) {
       throw createFieldError("grants", `unknown_${granteeType}`);
+    }
   }
 }
 
@@ -83,12 +84,13 @@ async function updateGrantsWithinHeldFlags(
         flag => flags.includes(flag) !== previous[index]?.flags.includes(flag)
       )
   );
-  if (exceedsHeldFlags)
+  if (exceedsHeldFlags) {
     throw new ApiError(
       403,
       "drive_flag_not_held",
       `The change grants or revokes a flag that the caller lacks on drive item ${id} or on a descendant`
     );
+  }
 }
 
 async function loadPermissionState(
@@ -122,8 +124,9 @@ async function changePermissions(
     item.id,
     update.inherits ?? item.inherits
   );
-  if (current.grants.length > MAX_DRIVE_GRANTS_PER_ITEM)
+  if (current.grants.length > MAX_DRIVE_GRANTS_PER_ITEM) {
     throw createFieldError("grants", "drive_too_many_grants");
+  }
 
   const changes = listPermissionChanges(previous, current);
   if (changes.length === 0) return;

@@ -49,8 +49,9 @@ function createSearchHit(
   const terms = parseQueryTerms(text, "names");
   const labels = [...item.tags, ...Object.values(item.attributes)];
   const snippet = buildSnippet(labels.join(" · "), terms, "names");
-  if (snippet.ranges.length > 0)
+  if (snippet.ranges.length > 0) {
     return { item, snippet, snippetSource: "labels", pageNumber: null };
+  }
   return {
     item,
     snippet: buildSnippet(item.name, terms, "names"),
@@ -66,8 +67,9 @@ export async function searchDrive(
 ): Promise<Page<DriveSearchHit>> {
   const terms = parseSearchTerms(text);
   if (text !== "" && terms.length === 0) return { items: [], nextCursor: null };
-  if (filters.folderId)
+  if (filters.folderId) {
     await requireItem(database, actor, filters.folderId, "view");
+  }
 
   const matches = await selectSearchMatches(database, actor, terms, filters, {
     afterKey: decodeCursor(cursor, cursorSchema),

@@ -84,12 +84,14 @@ export function replaceDriveCategories(
       spaceId,
       "view"
     );
-    if (root.parentId !== null)
+    if (root.parentId !== null) {
       throw createNotFoundError("Drive space", spaceId);
-    if (!root.isSpaceManager)
+    }
+    if (!root.isSpaceManager) {
       throw createForbiddenError(
         `The caller does not manage drive space ${spaceId}`
       );
+    }
     await updateSpaceCategories(transaction, spaceId, categories);
   });
 }

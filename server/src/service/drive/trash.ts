@@ -96,8 +96,9 @@ async function requireTrashEntry(
 ): Promise<ItemRecord & { parentId: string }> {
   await lockSpacesOfItems(transaction, [id]);
   const { parentId, ...item } = await loadItem(transaction, actor, id);
-  if (item.trashRootId !== id || parentId === null)
+  if (item.trashRootId !== id || parentId === null) {
     throw createNotFoundError("Drive item", id);
+  }
   assertFlag(item, "delete");
   return { ...item, parentId };
 }
@@ -111,12 +112,13 @@ export function restoreDriveItem(
   return runInTransaction(context.database, async transaction => {
     const entry = await requireTrashEntry(transaction, actor, id);
     const parent = await loadItem(transaction, actor, entry.parentId);
-    if (parent.trashRootId !== null)
+    if (parent.trashRootId !== null) {
       throw new ApiError(
         409,
         "drive_parent_in_trash",
         `The parent of drive item ${id} is in the trash`
       );
+    }
 
     const name = await findAvailableName(transaction, parent.id, entry);
     const item = { ...entry, name };
@@ -162,10 +164,11 @@ export function purgeDriveItem(
 ): Promise<void> {
   return runInTransaction(context.database, async transaction => {
     const { isSpaceManager } = await requireTrashEntry(transaction, actor, id);
-    if (!isSpaceManager)
+    if (!isSpaceManager) {
       throw createForbiddenError(
         `The caller does not manage the space of drive item ${id}`
       );
+    }
     await purgeSubtree(context, transaction, id, actor.id);
   });
 }

@@ -59,8 +59,9 @@ export async function prepareUpload(
 
   if (replacedItemId) {
     const file = await requireFile(transaction, actor, replacedItemId, "edit");
-    if (getMimeType(file.name) !== getMimeType(name))
+    if (getMimeType(file.name) !== getMimeType(name)) {
       throw createFieldError("name", "drive_version_type_differs");
+    }
   } else {
     await requireDestinationFolder(transaction, actor, parentId);
   }
@@ -130,8 +131,9 @@ export async function uploadDriveFile(
     transaction: Transaction,
     blob: StoredBlob
   ): Promise<DriveItem> {
-    if (blob.sha256 !== request.sha256)
+    if (blob.sha256 !== request.sha256) {
       throw createFieldError("sha256", "drive_content_mismatch");
+    }
     return (
       (await prepareUpload(transaction, actor, upload)) ??
       finishUpload(context, transaction, actor, upload, blob)

@@ -57,11 +57,12 @@ export async function addVersion(
     createdAt: context.clock.now()
   });
   const item = await loadItem(transaction, actor, version.itemId);
-  if (item.storedTextStatus === null)
+  if (item.storedTextStatus === null) {
     await queueDocumentConversion(context, transaction, {
       ...version,
       name: item.name
     });
+  }
   await recordItemChange(context, transaction, actor, { item, operation });
   return convertToDriveItem(item);
 }

@@ -48,7 +48,8 @@ export async function requireReadableAttachment(
   id: string
 ): Promise<AttachmentRecord> {
   const record = await selectAttachment(database, id);
-  if (!record || !(await canReadAttachment(database, actor, record)))
+  if (!record || !(await canReadAttachment(database, actor, record))) {
     throw createNotFoundError("Attachment", id);
+  }
   return record;
 }

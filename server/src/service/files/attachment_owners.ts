@@ -34,10 +34,12 @@ function assertWithinLimits(
   { size, name }: AttachmentRecord,
   { field, maxBytes = Infinity, kinds }: AttachmentLimits
 ): void {
-  if (size > maxBytes)
+  if (size > maxBytes) {
     throw createFieldError(field, "attachment_too_large", 413);
-  if (kinds && !kinds.includes(getFileKind(name)))
+  }
+  if (kinds && !kinds.includes(getFileKind(name))) {
     throw createFieldError(field, "attachment_wrong_kind");
+  }
 }
 
 async function bindOrCopyAttachment(
@@ -47,11 +49,13 @@ async function bindOrCopyAttachment(
   source: AttachmentRecord | undefined,
   limits: AttachmentLimits
 ): Promise<AttachmentRecord> {
-  if (!source || !(await canReadAttachment(transaction, actor, source)))
+  if (!source || !(await canReadAttachment(transaction, actor, source))) {
     throw createFieldError(limits.field, "attachment_unavailable", 404);
+  }
   assertWithinLimits(source, limits);
-  if (source.ownerId === null)
+  if (source.ownerId === null) {
     return updateAttachmentOwner(transaction, source.id, owner);
+  }
   return insertAttachmentCopy(transaction, {
     sourceId: source.id,
     creatorId: actor.id,

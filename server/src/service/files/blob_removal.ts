@@ -70,7 +70,8 @@ export async function deleteExpiredUploads(
     await releaseBlobs(context, transaction, hashes);
   });
   const cutoff = subHours(clock.now(), 1);
-  for (const upload of await selectUncommittedUploadsBefore(database, cutoff))
+  for (const upload of await selectUncommittedUploadsBefore(database, cutoff)) {
     await discardUncommittedUpload(context, upload);
+  }
   await deleteStaleTemporaryFiles(settings.DATA_DIR);
 }

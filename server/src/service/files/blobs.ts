@@ -99,8 +99,9 @@ export function storeDerivedFile(
   path: string
 ): Promise<void> {
   return runInTransaction(database, async transaction => {
-    if (await selectBlobForReference(transaction, key.sha256))
+    if (await selectBlobForReference(transaction, key.sha256)) {
       await blobStore.putFile(key, path);
+    }
   });
 }
 

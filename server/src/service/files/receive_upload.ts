@@ -22,14 +22,16 @@ export function assertFileSize(size: number, maxBytes: number): void {
 
 /** Maps the failures that an upload can expect to refusals, and returns any other error unchanged. */
 export function convertUploadError(error: unknown): unknown {
-  if (hasErrorCode(error, "ENOSPC", "EDQUOT"))
+  if (hasErrorCode(error, "ENOSPC", "EDQUOT")) {
     return new ApiError(507, "storage_full", "The file store has no space");
-  if (hasErrorCode(error, "ECONNRESET", "ERR_STREAM_PREMATURE_CLOSE"))
+  }
+  if (hasErrorCode(error, "ECONNRESET", "ERR_STREAM_PREMATURE_CLOSE")) {
     return new ApiError(
       408,
       "upload_incomplete",
       "The connection closed before the upload was complete"
     );
+  }
   return error;
 }
 

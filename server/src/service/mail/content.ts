@@ -33,8 +33,9 @@ async function resolveThread(
   actor: Actor,
   input: SendMailInput
 ): Promise<Pick<Mail, "threadId" | "replyToId">> {
-  if (!input.replyToId && !input.threadId)
+  if (!input.replyToId && !input.threadId) {
     return { threadId: randomUUID(), replyToId: null };
+  }
   const parent = await selectParentMail(transaction, actor.id, input);
   const field = input.replyToId ? "replyToId" : "threadId";
   if (!parent) throw createFieldError(field, "not_found", 404);

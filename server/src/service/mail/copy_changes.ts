@@ -31,8 +31,9 @@ export async function updateMails(
   const previouslyUnreadIds = await updateCopies(database, actor.id, change);
   hub.publishChange([actor.id], "mail");
   if (!change.read && !change.isTrashed) return;
-  for (const recordId of previouslyUnreadIds)
+  for (const recordId of previouslyUnreadIds) {
     hub.dismissNotification([actor.id], { category: "mail", recordId });
+  }
 }
 
 export async function updateMail(
@@ -43,8 +44,9 @@ export async function updateMail(
 ): Promise<Mail> {
   const copy = await selectCopy(context.database, actor.id, id);
   if (!copy) throw createNotFoundError("Mail", id);
-  if (folder && !listAllowedFolders(copy).includes(folder))
+  if (folder && !listAllowedFolders(copy).includes(folder)) {
     throw createFieldError("folder", "mail_wrong_folder");
+  }
 
   const isTrashed = folder ? folder === "trash" : undefined;
   await updateMails(context, actor, { ids: [id], isTrashed, read });

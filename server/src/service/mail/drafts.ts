@@ -22,12 +22,13 @@ function assertDraftWritable(
   if (state === "sent") throw createAlreadySentError(id);
   const hasConflictingRevision =
     writerId !== version.writerId && revision !== version.baseRevision;
-  if (state === "discarded" || hasConflictingRevision)
+  if (state === "discarded" || hasConflictingRevision) {
     throw new ApiError(
       409,
       "mail_draft_conflict",
       `Draft ${id} was changed or discarded after baseRevision ${version.baseRevision}`
     );
+  }
 }
 
 export function saveMailDraft(

@@ -70,9 +70,11 @@ export function sendMail(
 ): Promise<Mail> {
   return runInTransaction(context.database, async transaction => {
     const stored = await lockAuthoredMail(transaction, actor, input.id);
-    if (stored.state !== "sent")
+    if (stored.state !== "sent") {
       await deliverMail(context, transaction, actor, input);
-    else if (!isRetry(stored, input)) throw createAlreadySentError(input.id);
+    } else if (!isRetry(stored, input)) {
+      throw createAlreadySentError(input.id);
+    }
     return convertToMail(await selectMailAsSent(transaction, input.id));
   });
 }

@@ -110,14 +110,16 @@ export async function sendSmtpCopy(
       ({ recipient }) => recipient?.toLowerCase() === email.toLowerCase()
     );
     if (refusal && !isPermanentRefusal(refusal)) continue;
-    if (refusal)
+    if (refusal) {
       logger.warn(
         { mailId, userId: id, responseCode: refusal.responseCode },
         "The SMTP server permanently refused a mail"
       );
+    }
     settledIds.push(id);
   }
   await deletePendingRecipients(database, { mailId, recipientIds: settledIds });
-  if (settledIds.length < recipients.length)
+  if (settledIds.length < recipients.length) {
     throw new Error(`The SMTP server deferred recipients of mail ${mailId}`);
+  }
 }

@@ -20,8 +20,9 @@ async function assertDecodablePicture(
   try {
     await getAttachmentThumbnail(context, actor, getAttachmentId(url), "small");
   } catch (error) {
-    if (error instanceof ApiError && error.code.startsWith("preview_"))
+    if (error instanceof ApiError && error.code.startsWith("preview_")) {
       throw createFieldError("avatarUrl", "avatar_unreadable");
+    }
     throw error;
   }
 }

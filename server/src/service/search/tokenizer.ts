@@ -43,8 +43,9 @@ export function foldText(text: string): string {
 
 function createWordLexeme(word: string, mode: TokenizerMode): string {
   const foldedWord = foldText(word);
-  if (foldedWord.length > MAX_LEXEME_LENGTH)
+  if (foldedWord.length > MAX_LEXEME_LENGTH) {
     return [...foldedWord].slice(0, MAX_LEXEME_LENGTH).join("");
+  }
   return mode === "prose" ? stem(foldedWord) : foldedWord;
 }
 
@@ -78,8 +79,9 @@ function tokenizeSegment(
 
 /** The lexemes of `tokenizeSegment`, without the cost of their offsets. */
 function listSegmentLexemes(segment: string, mode: TokenizerMode): string[] {
-  if (CJK_RUN_PATTERN.test(segment))
+  if (CJK_RUN_PATTERN.test(segment)) {
     return tokenizeText(segment, mode).map(token => token.lexeme);
+  }
   const lexeme = createWordLexeme(segment, mode);
   return lexeme === "" ? [] : [lexeme];
 }

@@ -16,8 +16,9 @@ export async function searchWorkspace(
   query: WorkspaceSearchQuery
 ): Promise<WorkspaceSearchResults> {
   // The directory and the drive list everything for an empty query.
-  if (parseQueryTerms(query.q).length === 0)
+  if (parseQueryTerms(query.q).length === 0) {
     return { people: [], messages: [], mail: [], files: [] };
+  }
 
   const [people, messages, mail, files] = await Promise.all([
     listUsers(context, { ...query, includeDisabled: false }),

@@ -109,10 +109,11 @@ function planAddition(
     return;
   }
   for (const field of NEW_MEMBER_FIELDS) {
-    if (!source[field])
+    if (!source[field]) {
       plan.errors.push(
         createRowError(source, field, "staff_row_column_missing")
       );
+    }
   }
 }
 
@@ -125,10 +126,13 @@ function planRow(plan: ImportPlan, source: StaffRow, previous?: Member): void {
   }
   const unit =
     source.unit && plan.units.resolvePath(source.unit, previous?.unitId);
-  if (unit && "errorCode" in unit)
+  if (unit && "errorCode" in unit) {
     plan.errors.push(createRowError(source, "unit", unit.errorCode));
-  else if (previous) planUpdate(plan, source, previous, unit?.unitId);
-  else planAddition(plan, source, unit?.unitId);
+  } else if (previous) {
+    planUpdate(plan, source, previous, unit?.unitId);
+  } else {
+    planAddition(plan, source, unit?.unitId);
+  }
 }
 
 async function findConflictErrors(
@@ -174,8 +178,9 @@ export async function buildImportPlan(
     const membersByWorkId = new Map(
       members.map(member => [member.workId.toLowerCase(), member])
     );
-    for (const row of rows)
+    for (const row of rows) {
       planRow(plan, row, membersByWorkId.get(row.workId.toLowerCase()));
+    }
     await assertUnitCapacity(database, plan.units.plannedUnits.length);
   }
   const errors = file.errors.concat(

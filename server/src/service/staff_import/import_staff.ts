@@ -31,8 +31,9 @@ const NO_CHANGES = {
 
 function rethrowReadError(error: unknown): never {
   // The worker reports a `DocumentError` only when it exceeds its time or memory limit.
-  if (error instanceof DocumentError)
+  if (error instanceof DocumentError) {
     throw createStaffFileError("staff_file_too_large");
+  }
   throw convertUploadError(error);
 }
 
@@ -51,8 +52,9 @@ async function receiveStaffFile(
       );
     }
   ).catch(rethrowReadError);
-  if (outcome.type === "refusal")
+  if (outcome.type === "refusal") {
     throw createStaffFileError(outcome.code, outcome.params);
+  }
   return outcome.file;
 }
 

@@ -72,10 +72,12 @@ export class UnitPathIndex {
     if (
       names.includes("..") ||
       (readings.length === 1 && this.startsAboveOwnUnit(names))
-    )
+    ) {
       return { errorCode: "staff_row_unit_outside_scope" };
-    if (this.ownNames.length + relativeNames.length > MAX_UNIT_DEPTH)
+    }
+    if (this.ownNames.length + relativeNames.length > MAX_UNIT_DEPTH) {
       return { errorCode: "unit_too_deep" };
+    }
     return { unitId: this.planUnit(relativeNames) };
   }
 
@@ -98,8 +100,9 @@ export class UnitPathIndex {
       if (
         buildPathKey(names.slice(0, length)) ===
         buildPathKey(this.ownNames.slice(-length))
-      )
+      ) {
         readings.push(names.slice(length));
+      }
     }
     return readings;
   }

@@ -70,9 +70,10 @@ export async function markWorkLogsRead(
   if (workLogs.length === 0) return;
   const authorIds = new Set(workLogs.map(workLog => workLog.authorId));
   hub.publishChange([actor.id, ...authorIds], "workLogs");
-  for (const workLog of workLogs)
+  for (const workLog of workLogs) {
     hub.dismissNotification([actor.id], {
       category: "workLog",
       recordId: workLog.id
     });
+  }
 }

@@ -83,13 +83,15 @@ export function saveWorkLog(
   return runInTransaction(context.database, async transaction => {
     await lockWorkLog(transaction, id);
     const revisions = await selectRevisions(transaction, id);
-    if (revisions.some(revision => revision.authorId !== actor.id))
+    if (revisions.some(revision => revision.authorId !== actor.id)) {
       throw createIdConflictError(id);
+    }
     if (revisions.some(revision => revision.id === revisionId)) return;
 
     const stored = await selectWorkLog(transaction, actor.id, id);
-    if (!stored && revisions.length > 0)
+    if (!stored && revisions.length > 0) {
       throw new ApiError(409, "work_log_deleted", `Work log ${id} was deleted`);
+    }
 
     await insertRevision(transaction, {
       id: revisionId,
@@ -116,8 +118,9 @@ export function deleteWorkLog(
       actor,
       id
     );
-    if (authorId !== actor.id)
+    if (authorId !== actor.id) {
       throw createForbiddenError(`Only the author may delete work log ${id}`);
+    }
     await deleteWorkLogRow(transaction, id);
     transaction.afterCommit(() => {
       hub.publishChange([authorId, ...recipientIds], "workLogs");

@@ -15,8 +15,9 @@ export function useDiscardGuard(
   const confirmDiscard = useConfirmDiscard();
 
   async function confirmNavigation(action: NavigationAction): Promise<void> {
-    if (isSavingRef?.current || (await confirmDiscard()))
+    if (isSavingRef?.current || (await confirmDiscard())) {
       navigation.dispatch(action);
+    }
   }
 
   usePreventRemove(

@@ -71,8 +71,9 @@ export function ChipGroup({
   children
 }: ChipGroupProps): ReactNode {
   const styles = useStyles();
-  if (!isScrollable)
+  if (!isScrollable) {
     return <View style={styles.wrappingGroup}>{children}</View>;
+  }
   return (
     <ScrollView
       horizontal

@@ -18,8 +18,9 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const message = translateError(t, error);
-  if (isAccessError(error))
+  if (isAccessError(error)) {
     return <EmptyState tone="neutral" icon={Lock} message={message} />;
+  }
 
   const isNetworkError =
     error instanceof ApiError && error.code === "network_error";

@@ -33,8 +33,14 @@ export function StaleDataBanner({
 }: QueryProps & { isInset?: boolean }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!query.error || query.data === undefined || query.isFetching || !isOnline)
+  if (
+    !query.error ||
+    query.data === undefined ||
+    query.isFetching ||
+    !isOnline
+  ) {
     return null;
+  }
   return (
     <Banner
       tone="warning"

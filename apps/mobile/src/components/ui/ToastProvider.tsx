@@ -24,8 +24,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
       showError: error => {
         if (isCancellation(error)) return;
         const isDeviceError = error instanceof DeviceError;
-        if (!isDeviceError && !(error instanceof ApiError))
+        if (!isDeviceError && !(error instanceof ApiError)) {
           crashReporter.reportError(error);
+        }
         setContent({
           message: translateError(t, error),
           tone: "danger",

@@ -48,11 +48,12 @@ export function TransferMemberRow({ member }: { member: Member }): ReactNode {
       message: describeEffects(unit.id),
       confirmLabel: t("admin.transfer.confirm")
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await updateUser.mutateAsync({
         params: { id: member.id },
         body: { unitId: unit.id }
       });
+    }
   }
 
   return (

@@ -17,12 +17,13 @@ export function useAdministeredUnit(
   if (!tree) return { ...query, data: undefined };
 
   const unit = tree.findUnit(unitId);
-  if (!unit || !tree.isWithin(unitId, admin.unitId))
+  if (!unit || !tree.isWithin(unitId, admin.unitId)) {
     return {
       ...query,
       data: undefined,
       error: createNotFoundError("Unit", unitId)
     };
+  }
   return {
     ...query,
     data: {

@@ -62,8 +62,9 @@ export function useAnnouncementForm(
       if (
         error instanceof ApiError &&
         error.code === "announcement_already_published"
-      )
+      ) {
         form.setValue("id", createId());
+      }
       throw error;
     }
     onPublished(fields.id);

@@ -19,8 +19,9 @@ export function OfflineRequestSupport(): null {
   useEffect(
     () =>
       sendQueue.events.subscribe("failed", item => {
-        if (!isQueuedRequest(item, "saveApprovalRequest") || !item.failure)
+        if (!isQueuedRequest(item, "saveApprovalRequest") || !item.failure) {
           return;
+        }
         const { type } = item.payload.input.body;
         showToast(
           t("approvals.form.refused", {

@@ -68,8 +68,9 @@ export function listAbsenceStatuses(
   t: TFunction,
   absence: DayAbsence
 ): DayStatus[] {
-  if (absence.morning && absence.morning === absence.afternoon)
+  if (absence.morning && absence.morning === absence.afternoon) {
     return [getFigureStatus(t, absence.morning)];
+  }
   return (["morning", "afternoon"] as const).flatMap(half => {
     const kind = absence[half];
     if (!kind) return [];
@@ -88,8 +89,9 @@ export function listDayStatuses(
   const statuses = [...IRREGULAR_FIGURES, "restDaysWorked" as const]
     .filter(figure => figures[figure] > 0)
     .map(figure => getFigureStatus(t, figure));
-  if (statuses.length === 0 && figures.present > 0)
+  if (statuses.length === 0 && figures.present > 0) {
     statuses.push(getNormalStatus(t));
+  }
   return [...statuses, ...listAbsenceStatuses(t, absence)];
 }
 
@@ -97,13 +99,14 @@ export function describeShift(
   t: TFunction,
   { shift, isHoliday, isWorkingDay }: AttendanceDay
 ): string {
-  if (shift)
+  if (shift) {
     return t(
       isOvernightShift(shift)
         ? "attendance.overnightShiftHours"
         : "attendance.shiftHours",
       shift
     );
+  }
   if (isWorkingDay) return t("attendance.noShift");
   return t(isHoliday ? "attendance.holiday" : "attendance.restDay");
 }

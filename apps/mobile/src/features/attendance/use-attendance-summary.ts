@@ -13,10 +13,11 @@ function describePunchState(
 ): string {
   const punches = findCountedPunches(day.punches);
   const lastPunch = punches.out ?? punches.in;
-  if (lastPunch)
+  if (lastPunch) {
     return t(`attendance.punchTypes.${lastPunch.type}`, {
       time: lastPunch.localTime.slice(0, "HH:mm".length)
     });
+  }
   if (!rule || !day.shift) return t("attendance.summary.notRequired");
 
   const absenceLabels = listAbsenceStatuses(t, day.absence).map(
@@ -37,12 +38,13 @@ export function useAttendanceSummary(now: Date): TodaySummary {
   const onPress = (): void => navigation.navigate("Attendance");
 
   // A cached response from an earlier date must not be shown as today's.
-  if (!today || !isSameDay(today.now, now))
+  if (!today || !isSameDay(today.now, now)) {
     return {
       title: t("attendance.summary.title"),
       subtitle: t("workbench.tapToCheck"),
       onPress
     };
+  }
   return {
     title: describePunchState(t, today),
     subtitle: describeShift(t, today.day),

@@ -21,10 +21,12 @@ interface EventText {
 export function describeReminder(t: TFunction, minutes: number | null): string {
   if (minutes === null) return t("calendar.reminders.none");
   if (minutes === 0) return t("calendar.reminders.atStart");
-  if (minutes % MINUTES_PER_DAY === 0)
+  if (minutes % MINUTES_PER_DAY === 0) {
     return t("calendar.reminders.days", { count: minutes / MINUTES_PER_DAY });
-  if (minutes % minutesInHour === 0)
+  }
+  if (minutes % minutesInHour === 0) {
     return t("calendar.reminders.hours", { count: minutes / minutesInHour });
+  }
   return t("calendar.reminders.minutes", { count: minutes });
 }
 

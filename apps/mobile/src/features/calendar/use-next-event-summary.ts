@@ -27,7 +27,7 @@ export function useNextEventSummary(now: Date): TodaySummary {
   );
   const event = singleDayEvent ?? remainingEvents[0];
 
-  if (!event)
+  if (!event) {
     return {
       title: t(
         query.data ? "calendar.summary.noneLeft" : "calendar.summary.title"
@@ -37,6 +37,7 @@ export function useNextEventSummary(now: Date): TodaySummary {
       ),
       onPress: () => navigation.navigate("Calendar")
     };
+  }
 
   const time = singleDayEvent
     ? `${formatTime(event.start)}–${formatTime(event.end)}`

@@ -74,8 +74,9 @@ export function describeMessage(
   userId: string
 ): string {
   const { kind, cardUserId } = message;
-  if (kind === "system")
+  if (kind === "system") {
     return describeSystemLine(t, message, peopleById, userId);
+  }
   if (isVideoMessage(message)) return describeContent(t, "video", "");
   const text = cardUserId
     ? (peopleById[cardUserId]?.name ?? "")

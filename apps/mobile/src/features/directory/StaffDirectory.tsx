@@ -18,8 +18,9 @@ export function StaffDirectory({
   const tree = useUnitTree().data;
 
   function renderStatus({ id, status, unitId }: User): ReactNode {
-    if (status === "disabled")
+    if (status === "disabled") {
       return <StatusPill label={t("directory.statuses.disabled")} />;
+    }
     return (
       tree?.findUnit(unitId)?.headId === id && (
         <StatusPill tone="success" label={t("directory.head")} />

@@ -22,8 +22,9 @@ export function getItemName(t: TFunction, item: NamedDriveItem): string {
 export function describeFlags(t: TFunction, flags: DriveFlags): string {
   const enabledFlags = listEnabledDriveFlags(flags);
   if (!flags.view) return t("drive.sharing.noAccess");
-  if (enabledFlags.length === DRIVE_FLAGS.length)
+  if (enabledFlags.length === DRIVE_FLAGS.length) {
     return t("drive.sharing.fullAccess");
+  }
   return enabledFlags
     .map(flag => t(`drive.flags.${flag}.name`))
     .join(t("drive.listSeparator"));

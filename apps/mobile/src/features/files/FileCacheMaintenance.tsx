@@ -33,8 +33,9 @@ export function FileCacheMaintenance(): null {
         const previewKey = getApiQueryKey("getAttachmentPreview", {
           params: { id: fileId }
         });
-        for (const queryKey of [getCachedFileQueryKey(fileId), previewKey])
+        for (const queryKey of [getCachedFileQueryKey(fileId), previewKey]) {
           void queryClient.resetQueries({ queryKey });
+        }
       }),
     [fileCache, queryClient]
   );

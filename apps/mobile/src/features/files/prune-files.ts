@@ -28,8 +28,10 @@ export async function pruneFiles(
 
   let keptBytes = 0;
   for (const file of newestFirst) {
-    if (keptBytes + file.size <= MAX_CACHE_BYTES) keptBytes += file.size;
-    else if (Date.now() - file.modifiedAt > MIN_EVICTION_AGE_MS)
+    if (keptBytes + file.size <= MAX_CACHE_BYTES) {
+      keptBytes += file.size;
+    } else if (Date.now() - file.modifiedAt > MIN_EVICTION_AGE_MS) {
       await files.deleteFile(file);
+    }
   }
 }

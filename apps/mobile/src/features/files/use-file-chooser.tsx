@@ -75,10 +75,11 @@ export function useFileChooser({
       </SheetPanel>
     ));
     const files = (await pickFiles?.(maxCount)) ?? [];
-    if (files.length > maxCount)
+    if (files.length > maxCount) {
       showToast(t("files.tooMany", { count: files.length - maxCount }), {
         tone: "danger"
       });
+    }
     return files.slice(0, maxCount);
   };
 }

@@ -11,8 +11,9 @@ export function useFormatNames(): (
   const { userId } = useSession();
   return (people, totalCount) => {
     if (totalCount === 0) return t("mail.noRecipients");
-    if (people.length === 0)
+    if (people.length === 0) {
       return t("directory.peopleCount", { count: totalCount });
+    }
     const names = people
       .map(({ id, name }) => (id === userId ? t("mail.me") : name))
       .join(t("mail.nameSeparator"));

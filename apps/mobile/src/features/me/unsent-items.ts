@@ -115,10 +115,12 @@ export function getItemLabel(
   chat: ChatClient,
   item: QueueItem
 ): string {
-  if (isQueuedRequest(item, "saveApprovalRequest"))
+  if (isQueuedRequest(item, "saveApprovalRequest")) {
     return t(`approvals.types.${item.payload.input.body.type}`);
-  if (isQueuedRequest(item, "saveMailDraft"))
+  }
+  if (isQueuedRequest(item, "saveMailDraft")) {
     return t("profile.unsent.kinds.mailDraft");
+  }
   if (isQueuedRequest(item, "discardMailDraft")) return t("mail.discardDraft");
   const conversation =
     isQueuedMessage(item) &&

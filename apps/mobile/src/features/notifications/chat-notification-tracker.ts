@@ -43,8 +43,9 @@ export class ChatNotificationTracker {
     const conversationsById = this.chat.conversationStore.getState();
     for (const { conversationId, seq } of this.records.listRecords()) {
       const conversation = conversationsById[conversationId];
-      if (conversation && containsSeq(getUnreadRanges(conversation), seq))
+      if (conversation && containsSeq(getUnreadRanges(conversation), seq)) {
         continue;
+      }
       this.records.deleteRecord(conversationId);
       listener(conversationId);
     }

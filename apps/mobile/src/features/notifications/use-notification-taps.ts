@@ -17,8 +17,9 @@ function openTarget(
 ): void {
   const [name, params] = notificationRoutes[category](recordId);
   const currentRoute = navigation.getCurrentRoute();
-  if (currentRoute?.name === name && shallow(currentRoute.params, params))
+  if (currentRoute?.name === name && shallow(currentRoute.params, params)) {
     return;
+  }
   // `navigate` would reuse a current screen of this name, along with input meant for another record.
   navigation.dispatch(StackActions.push(name, params));
 }

@@ -22,8 +22,9 @@ export function usePushService(): void {
     return () => {
       unsubscribe();
       // Android also unmounts the app when its activity closes, and the phone must then stay registered.
-      if (sessionManager.store.getState().status === "signedOut")
+      if (sessionManager.store.getState().status === "signedOut") {
         pushService.unregister().catch(reportError);
+      }
     };
   }, [createPushService, crashReporter, session, sessionManager]);
 }

@@ -15,8 +15,9 @@ export function RecentSearchList({
 }: RecentSearchListProps): ReactNode {
   const { t } = useTranslation();
   const { recentSearches, clearRecentSearches } = useRecentSearches();
-  if (recentSearches.length === 0)
+  if (recentSearches.length === 0) {
     return <EmptyState icon={Search} message={t("search.hint")} />;
+  }
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <SectionHeader

@@ -75,9 +75,11 @@ export function buildPreviewRows(
   result: StaffImportResult,
   tab: PreviewTab
 ): PreviewRow[] {
-  if (tab === "errors")
+  if (tab === "errors") {
     return result.errors.map(error => describeError(t, error));
-  if (tab === "units")
+  }
+  if (tab === "units") {
     return result.newUnitPaths.map(title => ({ title, lines: [] }));
+  }
   return result[tab].map(change => describeChange(t, language, change));
 }

@@ -49,8 +49,9 @@ export function SharingPill({ workLog }: WorkLogProps): ReactNode {
   const { t } = useTranslation();
   const readCount = workLog.readBy.length;
   const recipientCount = workLog.recipientIds.length;
-  if (recipientCount === 0)
+  if (recipientCount === 0) {
     return <StatusPill icon={Lock} label={t("workLogs.private")} />;
+  }
   const isReadByAll = readCount === recipientCount;
   return (
     <StatusPill

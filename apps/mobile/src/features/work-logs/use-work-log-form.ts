@@ -41,8 +41,9 @@ function useBlankDraftCleanup(draftKey: string): void {
   useEffect(
     () => () => {
       const draft = draftStore.readDraft<WorkLogContent>(draftKey);
-      if (draft && WORK_LOG_SECTIONS.every(section => !draft[section].trim()))
+      if (draft && WORK_LOG_SECTIONS.every(section => !draft[section].trim())) {
         draftStore.deleteDraft(draftKey);
+      }
     },
     [draftStore, draftKey]
   );

@@ -13,8 +13,9 @@ export function createSystemLinks(
       }),
     openWebPage: url =>
       runDeviceCall("links", async () => {
-        if (!/^https?:\/\//i.test(url))
+        if (!/^https?:\/\//i.test(url)) {
           throw new TypeError("url must use the http or https scheme");
+        }
         await Linking.openURL(url);
       })
   };

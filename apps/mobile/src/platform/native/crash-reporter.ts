@@ -8,8 +8,9 @@ const disabledReporter: CrashReporter = {
 
 /** Firebase is linked only into builds that have its configuration file, and its JavaScript throws without it. */
 export async function loadCrashReporter(): Promise<CrashReporter> {
-  if (!TurboModuleRegistry.get("NativeRNFBTurboCrashlytics"))
+  if (!TurboModuleRegistry.get("NativeRNFBTurboCrashlytics")) {
     return disabledReporter;
+  }
   const { createCrashlyticsReporter } = await import("./crashlytics");
   return createCrashlyticsReporter();
 }

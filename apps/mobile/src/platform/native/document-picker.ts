@@ -29,8 +29,9 @@ async function importDocument({
     files: [{ uri, fileName: DEFAULT_NAME }],
     destination: "cachesDirectory"
   });
-  if (copy.status !== "success")
+  if (copy.status !== "success") {
     throw new Error("keepLocalCopy failed", { cause: copy.copyError });
+  }
   return importFile(copy.localUri, {
     name: name ?? DEFAULT_NAME,
     mime: type ?? UNKNOWN_MIME

@@ -12,8 +12,9 @@ export function getFilePath({
   id,
   name
 }: Pick<LocalFile, "id" | "name">): string {
-  if (!/^[\w-]+$/.test(id))
+  if (!/^[\w-]+$/.test(id)) {
     throw new TypeError("file.id must hold only letters, digits, _ and -");
+  }
   const [extension = ""] = /\.[a-z0-9]{1,8}$/.exec(name.toLowerCase()) ?? [];
   return `${FILES_DIRECTORY}/${id}${extension}`;
 }

@@ -77,8 +77,9 @@ async function verifyDownloadSize(
   const contentLength = headers.get("Content-Length");
   if (contentLength === null || headers.has("Content-Encoding")) return;
   const { size } = await BlobUtil.fs.stat(path);
-  if (size !== Number(contentLength))
+  if (size !== Number(contentLength)) {
     throw new Error(`Downloaded ${size} of ${contentLength} bytes`);
+  }
 }
 
 export function downloadFile(request: TransferRequest): Promise<HttpResponse> {
@@ -88,8 +89,9 @@ export function downloadFile(request: TransferRequest): Promise<HttpResponse> {
       BlobUtil.config({ ...REQUEST_CONFIG, path }).fetch("GET", url, headers)
     );
     const { status } = response.info();
-    if (status !== 200)
+    if (status !== 200) {
       return { status, text: String(await BlobUtil.fs.readFile(path, "utf8")) };
+    }
     await verifyDownloadSize(response, path);
     await importFile(path, file);
     return { status, text: "" };

@@ -18,8 +18,9 @@ function readRange(
     const bytes = toByteArray(
       String(await BlobUtil.fs.readFile(chunkPath, "base64"))
     );
-    if (bytes.length !== end - start)
+    if (bytes.length !== end - start) {
       throw new Error(`Read ${bytes.length} of ${end - start} bytes`);
+    }
     return bytes;
   });
 }

@@ -101,8 +101,9 @@ async function compressVideo(
     onVideoProgress
   );
   // On iOS a failed export resolves with the original.
-  if (convertUriToPath(uri) === path)
+  if (convertUriToPath(uri) === path) {
     throw new Error("The video could not be re-encoded");
+  }
   return uri;
 }
 

@@ -30,9 +30,10 @@ export function listenForNotificationTaps(): TapDispatcher {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
   // iOS reports the tap that launched the app as an ordinary event.
-  if (Platform.OS === "android")
+  if (Platform.OS === "android") {
     void notifee
       .getInitialNotification()
       .then(initial => dispatchTap(initial?.notification));
+  }
   return taps;
 }

@@ -75,14 +75,15 @@ async function scheduleNotification(
   const notification = await prepareNotification(content);
   const alarmManager = { type: await getAlarmType() };
   const timestamp = showAt.getTime();
-  if (timestamp < Date.now() + MIN_SCHEDULE_DELAY_MS)
+  if (timestamp < Date.now() + MIN_SCHEDULE_DELAY_MS) {
     await notifee.displayNotification(notification);
-  else
+  } else {
     await notifee.createTriggerNotification(notification, {
       type: TriggerType.TIMESTAMP,
       timestamp,
       alarmManager
     });
+  }
 }
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {

@@ -14,7 +14,7 @@ const SCOPED_STORAGE_API_LEVEL = 29;
 
 function getPermissionsByAbility(): Record<GuardedAbility, Permission[]> {
   const { ANDROID, IOS } = PERMISSIONS;
-  if (Platform.OS === "android")
+  if (Platform.OS === "android") {
     return {
       // The system's camera app takes the picture.
       camera: [],
@@ -25,6 +25,7 @@ function getPermissionsByAbility(): Record<GuardedAbility, Permission[]> {
           ? [ANDROID.WRITE_EXTERNAL_STORAGE]
           : []
     };
+  }
   return {
     camera: [IOS.CAMERA],
     location: [IOS.LOCATION_WHEN_IN_USE],
@@ -42,8 +43,10 @@ export async function requirePermission(
   const statuses = Object.values(
     await trackSystemActivity(() => requestMultiple(permissions))
   );
-  if (statuses.includes(RESULTS.UNAVAILABLE))
+  if (statuses.includes(RESULTS.UNAVAILABLE)) {
     throw new DeviceError(ability, "unavailable");
-  if (statuses.includes(RESULTS.DENIED) || statuses.includes(RESULTS.BLOCKED))
+  }
+  if (statuses.includes(RESULTS.DENIED) || statuses.includes(RESULTS.BLOCKED)) {
     throw new DeviceError(ability, "denied");
+  }
 }

@@ -17,8 +17,9 @@ const { fs } = BlobUtil;
 
 async function getFileUri(file: LocalFile): Promise<string> {
   const path = getFilePath(file);
-  if (!(await fs.exists(path)))
+  if (!(await fs.exists(path))) {
     throw new Error(`Local file ${file.id} does not exist`);
+  }
   return convertPathToUri(path);
 }
 

@@ -26,11 +26,13 @@ function createSpeechTask(text: string, language: string): OutputTask {
         })
       );
       // iOS has no such event, and reports a subscription to it as an error.
-      if (Platform.OS === "android")
+      if (Platform.OS === "android") {
         subscriptions.push(Tts.addListener("tts-error", onError));
+      }
       // `speak` returns a promise, although its types say otherwise.
-      for (const utterance of utterances)
+      for (const utterance of utterances) {
         await Promise.resolve(Tts.speak(utterance));
+      }
     },
     async stop() {
       for (const subscription of subscriptions) subscription.remove();

@@ -11,8 +11,9 @@ async function loadDocumentFile(
   fileId: string
 ): Promise<Attachment & { version: number }> {
   const [item] = await selectItems(transaction, actor, [fileId]);
-  if (item?.flags.includes("view"))
+  if (item?.flags.includes("view")) {
     return copyDriveFileToAttachment(context, transaction, actor, fileId);
+  }
   const record = await requireReadableAttachment(transaction, actor, fileId);
   return { ...convertToAttachment(record), version: 1 };
 }

@@ -52,8 +52,9 @@ function resolveStart(
     const instant = new Date(start);
     const { date } = convertToLocal(instant, getCalendar().timeZone);
     const { midday, dayEnd } = getDayInstants(getCalendar, date);
-    if (instant >= dayEnd)
+    if (instant >= dayEnd) {
       return { instant, date: addLocalDays(date, 1), half: "morning" };
+    }
     return { instant, date, half: instant < midday ? "morning" : "afternoon" };
   }
   if (!startDate) throw createFieldError("formData.start", "required");
@@ -74,8 +75,9 @@ function resolveEnd(
     const instant = new Date(end);
     const { date } = convertToLocal(instant, getCalendar().timeZone);
     const { dayStart, midday } = getDayInstants(getCalendar, date);
-    if (instant <= dayStart)
+    if (instant <= dayStart) {
       return { instant, date: addLocalDays(date, -1), half: "afternoon" };
+    }
     return { instant, date, half: instant > midday ? "afternoon" : "morning" };
   }
   if (!endDate) throw createFieldError("formData.end", "required");
@@ -96,11 +98,12 @@ async function completeLeave(
     endDate: end.date,
     endHalf: end.half
   });
-  if (count.error)
+  if (count.error) {
     throw createFieldError(
       form.end ? "formData.end" : "formData.endDate",
       count.error
     );
+  }
   return {
     ...form,
     ...count.span,
@@ -125,8 +128,9 @@ async function assertLeaveAvailable(
     reservations.some(span =>
       halfDays.some(halfDay => isInLeaveSpan(span, halfDay))
     )
-  )
+  ) {
     throw createFieldError("formData.startDate", "leave_overlap", 409);
+  }
 
   const account = {
     allowances: await selectLeaveAllowances(transaction, actor.id),

@@ -18,8 +18,9 @@ export function ServerAddressScreen(): ReactNode {
     schema: serverAddressSchema,
     defaultValues: { serverUrl: "" },
     onSubmit: async ({ serverUrl }) => {
-      if (!(await isServerReady({ serverUrl, httpAdapter })))
+      if (!(await isServerReady({ serverUrl, httpAdapter }))) {
         throw createFieldError("serverUrl", "server_not_found");
+      }
       setServerUrl(serverUrl);
     }
   });

@@ -28,8 +28,9 @@ export function AnnouncementEditorScreen({
   const discardAction = useDiscardDraftAction(getDraftKey(source));
   const form = useAnnouncementForm(source, announcementId => {
     showToast(t("announcements.published"));
-    if (navigation.isFocused())
+    if (navigation.isFocused()) {
       navigation.replace("Announcement", { announcementId });
+    }
   });
   const { control } = form;
   return (

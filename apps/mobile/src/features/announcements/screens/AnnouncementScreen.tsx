@@ -30,8 +30,9 @@ export function AnnouncementScreen({
   useMarkAsRead("markAnnouncementRead", query);
 
   function renderFooter(announcement: Announcement): ReactNode {
-    if (announcement.canWithdraw)
+    if (announcement.canWithdraw) {
       return <WithdrawButton announcement={announcement} />;
+    }
     if (!announcement.withdrawnAt) return null;
     return (
       <Button

@@ -50,7 +50,7 @@ function DecidedStep({ request, step, isLast }: StepProps): ReactNode {
 function UndecidedStep({ request, step, isLast }: StepProps): ReactNode {
   const { t, formatDateTime } = useLocalizer();
   const { approver, deputy, reachedAt } = step;
-  if (request.status !== "pending" || !reachedAt)
+  if (request.status !== "pending" || !reachedAt) {
     return (
       <TimelineItem
         person={approver}
@@ -62,6 +62,7 @@ function UndecidedStep({ request, step, isLast }: StepProps): ReactNode {
         isLast={isLast}
       />
     );
+  }
   return (
     <TimelineItem
       person={approver}

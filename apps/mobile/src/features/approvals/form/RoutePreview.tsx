@@ -21,14 +21,16 @@ export function RoutePreview({
   const pickedApprovers = approverIds.flatMap(id => usersById.get(id) ?? []);
   const title = t("approvals.form.route");
 
-  if (plans.isPending)
+  if (plans.isPending) {
     return (
       <RowGroup title={title}>
         <Skeleton rowCount={1} />
       </RowGroup>
     );
-  if (!plans.data)
+  }
+  if (!plans.data) {
     return <Banner message={t("approvals.form.routeUnavailable")} />;
+  }
   if (pickedApprovers.length < approverIds.length) return null;
 
   const { approvers, error } = resolveApprovalRoute(

@@ -8,9 +8,10 @@ export function useEndDateSync(
   endField: `formData.${string}`
 ): void {
   useEffect(() => {
-    if (String(getValues(endField)) < startDate)
+    if (String(getValues(endField)) < startDate) {
       setValue(endField, startDate, {
         shouldValidate: getFieldState(endField).invalid
       });
+    }
   }, [getValues, setValue, getFieldState, startDate, endField]);
 }

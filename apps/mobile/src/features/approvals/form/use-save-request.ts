@@ -43,8 +43,9 @@ export function useSaveRequest(type: RequestType): SaveRequest {
         sendQueue.removeItem(id);
         return "sent";
       } catch (error) {
-        if (!(error instanceof ApiError && isTransientError(error)))
+        if (!(error instanceof ApiError && isTransientError(error))) {
           throw error;
+        }
       }
     }
     enqueueRequest(sendQueue, {

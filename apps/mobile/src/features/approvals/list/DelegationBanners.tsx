@@ -18,13 +18,14 @@ export function DelegationBanners(): ReactNode {
         date: formatDate(endDate)
       })
     );
-  if (granted?.isActive)
+  if (granted?.isActive) {
     messages.push(
       t("approvals.deputy.grantedBanner", {
         name: granted.deputy.name,
         date: formatDate(granted.endDate)
       })
     );
+  }
   if (messages.length === 0) return null;
   return <Banner isInset icon={UserCheck} message={messages.join("\n")} />;
 }

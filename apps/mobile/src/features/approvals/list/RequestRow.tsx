@@ -40,9 +40,11 @@ export function RequestRow({ entry, tab }: RequestRowProps): ReactNode {
       ];
 
   function openRequest(): void {
-    if (status === "draft")
+    if (status === "draft") {
       navigation.navigate("RequestForm", buildFormParams(entry));
-    else navigation.navigate("RequestDetail", { requestId: entry.id });
+    } else {
+      navigation.navigate("RequestDetail", { requestId: entry.id });
+    }
   }
 
   return (

@@ -17,8 +17,9 @@ import { useLocalizer, type Localizer } from "../types/request-type-view";
 
 function describeApprover(step: ChainStep, { t }: Localizer): string {
   if (step.approver) return step.approver.name;
-  if (step.headOfUnitName)
+  if (step.headOfUnitName) {
     return t("approvals.chains.headOf", { unit: step.headOfUnitName });
+  }
   return t(`approvals.chains.sources.${getStepSource(step)}`);
 }
 

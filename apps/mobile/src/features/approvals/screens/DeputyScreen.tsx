@@ -106,10 +106,11 @@ function DeputyForm({ granted, received }: Delegations): ReactNode {
 export function DeputyScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery("getDelegations");
-  if (query.data)
+  if (query.data) {
     return (
       <DeputyForm key={JSON.stringify(query.data.granted)} {...query.data} />
     );
+  }
   return (
     <Screen isScrollable title={t("approvals.deputy.title")}>
       <QueryFallback query={query} />

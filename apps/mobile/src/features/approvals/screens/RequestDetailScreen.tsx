@@ -31,15 +31,19 @@ export function RequestDetailScreen({
 
   function renderFooter(request: ApprovalRequest): ReactNode {
     const step = getDecidableStep(request, userId);
-    if (step)
+    if (step) {
       return <DecisionBar key={step.id} request={request} step={step} />;
+    }
     if (request.applicantId !== userId) return null;
-    if (isRequestWithdrawable(request))
+    if (isRequestWithdrawable(request)) {
       return <WithdrawButton requestId={request.id} />;
-    if (isRequestCancellable(request, new Date()))
+    }
+    if (isRequestCancellable(request, new Date())) {
       return <CancelButton requestId={request.id} />;
-    if (request.status !== "rejected" && request.status !== "withdrawn")
+    }
+    if (request.status !== "rejected" && request.status !== "withdrawn") {
       return null;
+    }
     return (
       <Button
         icon={Copy}

@@ -44,10 +44,11 @@ function DriveFileField({ form }: RequestFormProps): ReactNode {
     if (!item) return;
     setPickedItem(item);
     field.onChange(item.id);
-    if (!form.getValues("formData.title"))
+    if (!form.getValues("formData.title")) {
       form.setValue("formData.title", item.name.replace(/\.[^.]+$/, ""), {
         shouldValidate: true
       });
+    }
   }
 
   return (

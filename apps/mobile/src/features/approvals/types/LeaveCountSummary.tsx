@@ -24,8 +24,9 @@ export function LeaveCountSummary({
   count
 }: LeaveCountSummaryProps): ReactNode {
   const { t } = useTranslation();
-  if (count?.error)
+  if (count?.error) {
     return <Banner tone="warning" message={t(`errors.${count.error}`)} />;
+  }
 
   const currentYear = getLocalYear(ledger.today);
   const charges = count

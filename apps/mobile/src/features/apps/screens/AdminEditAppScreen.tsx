@@ -47,8 +47,9 @@ export function AdminEditAppScreen({
       confirmLabel: t("apps.credentials.rotateConfirm"),
       isDestructive: true
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await showSecret(await rotateSecret.mutateAsync({ params }));
+    }
   }
 
   async function confirmRemoval(): Promise<void> {

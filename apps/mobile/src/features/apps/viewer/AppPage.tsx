@@ -27,9 +27,10 @@ export function AppPage({
   const showBlockedLinkToast = useBlockedLinkToast();
   const [loadState, setLoadState] = useState<LoadState>("loading");
 
-  if (handoff.error)
+  if (handoff.error) {
     return <ErrorState error={handoff.error} onRetry={onRetry} />;
-  if (loadState === "failed")
+  }
+  if (loadState === "failed") {
     return (
       <EmptyState
         tone="danger"
@@ -38,6 +39,7 @@ export function AppPage({
         action={{ label: t("common.retry"), onPress: onRetry }}
       />
     );
+  }
   return (
     <>
       {handoff.data && (

@@ -79,7 +79,7 @@ export function LocationStatus({
       </>
     );
   }
-  if (isLocating || !fix)
+  if (isLocating || !fix) {
     return (
       <Banner
         icon={Locate}
@@ -87,6 +87,7 @@ export function LocationStatus({
         style={styles.pending}
       />
     );
+  }
   return (
     <>
       <Banner

@@ -48,11 +48,12 @@ function RuleForm({ unitId, settings }: SettingFormProps): ReactNode {
     },
     onSubmit: async body => {
       // Without a calendar the shift would be in UTC. One in a lower unit would hide holidays set above it later.
-      if (!calendarUnit)
+      if (!calendarUnit) {
         await setCalendar.mutateAsync({
           params: { id: adminUnitId },
           body: calendar
         });
+      }
       await setRule.mutateAsync({ params: { id: unitId }, body });
       showToast(t("attendance.settings.saved"));
       navigation.goBack();

@@ -46,12 +46,14 @@ export function AttendanceScreen({
       : 0;
 
   function openReport(): void {
-    if (reportActions.length === 1) reportActions[0]?.onPress();
-    else
+    if (reportActions.length === 1) {
+      reportActions[0]?.onPress();
+    } else {
       showActionSheet({
         title: t("attendance.report.chooseUnit"),
         actions: reportActions
       });
+    }
   }
 
   return (

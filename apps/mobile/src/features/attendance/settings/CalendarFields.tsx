@@ -91,8 +91,9 @@ export function DateExceptionsField({
   };
 
   function toggleDate(date: string): void {
-    if (date < today)
+    if (date < today) {
       return showToast(t("attendance.calendar.pastDate"), { tone: "info" });
+    }
     const isWorked = !isWorkingDay(calendar, date);
     const isWorkingWeekday = weekdays.includes(getLocalWeekday(date));
     holidays.field.onChange(
@@ -139,18 +140,20 @@ function DayMark({ calendar, date }: DayMarkProps): ReactNode {
     maxFontSizeMultiplier: COMPACT_FONT_SCALE,
     numberOfLines: 1
   };
-  if (calendar.holidays.includes(date))
+  if (calendar.holidays.includes(date)) {
     return (
       <Text variant="label" color="danger" {...textProps}>
         {t("attendance.calendar.holidayMark")}
       </Text>
     );
-  if (calendar.extraWorkdays.includes(date))
+  }
+  if (calendar.extraWorkdays.includes(date)) {
     return (
       <Text variant="label" color="accent" {...textProps}>
         {t("attendance.calendar.extraWorkdayMark")}
       </Text>
     );
+  }
   if (isWorkingDay(calendar, date)) return null;
   return (
     <Text variant="footnote" color="textSecondary" {...textProps}>
@@ -165,8 +168,9 @@ function describeDay(
   date: string
 ): string {
   if (calendar.holidays.includes(date)) return t("attendance.holiday");
-  if (calendar.extraWorkdays.includes(date))
+  if (calendar.extraWorkdays.includes(date)) {
     return t("attendance.calendar.extraWorkday");
+  }
   return t(
     isWorkingDay(calendar, date)
       ? "attendance.calendar.workingDay"

@@ -48,7 +48,7 @@ export function SettingLoader({
     { params: { id: unitId } },
     { isPersisted: false }
   );
-  if (query.data && query.isFetchedAfterMount)
+  if (query.data && query.isFetchedAfterMount) {
     return (
       <Form
         key={getSourceUnit(query.data, kind)?.id}
@@ -56,6 +56,7 @@ export function SettingLoader({
         settings={query.data}
       />
     );
+  }
   return (
     <Screen title={t(`attendance.${kind}.title`)}>
       <QueryFallback query={query} />
@@ -98,8 +99,9 @@ export function SettingFormScreen({
       confirmLabel: t("common.remove"),
       isDestructive: true
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await removeSetting.mutateAsync({ params: { id: unitId } });
+    }
   }
 
   return (

@@ -39,7 +39,7 @@ function TimeZonePanel({ value, onSelect }: TimeZonePanelProps): ReactNode {
           formatTimeZone(timeZone).toLowerCase().includes(term)
         )
       : [...new Set([value, device.getTimeZoneId(), "UTC"])];
-    if (matches.length === 0)
+    if (matches.length === 0) {
       return (
         <EmptyState
           icon={Globe}
@@ -50,6 +50,7 @@ function TimeZonePanel({ value, onSelect }: TimeZonePanelProps): ReactNode {
           }}
         />
       );
+    }
     return matches
       .slice(0, MAX_MATCH_COUNT)
       .map(timeZone => (

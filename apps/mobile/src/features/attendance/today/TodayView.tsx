@@ -103,7 +103,7 @@ export function TodayView({ today, clockSkewMs }: TodayViewProps): ReactNode {
     onPress: () => navigation.navigate("AttendanceRule", { unitId })
   };
 
-  if (!today.rule)
+  if (!today.rule) {
     return (
       <EmptyState
         icon={ClockCheck}
@@ -111,6 +111,7 @@ export function TodayView({ today, clockSkewMs }: TodayViewProps): ReactNode {
         action={role === "admin" ? setRuleAction : undefined}
       />
     );
+  }
   return (
     <>
       <PunchCard today={today} clockSkewMs={clockSkewMs} rule={today.rule} />

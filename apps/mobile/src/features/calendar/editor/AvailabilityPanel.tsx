@@ -28,7 +28,7 @@ export function AvailabilityPanel({ form }: { form: EventForm }): ReactNode {
   });
 
   if (!canCheck) return null;
-  if (query.error)
+  if (query.error) {
     return (
       <Banner
         tone="warning"
@@ -36,6 +36,7 @@ export function AvailabilityPanel({ form }: { form: EventForm }): ReactNode {
         action={{ label: t("common.retry"), onPress: () => query.refetch() }}
       />
     );
+  }
   if (!query.data) return <Spinner />;
   return (
     <>
@@ -64,10 +65,11 @@ function AvailabilitySummary({
   const { t } = useTranslation();
   const { describeSpan } = useEventText();
   const count = people.filter(person => person.hasConflict).length;
-  if (count === 0)
+  if (count === 0) {
     return (
       <Banner tone="success" message={t("calendar.availability.allFree")} />
     );
+  }
   return (
     <>
       <Banner

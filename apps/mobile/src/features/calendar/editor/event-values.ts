@@ -19,8 +19,9 @@ export type EventPreset = Partial<
 /** The next half hour today, or the morning of any other `date`. */
 export function getDefaultStart(date?: string): Date {
   const now = new Date();
-  if (date && date !== toLocalDate(now))
+  if (date && date !== toLocalDate(now)) {
     return parseISO(`${date}T${DEFAULT_START_TIME}`);
+  }
   return roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: "ceil" });
 }
 

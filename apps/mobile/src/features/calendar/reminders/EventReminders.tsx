@@ -56,10 +56,11 @@ export function EventReminders(): null {
   useEffect(
     () => () => {
       // Android also unmounts the app when its activity closes, and reminders must outlive that.
-      if (sessionManager.store.getState().status === "signedOut")
+      if (sessionManager.store.getState().status === "signedOut") {
         scheduler
           .setReminders([])
           .catch(error => crashReporter.reportError(error));
+      }
     },
     [scheduler, sessionManager, crashReporter]
   );

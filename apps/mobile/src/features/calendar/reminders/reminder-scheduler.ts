@@ -61,8 +61,9 @@ export class ReminderScheduler {
       if (showAt <= now) continue;
       const { id } = notification;
       const content = JSON.stringify(notification);
-      if (!scheduledIds.includes(id) || this.contentById.get(id) !== content)
+      if (!scheduledIds.includes(id) || this.contentById.get(id) !== content) {
         await this.notifications.scheduleNotification(notification, showAt);
+      }
       contentById.set(id, content);
     }
     this.contentById = contentById;

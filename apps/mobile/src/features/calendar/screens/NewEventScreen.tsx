@@ -26,12 +26,13 @@ export function NewEventScreen({
     const event = await createEvent.mutateAsync({ body: values });
     // If an earlier attempt was saved but its response was lost, the event lacks what the user has changed since.
     const changes = getEventChanges(values, event);
-    if (Object.keys(changes).length > 0)
+    if (Object.keys(changes).length > 0) {
       await updateEvent.mutateAsync({
         params: { id: event.id },
         query: {},
         body: changes
       });
+    }
     showSavedToast(values);
     navigation.goBack();
   }

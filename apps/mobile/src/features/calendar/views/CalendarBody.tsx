@@ -49,7 +49,7 @@ export function CalendarBody({
     describeDay: (date: string) => describeDay(t, getDay(date))
   };
 
-  if (view === "month")
+  if (view === "month") {
     return (
       <ScrollView refreshControl={refreshControl}>
         <View style={styles.days}>
@@ -63,6 +63,7 @@ export function CalendarBody({
         </QueryView>
       </ScrollView>
     );
+  }
 
   const weekDates = listDatesOfWeek(selectedDate);
   const days = (view === "week" ? weekDates : [selectedDate]).map(getDay);

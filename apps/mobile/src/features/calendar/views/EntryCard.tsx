@@ -65,8 +65,9 @@ export function EntryCard({
     });
   }
 
-  if (!hasEventDetails(entry))
+  if (!hasEventDetails(entry)) {
     return <View accessible role="group" {...frameProps} />;
+  }
   return <Touchable onPress={() => openEvent(entry)} {...frameProps} />;
 }
 

@@ -21,8 +21,9 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
     .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
+      if (isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
         onSwipe(-Math.sign(translationX));
+      }
     });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

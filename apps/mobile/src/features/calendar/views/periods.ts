@@ -36,10 +36,11 @@ export function shiftDate(
   view: CalendarView,
   periodCount: number
 ): string {
-  if (view === "month")
+  if (view === "month") {
     return getMonthlyDate(
       addLocalMonths(getLocalMonth(date), periodCount),
       getMonthDay(date)
     );
+  }
   return addLocalDays(date, periodCount * (view === "week" ? daysInWeek : 1));
 }

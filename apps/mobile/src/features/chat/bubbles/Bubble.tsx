@@ -62,13 +62,16 @@ function NonTextContent(props: BubbleProps): ReactNode {
   const { message, onLongPress } = props;
   const styles = useStyles();
   const attachment = getMessageAttachment(message);
-  if (message.cardUserId)
+  if (message.cardUserId) {
     return <CardContent {...props} userId={message.cardUserId} />;
+  }
   if (!attachment) return null;
-  if (isPictureOrVideo(message))
+  if (isPictureOrVideo(message)) {
     return <PictureContent {...props} attachment={attachment} />;
-  if (message.kind !== "voice")
+  }
+  if (message.kind !== "voice") {
     return <FileContent {...props} attachment={attachment} />;
+  }
   return (
     <View style={styles.voice}>
       <VoiceClipPlayer

@@ -76,11 +76,12 @@ function DeliveryIcon({
 }: DeliveryIconProps): ReactNode {
   const { t } = useTranslation();
   const iconProps = { size: ICON_SIZE, color };
-  if (message.state === "queued")
+  if (message.state === "queued") {
     return (
       <Icon icon={Clock} label={t("common.queue.waiting")} {...iconProps} />
     );
-  if (message.state === "failed")
+  }
+  if (message.state === "failed") {
     return (
       <Icon
         icon={CircleAlert}
@@ -88,6 +89,7 @@ function DeliveryIcon({
         {...iconProps}
       />
     );
+  }
   const isRead =
     message.recipientCount > 0 && countUnreadRecipients(message) === 0;
   return (

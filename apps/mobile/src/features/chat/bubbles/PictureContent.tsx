@@ -50,8 +50,9 @@ export function PictureContent({
 
   function openViewer(): void {
     Keyboard.dismiss();
-    if (isVideo)
+    if (isVideo) {
       return navigation.navigate("MediaPlayer", { file: attachment });
+    }
     const files = timeline.store
       .getState()
       .messages.filter(other => other.kind === "image")

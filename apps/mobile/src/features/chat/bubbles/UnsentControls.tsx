@@ -31,8 +31,9 @@ export function UnsentControls({
   message: ChatMessage;
 }): ReactNode {
   const attachment = getMessageAttachment(message);
-  if (message.failure)
+  if (message.failure) {
     return <FailurePanel messageId={message.id} failure={message.failure} />;
+  }
   if (!attachment || attachment.size < MIN_PROGRESS_BYTES) return null;
   return <UploadPanel messageId={message.id} attachment={attachment} />;
 }

@@ -37,8 +37,9 @@ function findMentions(body: string, name: string): SegmentMatch[] {
     let index = body.indexOf(text);
     index !== -1;
     index = body.indexOf(text, index + text.length)
-  )
+  ) {
     matches.push({ index, segment: { type: "mention", text } });
+  }
   return matches;
 }
 

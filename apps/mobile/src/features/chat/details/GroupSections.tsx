@@ -66,11 +66,12 @@ export function MembersCard({
       maxCount: remainingCapacity,
       excludedIds: members.map(({ id }) => id)
     });
-    if (selection)
+    if (selection) {
       await chat.addGroupMembers(
         group.id,
         selection.people.map(({ id }) => id)
       );
+    }
   }
 
   return (

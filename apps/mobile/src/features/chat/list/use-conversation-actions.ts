@@ -32,12 +32,13 @@ export function useConversationActions({
       onPress: () => chat.updateSettings(id, { isMuted: !isMuted })
     }
   ];
-  if (unreadCount > 0)
+  if (unreadCount > 0) {
     actions.push({
       label: t("chatScreens.list.clearBadge"),
       icon: CheckCheck,
       tone: "info",
       onPress: () => chat.updateSettings(id, { badgeClearedSeq: lastSeq })
     });
+  }
   return actions;
 }

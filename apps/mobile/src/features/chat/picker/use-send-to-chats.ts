@@ -20,9 +20,11 @@ export function useSendToChats(): (
     });
     if (ids.length === 0) return false;
     for (const id of ids) await enqueueMessage(id);
-    if (realtime.isReady)
+    if (realtime.isReady) {
       showToast(t("chatScreens.picker.sending", { count: ids.length }));
-    else showToast(t("chatScreens.picker.queued"), { tone: "info" });
+    } else {
+      showToast(t("chatScreens.picker.queued"), { tone: "info" });
+    }
     return true;
   };
 }

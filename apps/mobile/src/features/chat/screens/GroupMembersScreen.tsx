@@ -16,12 +16,13 @@ export function GroupMembersScreen({
   const [searchText, setSearchText] = useState("");
   const group = useConversation(conversationId);
   const query = useConversationMembers(conversationId);
-  if (!group)
+  if (!group) {
     return (
       <Screen title={t("chatScreens.details.members")}>
         <NotMemberState />
       </Screen>
     );
+  }
   return (
     <Screen
       title={t("chatScreens.memberCount", { count: group.memberCount })}

@@ -37,7 +37,7 @@ export function useSendActions(
     inputRef.current?.focus();
   }
 
-  if (state === "failed")
+  if (state === "failed") {
     return [
       {
         label: t("chatScreens.unsent.resend"),
@@ -45,7 +45,8 @@ export function useSendActions(
         onPress: () => sendQueue.resendItem(id)
       }
     ];
-  if (state === "queued")
+  }
+  if (state === "queued") {
     return [
       {
         label: t("common.retry"),
@@ -53,6 +54,7 @@ export function useSendActions(
         onPress: () => sendQueue.skipBackoff()
       }
     ];
+  }
   return [
     canReply && {
       label: t("chatScreens.actions.reply"),
@@ -106,14 +108,16 @@ export function useRemovalAction(message: ChatMessage): SheetAction | null {
   const { t } = useTranslation();
   const { chat, realtime, userId } = useSession();
   const discardItem = useDiscardQueuedItem();
-  if (message.state !== "sent")
+  if (message.state !== "sent") {
     return {
       label: t("common.discard"),
       icon: Trash,
       onPress: () => discardItem(message.id)
     };
-  if (!isMessageRecallable(message, userId, realtime.getServerTime()))
+  }
+  if (!isMessageRecallable(message, userId, realtime.getServerTime())) {
     return null;
+  }
   return {
     label: t("chatScreens.actions.recall"),
     icon: Undo2,

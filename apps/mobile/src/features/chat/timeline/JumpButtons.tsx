@@ -41,8 +41,9 @@ export function JumpButtons(): ReactNode {
   /** Skipped messages leave the badge unless one mentions the user. Their senders still see them as unread. */
   async function skipToLatestMessage(): Promise<void> {
     controller.showLatestMessage();
-    if (unreadCount > 0 && firstMentionSeq === null && realtime.isReady)
+    if (unreadCount > 0 && firstMentionSeq === null && realtime.isReady) {
       await chat.updateSettings(conversationId, { badgeClearedSeq: lastSeq });
+    }
   }
 
   return (

@@ -24,7 +24,7 @@ export function PagingRow({
     state => state.failedLoad?.kind === direction
   );
 
-  if (hasMore && hasFailed)
+  if (hasMore && hasFailed) {
     return (
       <Touchable
         feedback="scale"
@@ -36,6 +36,7 @@ export function PagingRow({
         <NoticeLine text={t("chatScreens.timeline.pageFailed")} />
       </Touchable>
     );
+  }
   return <View style={styles.row}>{hasMore && <Spinner />}</View>;
 }
 

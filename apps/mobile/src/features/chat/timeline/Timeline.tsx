@@ -91,13 +91,14 @@ export function EmptyTimeline(): ReactNode {
   const { t } = useTranslation();
   const { timeline } = useChatScreen().controller;
   const { hasOlder, failedLoad } = useStore(timeline.store);
-  if (failedLoad)
+  if (failedLoad) {
     return (
       <ErrorState
         error={failedLoad.error}
         onRetry={() => timeline.loadOlderPage()}
       />
     );
+  }
   return hasOlder ? (
     <Spinner style={styles.fill} />
   ) : (

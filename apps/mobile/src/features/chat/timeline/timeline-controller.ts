@@ -70,14 +70,18 @@ export class TimelineController {
     if (this.timeline.store.getState().hasNewer) {
       this.timeline.jumpToLatestMessage();
       this.remountList(null);
-    } else if (list) list.scrollToEnd({ animated: false });
-    else this.remountList(null);
+    } else if (list) {
+      list.scrollToEnd({ animated: false });
+    } else {
+      this.remountList(null);
+    }
   }
 
   /** FlashList stops following its end when its height drops by more than AUTOSCROLL_DISTANCE at once, as under a keyboard. */
   handleListResize(height: number): void {
-    if (height < this.listHeight && this.store.getState().isAtEnd)
+    if (height < this.listHeight && this.store.getState().isAtEnd) {
       this.listRef.current?.scrollToEnd({ animated: false });
+    }
     this.listHeight = height;
   }
 
@@ -102,8 +106,9 @@ export class TimelineController {
   private prefetchPage({ distanceToStart, distanceToEnd }: Viewport): void {
     const { hasNewer, failedLoad } = this.timeline.store.getState();
     if (hasNewer && distanceToEnd <= distanceToStart) {
-      if (distanceToEnd < PREFETCH_DISTANCE && failedLoad?.kind !== "newer")
+      if (distanceToEnd < PREFETCH_DISTANCE && failedLoad?.kind !== "newer") {
         void this.timeline.loadNewerPage();
+      }
     } else if (
       distanceToStart < PREFETCH_DISTANCE &&
       failedLoad?.kind !== "older"
@@ -123,9 +128,11 @@ export class TimelineController {
     }
     const list = this.listRef.current;
     const index = findRowIndex(list?.props.data ?? [], message.seq);
-    if (list && index !== undefined && previousMessages.includes(message))
+    if (list && index !== undefined && previousMessages.includes(message)) {
       void list.scrollToIndex({ index, viewPosition: 0.3, animated: false });
-    else this.remountList(message.seq);
+    } else {
+      this.remountList(message.seq);
+    }
     return message;
   }
 

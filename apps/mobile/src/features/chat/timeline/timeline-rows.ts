@@ -45,10 +45,14 @@ export function buildTimelineRows(
   return messages.flatMap((message, index) => {
     const previous = messages[index - 1];
     const rows: TimelineRow[] = [];
-    if (previous ? !isSameDay(previous.sentAt, message.sentAt) : hasLeadingDate)
+    if (
+      previous ? !isSameDay(previous.sentAt, message.sentAt) : hasLeadingDate
+    ) {
       rows.push({ key: `date/${message.id}`, type: "date", message });
-    if (message.seq === unreadDividerSeq)
+    }
+    if (message.seq === unreadDividerSeq) {
       rows.push({ key: "unread", type: "unread", message });
+    }
     const isRunStart =
       !previous || rows.length > 0 || !continuesRun(previous, message);
     rows.push(getMessageRow(message, isRunStart));

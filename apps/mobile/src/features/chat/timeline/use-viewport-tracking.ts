@@ -14,8 +14,9 @@ export function usePublishVisibility(conversationId: string): void {
     if (!isVisible) return;
     visibility.setState({ visibleConversationId: conversationId });
     return () => {
-      if (visibility.getState().visibleConversationId === conversationId)
+      if (visibility.getState().visibleConversationId === conversationId) {
         visibility.setState({ visibleConversationId: null });
+      }
     };
   }, [visibility, conversationId, isVisible]);
 }

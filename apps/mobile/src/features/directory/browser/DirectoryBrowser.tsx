@@ -34,13 +34,14 @@ export function DirectoryBrowser({
   const rootUnitId =
     options.withinUnitId ?? tree.listChildren(null)[0]?.id ?? "";
   const rootUnit = tree.findUnit(rootUnitId);
-  if (!rootUnit)
+  if (!rootUnit) {
     return (
       <ErrorState
         error={createNotFoundError("Unit", rootUnitId)}
         onRetry={treeQuery.refetch}
       />
     );
+  }
   return (
     <LoadedBrowser
       options={options}
@@ -81,8 +82,9 @@ function LoadedBrowser({
       name,
       location: { type: "unit", unitId: id }
     }));
-  if (location.type === "contacts")
+  if (location.type === "contacts") {
     breadcrumbs.push({ name: t("directory.myContacts"), location });
+  }
   const parentLocation = breadcrumbs.at(-2)?.location;
 
   function openLocation(newLocation: BrowserLocation): void {

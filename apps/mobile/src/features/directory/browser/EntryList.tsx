@@ -39,18 +39,22 @@ export function EntryList({
     id: unit.id,
     unit
   }));
-  for (const user of peopleQuery.data?.items ?? [])
+  for (const user of peopleQuery.data?.items ?? []) {
     entries.push({ type: "person", id: user.id, user });
-  if (options.renderPerson && !peopleQuery.data)
+  }
+  if (options.renderPerson && !peopleQuery.data) {
     entries.push({ type: "peopleStatus", id: "peopleStatus" });
+  }
 
   function renderEntry(entry: Entry): ReactElement | null {
-    if (entry.type === "peopleStatus")
+    if (entry.type === "peopleStatus") {
       return <QueryFallback query={peopleQuery} />;
-    if (entry.type === "person")
+    }
+    if (entry.type === "person") {
       return (
         options.renderPerson?.(entry.user, describePerson(entry.user)) ?? null
       );
+    }
     const canOpen =
       options.renderPerson !== undefined ||
       tree.listChildren(entry.id).length > 0;

@@ -45,8 +45,9 @@ function useChoiceProps(
   const tree = useUnitTree().data;
 
   function isExcluded(item: SelectableItem): boolean {
-    if ("status" in item)
+    if ("status" in item) {
       return item.status === "disabled" || excludedIds.includes(item.id);
+    }
     return (
       tree?.getPath(item.id).some(({ id }) => excludedIds.includes(id)) ?? false
     );
@@ -55,12 +56,13 @@ function useChoiceProps(
   return item => {
     const isChecked = selection.isSelected(item.id);
     const isDisabled = isExcluded(item) && !isChecked;
-    if (!isMultiple)
+    if (!isMultiple) {
       return {
         isDisabled,
         hasChevron: false,
         onPress: () => onConfirm(groupByKind([item]))
       };
+    }
     return {
       isDisabled,
       hasChevron: false,
@@ -116,7 +118,7 @@ export function DirectoryPicker({
   }
 
   function renderUnitHeader(unit: DirectoryUnit): ReactNode {
-    if (kind !== "people")
+    if (kind !== "people") {
       return (
         <>
           <UnitRow unit={unit} {...getChoiceProps(unit)} />
@@ -125,6 +127,7 @@ export function DirectoryPicker({
           )}
         </>
       );
+    }
     if (!isMultiple || unit.memberCount === 0) return null;
     return (
       <Button

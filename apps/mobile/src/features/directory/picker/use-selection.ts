@@ -59,9 +59,11 @@ export function useSelection({
       ...store.getState(),
       ...candidates.filter(({ id }) => !isSelected(id))
     ];
-    if (newItems.length <= maxCount) store.setState(newItems, true);
-    else
+    if (newItems.length <= maxCount) {
+      store.setState(newItems, true);
+    } else {
       showToast(t("errors.too_many", { limit: maxCount }), { tone: "danger" });
+    }
   }
 
   async function addUnitMembers(withinUnitId: string): Promise<void> {

@@ -25,7 +25,7 @@ function ItemStatus({ item }: { item: DriveItem }): ReactNode {
     useSession().driveUploads.instantStore,
     state => state[item.id]
   );
-  if (isInstant)
+  if (isInstant) {
     return (
       <StatusPill
         tone="success"
@@ -33,6 +33,7 @@ function ItemStatus({ item }: { item: DriveItem }): ReactNode {
         label={t("drive.uploads.instant")}
       />
     );
+  }
   if (!item.hasOwnPermissions) return null;
   return (
     <Icon

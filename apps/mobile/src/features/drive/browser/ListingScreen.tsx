@@ -31,12 +31,13 @@ function ListingContent({ listing }: { listing: Listing }): ReactNode {
     upload => upload.payload.target.parentId === folder?.id
   );
 
-  if (listing.kind === "spaces")
+  if (listing.kind === "spaces") {
     return (
       <SpaceList
         onOpen={({ id }) => navigation.push("DriveFolder", { folderId: id })}
       />
     );
+  }
   if (listing.kind === "shared") {
     const action = {
       label: t("drive.actions.findFile"),

@@ -44,7 +44,8 @@ export function useListing({ tab, folderId }: DriveLocation): Listing {
   if (shownTab === "department") return { kind: "spaces" };
   if (shownTab === "shared") return { kind: "shared", query: sharedQuery };
   // Until the personal space is known, its query supplies the loading and error states.
-  if (!id)
+  if (!id) {
     return { kind: "folder", query: { ...spacesQuery, data: undefined } };
+  }
   return { kind: "folder", query: childrenQuery, folder: folderQuery.data };
 }

@@ -51,8 +51,9 @@ export function useDriveFilePicker(): (
     maxBytes: number
   ): string | undefined {
     if (!file.permissions.download) return t("drive.picker.viewOnly");
-    if (file.size > maxBytes)
+    if (file.size > maxBytes) {
       return t("drive.picker.tooLarge", { limit: formatFileSize(maxBytes) });
+    }
     return undefined;
   }
 

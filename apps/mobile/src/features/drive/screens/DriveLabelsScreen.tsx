@@ -42,10 +42,11 @@ function AttributeRows({
   const valuesByName = new Map(
     item.categories.map(({ name, values }) => [name, values])
   );
-  for (const [name, value] of Object.entries(item.attributes))
+  for (const [name, value] of Object.entries(item.attributes)) {
     valuesByName.set(name, [
       ...new Set([...(valuesByName.get(name) ?? []), value])
     ]);
+  }
 
   function showValues(name: string, values: string[]): void {
     const { [name]: _previousValue, ...otherAttributes } = attributes;

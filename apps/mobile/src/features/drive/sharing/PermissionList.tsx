@@ -26,10 +26,11 @@ export function PermissionList({ item }: { item: DriveItem }): ReactNode {
     !(item.spaceType === "personal" && item.parentId === item.spaceId);
 
   function getManagersTitle(): string {
-    if (item.spaceType === "personal")
+    if (item.spaceType === "personal") {
       return t(
         item.isSpaceManager ? "drive.sharing.you" : "drive.sharing.owner"
       );
+    }
     return t(
       item.parentId === null ? "drive.sharing.admins" : "drive.sharing.managers"
     );

@@ -29,14 +29,16 @@ export function DriveUploadRow({
   const progress = useStore(driveUploads.progressStore, state => state[id]);
 
   function renderStatus(): ReactNode {
-    if (upload.failure)
+    if (upload.failure) {
       return (
         <Text variant="caption" color="danger">
           {translateFailure(t, upload.failure)}
         </Text>
       );
-    if (!progress)
+    }
+    if (!progress) {
       return t(isOnline ? "drive.uploads.waiting" : "files.uploadWaiting");
+    }
     const percent = Math.floor(progress.fraction * 100);
     return progress.phase === "hashing"
       ? t("drive.uploads.hashing", { percent })

@@ -26,8 +26,9 @@ export function useDraftUpload(file: FormFile): DraftUpload {
     if (isLocal && isOnline) startUpload();
   }, [file.id, isLocal, isOnline]);
 
-  if (!isLocal || state?.status === "uploaded")
+  if (!isLocal || state?.status === "uploaded") {
     return { state: { status: "uploaded" }, retryUpload };
+  }
   if (!isOnline) return { state: { status: "waiting" }, retryUpload };
   return { state: state ?? { status: "uploading", progress: 0 }, retryUpload };
 }

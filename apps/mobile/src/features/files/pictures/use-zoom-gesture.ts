@@ -89,13 +89,16 @@ export function useZoomGesture(
       translateY.set(clamp(translateY.get() + changeY, -y, y));
     })
     .onEnd(({ translationX, velocityX, velocityY }) => {
-      if (isSwipe.get() && Math.abs(translationX) > MIN_SWIPE_DISTANCE)
+      if (isSwipe.get() && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
+      }
       const { x, y } = getPanLimits(scale.get());
-      if (x > 0)
+      if (x > 0) {
         translateX.set(withDecay({ velocity: velocityX, clamp: [-x, x] }));
-      if (y > 0)
+      }
+      if (y > 0) {
         translateY.set(withDecay({ velocity: velocityY, clamp: [-y, y] }));
+      }
     });
 
   return {

@@ -85,7 +85,7 @@ export function PageViewer({
     setHtml(buildHtml());
   }
 
-  if (html === null)
+  if (html === null) {
     return (
       <EmptyState
         tone="danger"
@@ -94,6 +94,7 @@ export function PageViewer({
         action={{ label: t("common.retry"), onPress: reloadViewer }}
       />
     );
+  }
   return (
     <>
       <WebView

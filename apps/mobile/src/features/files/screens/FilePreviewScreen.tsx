@@ -72,16 +72,21 @@ export function FilePreviewScreen({
   }
 
   function renderContent(): ReactNode {
-    if (!isPreviewable(file.name))
+    if (!isPreviewable(file.name)) {
       return renderNoPreview(t("errors.preview_unsupported"));
-    if (upload.status === "waiting")
+    }
+    if (upload.status === "waiting") {
       return renderNoPreview(t("files.previewOffline"));
-    if (upload.status === "failed")
+    }
+    if (upload.status === "failed") {
       return <ErrorState error={upload.error} onRetry={retryUpload} />;
-    if (error?.status === NO_PREVIEW_STATUS)
+    }
+    if (error?.status === NO_PREVIEW_STATUS) {
       return renderNoPreview(translateError(t, error));
-    if (!preview && error)
+    }
+    if (!preview && error) {
       return <ErrorState error={error} onRetry={refetch} />;
+    }
     if (!preview) return <LoadingState message={t("files.preparingPreview")} />;
     return (
       <>

@@ -25,7 +25,7 @@ function Player({ file }: { file: FormFile }): ReactNode {
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <LoadingState message={t("files.downloading")} />;
-  if (isUnplayable)
+  if (isUnplayable) {
     return (
       <EmptyState
         tone="neutral"
@@ -37,6 +37,7 @@ function Player({ file }: { file: FormFile }): ReactNode {
         }}
       />
     );
+  }
   return (
     <>
       <VideoPlayer

@@ -26,8 +26,9 @@ function Picture({ file, ...handlers }: PictureProps): ReactNode {
   const thumbnail = useCachedFile(file, "large");
   const uri = original.data?.uri ?? thumbnail.data?.uri;
   if (uri) return <ZoomablePicture uri={uri} label={file.name} {...handlers} />;
-  if (original.error)
+  if (original.error) {
     return <ErrorState error={original.error} onRetry={original.refetch} />;
+  }
   return <LoadingState message={t("files.downloading")} />;
 }
 

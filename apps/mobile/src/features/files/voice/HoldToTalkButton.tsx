@@ -40,10 +40,11 @@ export function HoldToTalkButton({
   }
 
   function handleTouchMove({ nativeEvent }: GestureResponderEvent): void {
-    if (recorder.store.getState().phase === "held")
+    if (recorder.store.getState().phase === "held") {
       recorder.setCancelling(
         touchStartRef.current.pageX - nativeEvent.pageX > CANCEL_DISTANCE
       );
+    }
   }
 
   function handleTouchEnd({ nativeEvent }: GestureResponderEvent): void {
@@ -51,10 +52,13 @@ export function HoldToTalkButton({
     const isFirstTap =
       recorder.store.getState().phase === "held" &&
       nativeEvent.timestamp - timestamp < MAX_TAP_DURATION_MS;
-    if (pageX - nativeEvent.pageX > CANCEL_DISTANCE)
+    if (pageX - nativeEvent.pageX > CANCEL_DISTANCE) {
       recorder.discardRecording();
-    else if (isFirstTap) recorder.continueHandsFree();
-    else recorder.finishRecording();
+    } else if (isFirstTap) {
+      recorder.continueHandsFree();
+    } else {
+      recorder.finishRecording();
+    }
   }
 
   function toggleRecording(): void {

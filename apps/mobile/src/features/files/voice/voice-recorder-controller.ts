@@ -69,8 +69,9 @@ export class VoiceRecorderController {
   }
 
   continueHandsFree(): void {
-    if (this.store.getState().phase === "held")
+    if (this.store.getState().phase === "held") {
       this.store.setState({ phase: "handsFree", isCancelling: false });
+    }
   }
 
   setCancelling(isCancelling: boolean): void {

@@ -142,8 +142,9 @@ export class LocalDraftStore {
 
   /** Deletes the local record, unless it has changed since `snapshot` was read. */
   deleteSyncedDraft(snapshot: LocalDraft): void {
-    if (this.isCurrent(snapshot))
+    if (this.isCurrent(snapshot)) {
       this.draftStore.deleteDraft(getDraftKey(snapshot));
+    }
   }
 
   /** A snapshot may predate a queued save. If no record is stored, the snapshot is the latest state. */

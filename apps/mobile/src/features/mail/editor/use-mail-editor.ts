@@ -75,8 +75,9 @@ function useFailureDisplay(
   const { t } = useTranslation();
   useEffect(() => {
     const names = FIELD_NAMES.filter(name => failure?.fields?.[name]);
-    for (const name of names)
+    for (const name of names) {
       setError(name, { message: failure?.fields?.[name] });
+    }
     return () => names.forEach(name => clearErrors(name));
   }, [failure, setError, clearErrors]);
 

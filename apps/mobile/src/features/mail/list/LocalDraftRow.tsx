@@ -78,7 +78,7 @@ function useQueuedMailActions(
 function DraftStatus({ draft }: DraftProps): ReactNode {
   const { t } = useTranslation();
   const queueItem = useQueueItem(draft);
-  if (draft.failure)
+  if (draft.failure) {
     return (
       <StatusPill
         tone="danger"
@@ -86,6 +86,7 @@ function DraftStatus({ draft }: DraftProps): ReactNode {
         label={t("common.queue.failed")}
       />
     );
+  }
   return (
     draft.status === "sending" &&
     queueItem && <QueueStatusPill item={queueItem} />

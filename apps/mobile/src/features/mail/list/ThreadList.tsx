@@ -52,16 +52,19 @@ export function ThreadList({ folder, empty }: ThreadListProps): ReactNode {
 function useThreadActions(thread: MailThreadSummary): SwipeAction[] {
   const { id, folder, mailIds, unreadIds } = thread;
   const actions = useMailActions();
-  if (folder === "trash")
+  if (folder === "trash") {
     return [
       actions.createRestoreAction(mailIds),
       actions.createDeleteAction(mailIds)
     ];
+  }
   const trashAction = actions.createTrashAction(mailIds);
-  if (unreadIds.length > 0)
+  if (unreadIds.length > 0) {
     return [actions.createMarkReadAction(unreadIds), trashAction];
-  if (folder === "inbox")
+  }
+  if (folder === "inbox") {
     return [actions.createMarkUnreadAction([id]), trashAction];
+  }
   return [trashAction];
 }
 

@@ -26,11 +26,12 @@ function useHeaderActions(thread: MailThread | undefined): HeaderAction[] {
   });
   if (!thread) return [];
   const { mail, mailIds, items } = thread;
-  if (mail.folder === "trash")
+  if (mail.folder === "trash") {
     return [
       actions.createRestoreAction(mailIds),
       actions.createDeleteAction(mailIds)
     ];
+  }
   const trashAction = actions.createTrashAction(mailIds);
   const receivedMail = [mail, ...items].find(
     ({ folder }) => folder === "inbox"

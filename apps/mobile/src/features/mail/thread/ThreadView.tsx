@@ -45,8 +45,9 @@ export function ThreadView({
   const expandedIds = [thread.mail.id, mails.at(-1)?.id];
 
   function scrollToStart({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!hasScrolledRef.current && layout.y > MIN_SCROLL_OFFSET)
+    if (!hasScrolledRef.current && layout.y > MIN_SCROLL_OFFSET) {
       scrollViewRef.current?.scrollTo({ y: layout.y, animated: false });
+    }
     hasScrolledRef.current = true;
   }
 

@@ -81,12 +81,14 @@ function DeviceRow({ device }: { device: DeviceSession }): ReactNode {
       confirmLabel: t("profile.signOut.action"),
       isDestructive: true
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await revokeSession.mutateAsync({ params: { id: device.id } });
+    }
   }
 
-  if (device.isCurrent)
+  if (device.isCurrent) {
     return <Row title={name} subtitle={signedInText} icon={Smartphone} />;
+  }
   return (
     <Row
       title={name}

@@ -48,7 +48,7 @@ export function GroupedResults({
       matches => matches.length === 0
     );
   if (hasNoMatches && query.isPlaceholderData) return <Skeleton />;
-  if (hasNoMatches)
+  if (hasNoMatches) {
     return (
       <EmptyState
         icon={SearchX}
@@ -56,6 +56,7 @@ export function GroupedResults({
         action={{ label: t("common.clearSearch"), onPress: onClear }}
       />
     );
+  }
 
   return (
     <ScrollView

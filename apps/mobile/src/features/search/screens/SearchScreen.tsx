@@ -32,10 +32,11 @@ export function SearchScreen({
 
   function renderContent(): ReactNode {
     if (q === "") return <RecentSearchList onSelect={setText} />;
-    if (scope === "all")
+    if (scope === "all") {
       return (
         <GroupedResults q={q} onSeeAll={setScope} onClear={() => setText("")} />
       );
+    }
     const ResultList = resultListsByKind[scope];
     return <ResultList q={q} onSearchEverywhere={showAllKinds} />;
   }

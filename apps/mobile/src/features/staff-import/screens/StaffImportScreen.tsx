@@ -33,7 +33,7 @@ export function StaffImportScreen(): ReactNode {
   }
 
   if (appliedResult) return <ImportSuccess result={appliedResult} />;
-  if (file)
+  if (file) {
     return (
       <ImportPreview
         key={file.id}
@@ -42,6 +42,7 @@ export function StaffImportScreen(): ReactNode {
         onApplied={setAppliedResult}
       />
     );
+  }
   return (
     <Screen
       isScrollable
