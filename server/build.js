@@ -8,6 +8,7 @@ await build({
   entryPoints: ["src/index.ts", "src/cli.ts", "src/document_worker.ts"],
   outdir: "dist",
   bundle: true,
+  splitting: true,
   platform: "node",
   format: "esm",
   target: "node20",

@@ -4,7 +4,7 @@ import http from "node:http";
 import https from "node:https";
 import type { AddressInfo } from "node:net";
 import type { Express } from "express";
-import { joinCluster } from "./cluster/join_cluster";
+import type { ClusterMembership } from "./cluster/join_cluster";
 import type { ServerContext } from "./context";
 import { DocumentConverter } from "./converter/document_converter";
 import { openDatabase } from "./db/database";
@@ -16,8 +16,8 @@ import { RateLimiter } from "./rate_limiter";
 import { createHttpApp } from "./routers/http/app";
 import { installMessageClasses } from "./routers/http/message_classes";
 import type { Settings } from "./settings";
+import type { BlobStore } from "./storage/blob_store";
 import { DiskBlobStore } from "./storage/disk_blob_store";
-import { openS3BlobStore } from "./storage/s3_blob_store";
 import { deleteStaleTemporaryFiles } from "./storage/temporary_files";
 import { SocketHub } from "./websocket/socket_hub";
 import { attachSocketServer } from "./websocket/socket_server";
@@ -84,6 +84,24 @@ function getListenerUrl(listener: http.Server): string {
   return `${protocol}://${family === "IPv6" ? `[${address}]` : address}:${port}`;
 }
 
+// The S3 and Redis clients are slow to load, so a single server does not import them.
+async function openBlobStore({
+  S3_URL,
+  DATA_DIR
+}: Settings): Promise<BlobStore> {
+  if (!S3_URL) return new DiskBlobStore(DATA_DIR);
+  const { openS3BlobStore } = await import("./storage/s3_blob_store");
+  return openS3BlobStore(S3_URL);
+}
+
+async function joinClusterIfConfigured(
+  context: ServerContext
+): Promise<ClusterMembership | null> {
+  if (!context.settings.REDIS_URL) return null;
+  const { joinCluster } = await import("./cluster/join_cluster");
+  return joinCluster(context, context.settings.REDIS_URL);
+}
+
 /** Migrates the database, starts the job workers and listens. */
 export async function createServer({
   jobHandlers = allJobHandlers,
@@ -96,17 +114,13 @@ export async function createServer({
   const context: ServerContext = {
     ...options,
     database: openDatabase(settings.DATABASE_URL),
-    blobStore: settings.S3_URL
-      ? await openS3BlobStore(settings.S3_URL)
-      : new DiskBlobStore(settings.DATA_DIR),
+    blobStore: await openBlobStore(settings),
     converter: new DocumentConverter(settings.LIBREOFFICE_PATH),
     jobs: new JobQueue(settings.DATABASE_URL, logger),
     hub: new SocketHub(),
     userRateLimiter: new RateLimiter(settings.RATE_LIMIT_PER_MINUTE)
   };
-  const cluster = settings.REDIS_URL
-    ? joinCluster(context, settings.REDIS_URL)
-    : null;
+  const cluster = await joinClusterIfConfigured(context);
   await context.jobs.start(context, jobHandlers);
 
   const listener = createListener(settings, createHttpApp(context));
