@@ -22,6 +22,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  // The default leaves one core idle, which doubles the duration on two cores.
+  maxWorkers: "100%",
   // The first test of a cold run also waits for Babel to compile lazily loaded modules.
   testTimeout: 180_000
 };

@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./support/chromium";
 
@@ -8,6 +9,8 @@ export default defineConfig({
   reporter: "list",
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
+  // Each worker's server opens up to 20 of PostgreSQL's default 100 connections.
+  workers: Math.min(availableParallelism(), 3),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
