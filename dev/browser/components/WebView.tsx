@@ -4,7 +4,6 @@ import {
   useImperativeHandle,
   useLayoutEffect,
   useRef,
-  useState,
   type IframeHTMLAttributes,
   type ReactNode
 } from "react";
@@ -53,7 +52,7 @@ function hasLoadFailed(frame: HTMLIFrameElement): boolean {
   return !timing || (timing as PerformanceResourceTiming).responseStatus >= 400;
 }
 
-/** An iframe cannot see where its page navigates, so `allowedOrigins` and back navigation apply on phones only. */
+/** An iframe cannot see where its page navigates, so the origin restriction and back navigation apply on phones only. */
 export function WebView({
   ref,
   source,
@@ -64,14 +63,12 @@ export function WebView({
   style = { flex: 1 }
 }: WebViewProps): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
-  const [reloadCount, setReloadCount] = useState(0);
-  const frameKey = `${reloadCount}:${"url" in source ? source.url : ""}`;
+  const frameKey = "url" in source ? source.url : "";
 
   useImperativeHandle(ref, () => ({
     postMessage: message =>
       frameRef.current?.contentWindow?.postMessage(message, "*"),
-    goBack: () => undefined,
-    reload: () => setReloadCount(count => count + 1)
+    goBack: () => undefined
   }));
 
   // A new frame's first same-origin page reuses its initial window, so the bridge precedes the page's scripts.

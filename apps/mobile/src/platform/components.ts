@@ -13,15 +13,13 @@ export interface WebViewHandle {
   /** The page receives `message` as the `data` of a "message" event on `window`. */
   postMessage(message: string): void;
   goBack(): void;
-  reload(): void;
 }
 
 export interface WebViewProps {
   ref?: Ref<WebViewHandle>;
+  /** The page may navigate only within the exact origin of `url`. */
   source: WebViewSource;
   accessibilityLabel: string;
-  /** Exact origins, such as "https://apps.example:8443", that the page may navigate to besides that of `source.url`. */
-  allowedOrigins?: readonly string[];
   /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
   onMessage?: (message: string) => void;
   onLoad?: () => void;

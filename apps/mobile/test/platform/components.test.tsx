@@ -17,7 +17,6 @@ describe("WebView", () => {
     render(
       <WebView
         source={{ url: "https://apps.example/start" }}
-        allowedOrigins={["https://login.example:8443"]}
         accessibilityLabel="App"
         {...props}
       />,
@@ -29,7 +28,7 @@ describe("WebView", () => {
   test.each([
     ["https://apps.example/next?page=2", true],
     ["HTTPS://APPS.EXAMPLE:443", true],
-    ["https://login.example:8443/", true],
+    ["https://apps.example:8443/", false],
     ["https://login.example/", false],
     ["http://apps.example/", false],
     ["https://apps.example.other.example/", false],

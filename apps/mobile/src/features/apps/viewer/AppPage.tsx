@@ -15,7 +15,7 @@ interface AppPageProps extends Pick<WebViewProps, "ref" | "onCanGoBackChange"> {
 
 type LoadState = "loading" | "loaded" | "failed";
 
-/** Opens `app` with a new handoff token. Without `allowedOrigins`, the web view stays on the entry URL's origin. */
+/** Opens `app` with a new handoff token. The web view stays on the entry URL's origin. */
 export function AppPage({
   app,
   onRetry,

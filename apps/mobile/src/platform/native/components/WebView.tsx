@@ -4,17 +4,14 @@ import { View } from "react-native";
 import SystemWebView, { type WebViewNavigation } from "react-native-webview";
 import type { WebViewProps } from "../../components";
 
-function isUrlAllowed(
-  url: string,
-  { source, allowedOrigins = [] }: WebViewProps
-): boolean {
+function isUrlAllowed(url: string, { source }: WebViewProps): boolean {
   // Inline HTML loads as about:blank, whose origin Android reports as "null" in a message.
   if (/^about:blank(#|$)/.test(url)) return true;
   if (url === "null") return "html" in source;
   const origin = parseWebOrigin(url);
-  const allowedUrls =
-    "url" in source ? [source.url, ...allowedOrigins] : allowedOrigins;
-  return origin !== null && allowedUrls.map(parseWebOrigin).includes(origin);
+  return (
+    origin !== null && "url" in source && origin === parseWebOrigin(source.url)
+  );
 }
 
 /** The library's own postMessage targets `document` on Android and `window` on iOS. */
@@ -33,8 +30,7 @@ export function WebView(props: WebViewProps): ReactNode {
   useImperativeHandle(ref, () => ({
     postMessage: message =>
       webViewRef.current?.injectJavaScript(buildMessageScript(message)),
-    goBack: () => webViewRef.current?.goBack(),
-    reload: reloadSource
+    goBack: () => webViewRef.current?.goBack()
   }));
 
   function checkNavigation({ url }: { url: string }): boolean {
