@@ -7,7 +7,7 @@ import { RedisBus } from "./redis_bus";
 // Every connected app refetches after a resync, so during an outage this is their polling interval.
 const RESYNC_INTERVAL_MS = 10_000;
 
-interface ClusterMembership {
+export interface ClusterMembership {
   close(): Promise<void>;
 }
 

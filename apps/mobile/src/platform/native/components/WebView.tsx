@@ -1,5 +1,5 @@
 import { parseWebOrigin } from "@chancery/shared";
-import { useImperativeHandle, useRef, useState, type ReactNode } from "react";
+import { useImperativeHandle, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import SystemWebView, { type WebViewNavigation } from "react-native-webview";
 import type { WebViewProps } from "../../components";
@@ -22,9 +22,6 @@ function buildMessageScript(message: string): string {
 export function WebView(props: WebViewProps): ReactNode {
   const { ref, source, style = { flex: 1 } } = props;
   const webViewRef = useRef<SystemWebView>(null);
-  const [reloadCount, setReloadCount] = useState(0);
-  // A new view also recovers from a failed first load and from a terminated process, which `reload` does not.
-  const reloadSource = (): void => setReloadCount(count => count + 1);
   const reportLoadError = (): void => props.onLoadError?.();
 
   useImperativeHandle(ref, () => ({
@@ -52,7 +49,6 @@ export function WebView(props: WebViewProps): ReactNode {
   return (
     <View style={style}>
       <SystemWebView
-        key={reloadCount}
         ref={webViewRef}
         source={"url" in source ? { uri: source.url } : source}
         accessibilityLabel={props.accessibilityLabel}
