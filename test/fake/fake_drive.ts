@@ -54,9 +54,10 @@ export function createFakeDrive(context: FakeContext): FakeModule {
             })
           };
         }
-        const item = itemsByUploadId.get(id) ?? createItem(actor, body);
+        const finishedItem = itemsByUploadId.get(id);
+        const item = finishedItem ?? createItem(actor, body);
         itemsByUploadId.set(id, item);
-        return { item };
+        return { item, isInstant: !finishedItem };
       }
     }
   };

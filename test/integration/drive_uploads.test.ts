@@ -63,7 +63,7 @@ test("an upload queued offline is sent after a restart", async context => {
   assert.equal(phone.device.files.bytesByFileId.size, 0);
 });
 
-test("a retry after a lost response creates no second item", async context => {
+async function retryAfterLostResponse(context) {
   const phone = await startPhone(context);
   const { files } = phone.device;
   const sendFile = files.uploadFile.bind(files);
@@ -77,9 +77,22 @@ test("a retry after a lost response creates no second item", async context => {
   await waitUntil(() => isResponseLost);
   await phone.restartApp();
   await phone.waitUntilSent();
+  return phone;
+}
+
+test("a retry after a lost response creates no second item", async context => {
+  const phone = await retryAfterLostResponse(context);
   assert.deepEqual(await listChildNames(phone.user, phone.folder), [
     "report.bin"
   ]);
+});
+
+test("a retry after the bytes arrived is not reported as instant", async context => {
+  const phone = await retryAfterLostResponse(context);
+  assert.deepEqual(
+    Object.values(phone.getSession().driveUploads.instantStore.getState()),
+    [false]
+  );
 });
 
 test("stored content is uploaded without a transfer", async context => {

@@ -89,7 +89,7 @@ test("a refused upload can be retried", async () => {
     initDriveUpload: jest
       .fn()
       .mockRejectedValueOnce(createForbiddenError("No upload flag"))
-      .mockResolvedValue({ item: file })
+      .mockResolvedValue({ item: file, isInstant: true })
   });
   platform.documentPicker.pickDocuments.mockResolvedValue([
     platform.files.addFile("plan.pdf", "application/pdf")
@@ -101,7 +101,9 @@ test("a refused upload can be retried", async () => {
 
 test("the file picker uploads into the open folder", async () => {
   const { server, platform, file } = await renderDrive();
-  const initDriveUpload = jest.fn().mockResolvedValue({ item: file });
+  const initDriveUpload = jest
+    .fn()
+    .mockResolvedValue({ item: file, isInstant: true });
   server.setRouteHandlers({ initDriveUpload });
   platform.documentPicker.pickDocuments.mockResolvedValue([
     platform.files.addFile("notice.pdf", "application/pdf")

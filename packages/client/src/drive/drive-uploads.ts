@@ -117,7 +117,7 @@ export class DriveUploads {
     const result = await this.api.call("initDriveUpload", {
       body: { ...target, id, name, size, sha256, proof }
     });
-    if ("item" in result) return { item: result.item, isInstant: true };
+    if ("item" in result) return result;
     const { item } = await this.api.uploadFile<DriveUploadResult>(
       "PUT",
       result.uploadUrl,

@@ -26,7 +26,10 @@ export const driveUploadResultSchema = z.object({ item: driveItemSchema });
 export type DriveUploadResult = z.infer<typeof driveUploadResultSchema>;
 
 export const initDriveUploadResultSchema = z.union([
-  driveUploadResultSchema,
+  driveUploadResultSchema.extend({
+    /** False if an earlier attempt finished the upload, because that one may have sent the bytes. */
+    isInstant: z.boolean()
+  }),
   z.object({ uploadUrl: z.string() })
 ]);
 export type InitDriveUploadResult = z.infer<typeof initDriveUploadResultSchema>;

@@ -106,15 +106,19 @@ export async function initDriveUpload(
   const upload = { ...query, id, parentId };
   const digests = { sha256: query.sha256, size, proof };
 
-  const item = await runInTransaction(context.database, async transaction => {
+  return runInTransaction(context.database, async transaction => {
     const finishedItem = await prepareUpload(transaction, actor, upload);
-    if (finishedItem) return finishedItem;
+    if (finishedItem) return { item: finishedItem, isInstant: false };
     const blob = await findProvenBlob(transaction, digests);
-    return blob && finishUpload(context, transaction, actor, upload, blob);
+    if (!blob) {
+      const urlParts = { params: { id }, query };
+      return {
+        uploadUrl: buildRouteUrl(driveRoutes.uploadDriveFile, urlParts)
+      };
+    }
+    const item = await finishUpload(context, transaction, actor, upload, blob);
+    return { item, isInstant: true };
   });
-  if (item) return { item };
-  const urlParts = { params: { id }, query };
-  return { uploadUrl: buildRouteUrl(driveRoutes.uploadDriveFile, urlParts) };
 }
 
 /** Checks access before receiving the bytes, and again afterwards, because a transfer can take minutes. */
