@@ -4,16 +4,25 @@ import { DocumentError } from "./converter/document_error";
 import { renderThumbnail } from "./converter/images";
 import { openDocument, renderPage } from "./converter/render_page";
 import type { TaskRequest, TaskResponse, WorkerTasks } from "./converter/tasks";
-import { readStaffFile } from "./spreadsheets/read_staff_file";
-import { writeXlsx } from "./spreadsheets/write_xlsx";
 
 const tasks: WorkerTasks = {
   convertDocument,
   openDocument,
   renderPage,
   renderThumbnail,
-  readStaffFile,
-  writeXlsx
+  // A first preview waits for three workers to start, so what it does not need is loaded on first use.
+  async measureAudioDurationMs(path) {
+    const { measureAudioDurationMs } = await import("./converter/audio");
+    return measureAudioDurationMs(path);
+  },
+  async readStaffFile(input) {
+    const { readStaffFile } = await import("./spreadsheets/read_staff_file");
+    return readStaffFile(input);
+  },
+  async writeXlsx(sheets) {
+    const { writeXlsx } = await import("./spreadsheets/write_xlsx");
+    return writeXlsx(sheets);
+  }
 };
 
 async function runTask({ name, input }: TaskRequest): Promise<TaskResponse> {

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
 import {
@@ -110,7 +111,7 @@ test("the applicant can play a voice opinion only after the decision", async () 
   assert.deepEqual(Buffer.from(await response.arrayBuffer()), clip.bytes);
 });
 
-test("a voice opinion longer than 60 s is refused", async () => {
+test("a voice opinion that states more than 60 s is refused", async () => {
   const { request, first } = await createPendingRequest();
   const clip = await uploadTestFile(first, "opinion.m4a");
   await assert.rejects(
@@ -121,6 +122,33 @@ test("a voice opinion longer than 60 s is refused", async () => {
     { status: 400 }
   );
 });
+
+// The m4a fixtures are AAC with the phone recorder's settings. The webm ones come from Chromium's MediaRecorder.
+async function decideWithRecording(fixtureName) {
+  const { request, first } = await createPendingRequest();
+  const bytes = await readFile(
+    new URL(`fixtures/${fixtureName}`, import.meta.url)
+  );
+  const { url } = await uploadTestFile(first, "opinion", bytes);
+  return decideRequest(first, request, {
+    voiceUrl: url,
+    voiceDurationMs: 60_000
+  });
+}
+
+for (const extension of ["m4a", "webm"]) {
+  test(`a voice opinion stopped at 60 s is accepted: ${extension}`, async () => {
+    const { steps } = await decideWithRecording(`silence_60s.${extension}`);
+    assert.match(steps[0].voiceUrl, /^\/attachments\//);
+  });
+
+  test(`a voice opinion that states 60 s and plays for 63 s is refused: ${extension}`, async () => {
+    await assert.rejects(decideWithRecording(`silence_63s.${extension}`), {
+      status: 400,
+      code: "voice_clip_too_long"
+    });
+  });
+}
 
 test("a request moves from Pending to Processed, and the badge follows", async () => {
   const { request, first } = await createPendingRequest();

@@ -60,6 +60,7 @@ export interface WorkerTasks {
   renderPage(input: RenderPageInput): Promise<Buffer | null>;
   /** A WebP. */
   renderThumbnail(input: ThumbnailInput): Promise<Buffer>;
+  measureAudioDurationMs(path: string): Promise<number>;
   readStaffFile(input: StaffFileInput): Promise<StaffFileOutcome>;
   writeXlsx(sheets: SpreadsheetSheet[]): Promise<Buffer>;
 }

@@ -17,11 +17,10 @@ import {
   updateStepDecision
 } from "../../repository/approvals/steps";
 import { attachFiles } from "../files/attachment_owners";
+import { assertVoiceClipWithinLimits } from "../files/voice_clips";
 import { lockReadableRequest } from "./access";
 import { publishRequestChange } from "./request_events";
 import { getRequestHooks } from "./hooks";
-
-const MAX_VOICE_OPINION_BYTES = 16 * 1024 * 1024;
 
 export function hasDecidedStep(
   { steps }: ApprovalRequest,
@@ -77,7 +76,7 @@ async function recordDecision(
     actor,
     { type: "approval_request", id: step.requestId },
     input.voiceUrl ? [input.voiceUrl] : [],
-    { field: "voiceUrl", maxBytes: MAX_VOICE_OPINION_BYTES }
+    { field: "voiceUrl" }
   );
   await updateStepDecision(transaction, {
     id: step.id,
@@ -91,12 +90,20 @@ async function recordDecision(
   });
 }
 
-export function decideRequest(
+export async function decideRequest(
   context: ServerContext,
   actor: Actor,
   id: string,
   input: DecisionInput
 ): Promise<ApprovalRequest> {
+  if (input.voiceUrl) {
+    await assertVoiceClipWithinLimits(
+      context,
+      actor,
+      input.voiceUrl,
+      "voiceUrl"
+    );
+  }
   return runInTransaction(context.database, async transaction => {
     const request = await lockReadableRequest(context, transaction, actor, id);
     const step = await requireDecidableStep(transaction, actor, request, input);

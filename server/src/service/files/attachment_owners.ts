@@ -6,7 +6,7 @@ import {
   type FileKind
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
-import type { Transaction } from "../../db/database";
+import type { Queryable, Transaction } from "../../db/database";
 import {
   deleteAttachmentsByOwners,
   insertAttachmentCopy,
@@ -30,29 +30,31 @@ interface AttachmentLimits {
   kinds?: FileKind[];
 }
 
-function assertWithinLimits(
-  { size, name }: AttachmentRecord,
+/** Returns `record` if it exists, `actor` may read it, and it is within the limits. */
+export async function requireAttachable(
+  database: Queryable,
+  actor: Actor,
+  record: AttachmentRecord | null | undefined,
   { field, maxBytes = Infinity, kinds }: AttachmentLimits
-): void {
-  if (size > maxBytes) {
+): Promise<AttachmentRecord> {
+  if (!record || !(await canReadAttachment(database, actor, record))) {
+    throw createFieldError(field, "attachment_unavailable", 404);
+  }
+  if (record.size > maxBytes) {
     throw createFieldError(field, "attachment_too_large", 413);
   }
-  if (kinds && !kinds.includes(getFileKind(name))) {
+  if (kinds && !kinds.includes(getFileKind(record.name))) {
     throw createFieldError(field, "attachment_wrong_kind");
   }
+  return record;
 }
 
-async function bindOrCopyAttachment(
+function bindOrCopyAttachment(
   transaction: Transaction,
   actor: Actor,
   owner: AttachmentOwner,
-  source: AttachmentRecord | undefined,
-  limits: AttachmentLimits
+  source: AttachmentRecord
 ): Promise<AttachmentRecord> {
-  if (!source || !(await canReadAttachment(transaction, actor, source))) {
-    throw createFieldError(limits.field, "attachment_unavailable", 404);
-  }
-  assertWithinLimits(source, limits);
   if (source.ownerId === null) {
     return updateAttachmentOwner(transaction, source.id, owner);
   }
@@ -90,14 +92,13 @@ export async function attachFiles(
       owned => owned.id === id || owned.sourceId === id
     );
     if (!record) {
-      const source = sources.find(candidate => candidate.id === id);
-      record = await bindOrCopyAttachment(
+      const source = await requireAttachable(
         transaction,
         actor,
-        owner,
-        source,
+        sources.find(candidate => candidate.id === id),
         limits
       );
+      record = await bindOrCopyAttachment(transaction, actor, owner, source);
       ownedRecords.push(record);
     }
     attachments.push(convertToAttachment(record));

@@ -48,6 +48,8 @@ export const files = {
     file_too_large: "A file can be at most {{megabytes}} MB.",
     attachment_too_large: "One of the files is too large to attach here.",
     attachment_wrong_kind: "This type of file cannot be attached here.",
+    voice_clip_too_long:
+      "A voice clip can be at most 60 seconds long. Record it again.",
     attachment_unavailable:
       "One of the files is no longer available. Remove it and attach it again.",
     preview_pending: "The preview is still being prepared.",

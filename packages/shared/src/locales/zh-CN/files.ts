@@ -50,6 +50,7 @@ export const files: typeof english = {
     file_too_large: "单个文件不能超过 {{megabytes}} MB。",
     attachment_too_large: "有文件过大，无法在此添加。",
     attachment_wrong_kind: "此处不能添加这种类型的文件。",
+    voice_clip_too_long: "语音最长 60 秒，请重新录制。",
     attachment_unavailable: "有文件已失效，请移除后重新添加。",
     preview_pending: "预览仍在生成中。",
     preview_locked: "此文件有密码保护，无法预览。",
