@@ -1,4 +1,5 @@
-import { BYTES_PER_MEGABYTE } from "@chancery/shared";
+// Importing this from @chancery/shared would make each worker build every API schema when it starts.
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_DOCUMENT_BYTES = 200 * BYTES_PER_MEGABYTE;
 export const MAX_TEXT_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
