@@ -7,9 +7,17 @@ import {
   getMember,
   inviteMember,
   listMembers,
-  updateMember
+  updateMember,
+  updateUnit
 } from "@chancery/test/support/test_admin";
+import { submitRequest } from "@chancery/test/support/test_approvals";
+import { createTestEvent } from "@chancery/test/support/test_calendar";
+import { createFolder, setGrant } from "@chancery/test/support/test_drive";
 import { generateRandomHex } from "@chancery/test/support/test_environment";
+import { sendTestMail } from "@chancery/test/support/test_mail";
+import { generateIdentity } from "@chancery/test/support/test_server";
+import { saveWorkLog } from "@chancery/test/support/test_work_logs";
+import { overrideEmail } from "../src/service/admin/operator_commands";
 
 const server = await startSuiteServer();
 const otherUnit = await server.createUnit();
@@ -163,4 +171,68 @@ test("enabling a member who never activated their account invites them again", a
   await updateMember(server.admin, invited, { status: "active" });
   await activateAccount(invited, await server.mailer.takeCode(invited.email));
   assert.equal((await getMember(server.admin, invited)).state, "active");
+});
+
+const grantsOfPrivateAccess = {
+  "is in a chat": ({ member }, { id }) =>
+    member.call("createConversation", {
+      body: { type: "direct", memberIds: [id] }
+    }),
+  "has mail": ({ member }, invited) => sendTestMail(member, [invited]),
+  "has a shared folder": async ({ member }, invited) =>
+    setGrant(member, await createFolder(member), invited, ["view"]),
+  "attends an event": ({ member }, { id }) =>
+    createTestEvent(member, { attendeeIds: [id] }),
+  "has received a work log": ({ member }, { id }) =>
+    saveWorkLog(member, { recipientIds: [id] }),
+  "has a request to decide": async ({ admin, team, member }, { id }) => {
+    await updateUnit(admin, team, { headId: id });
+    await submitRequest(member);
+  },
+  "is a deputy": async ({ createApprover }, { id }) =>
+    (await createApprover()).call("setDelegation", {
+      body: { deputyId: id, startDate: "2027-03-01", endDate: "2027-03-31" }
+    }),
+  "is in another department's chain": async (_department, { id }) =>
+    server.admin.call("setApprovalChain", {
+      params: { id: (await server.createUnit()).id, type: "trip" },
+      body: { steps: [{ approverId: id }] }
+    }),
+  "heads another department": async (_department, { id }) =>
+    updateUnit(server.admin, await server.createUnit(), { headId: id })
+};
+
+for (const [description, grantAccess] of Object.entries(
+  grantsOfPrivateAccess
+)) {
+  test(`an admin cannot change the address of an invited member who ${description}`, async () => {
+    server.clock.setTime(new Date("2027-03-01T10:00:00Z"));
+    const department = await createDepartment(server);
+    const invited = await inviteMember(department.admin, { role: "approver" });
+    await grantAccess(department, invited);
+    const { email } = generateIdentity();
+    await assert.rejects(updateMember(department.admin, invited, { email }), {
+      status: 409,
+      code: "email_change_needs_operator"
+    });
+  });
+}
+
+test("an admin corrects the address of an invited head of their own unit", async () => {
+  const { admin, team } = await createDepartment(server);
+  const invited = await inviteMember(admin, { role: "approver" });
+  await updateUnit(admin, team, { headId: invited.id });
+  const { email } = generateIdentity();
+  assert.equal((await updateMember(admin, invited, { email })).email, email);
+});
+
+test("an invited member with private items activates the account at the address that the operator sets", async () => {
+  const { admin, member } = await createDepartment(server);
+  const invited = await inviteMember(admin);
+  await saveWorkLog(member, { recipientIds: [invited.id] });
+  const { email } = generateIdentity();
+  await overrideEmail(server.context, invited.workId, email);
+  await admin.call("reinviteMember", { params: { id: invited.id } });
+  await activateAccount(invited, await server.mailer.takeCode(email));
+  assert.equal((await getMember(admin, invited)).state, "active");
 });

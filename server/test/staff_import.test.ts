@@ -12,6 +12,7 @@ import {
   listMembers,
   updateMember
 } from "@chancery/test/support/test_admin";
+import { sendTestMail } from "@chancery/test/support/test_mail";
 import { generateIdentity } from "@chancery/test/support/test_server";
 
 const server = await startSuiteServer();
@@ -219,6 +220,18 @@ test("an imported address of an activated account awaits its owner's confirmatio
     [account.email, account.pendingEmail],
     [member.email, email]
   );
+});
+
+test("an import cannot change the address of an invited member who has mail", async () => {
+  const { admin, member } = await createDepartment(server);
+  const invited = await inviteMember(admin);
+  await sendTestMail(member, [invited]);
+  const result = await importStaff(admin, [
+    { workId: invited.workId, email: generateIdentity().email }
+  ]);
+  assert.deepEqual(listErrors(result), [
+    [2, "email", "email_change_needs_operator"]
+  ]);
 });
 
 test("an import that disables a member ends their sessions", async () => {

@@ -72,3 +72,29 @@ export function countMembersByState(
     { withinUnitId, now }
   );
 }
+
+/**
+ * Those of `userIds` whose account would show something that an admin of `adminUnitId` may not read.
+ * A feature that addresses private records to a person adds its table here.
+ */
+export function selectUserIdsWithPrivateAccess(
+  database: Queryable,
+  userIds: string[],
+  adminUnitId: string
+): Promise<string[]> {
+  return database.map(
+    `WITH other_units AS NOT MATERIALIZED (SELECT id, head_id FROM units WHERE NOT path_ids @> ARRAY[$(adminUnitId)::uuid])
+     SELECT member_id FROM unnest($(userIds)::uuid[]) AS member_id
+     WHERE EXISTS (SELECT FROM current_members WHERE user_id = member_id)
+       OR EXISTS (SELECT FROM mail_copies WHERE user_id = member_id)
+       OR EXISTS (SELECT FROM drive_grants WHERE grantee_id = member_id)
+       OR EXISTS (SELECT FROM event_participants WHERE user_id = member_id)
+       OR EXISTS (SELECT FROM work_log_recipients WHERE user_id = member_id)
+       OR EXISTS (SELECT FROM approval_steps WHERE approver_id = member_id)
+       OR EXISTS (SELECT FROM approval_delegations WHERE deputy_id = member_id)
+       OR EXISTS (SELECT FROM approval_chain_steps JOIN other_units ON other_units.id = unit_id WHERE approver_id = member_id)
+       OR EXISTS (SELECT FROM other_units WHERE head_id = member_id)`,
+    { userIds, adminUnitId },
+    (row: { memberId: string }) => row.memberId
+  );
+}

@@ -1,7 +1,11 @@
 import type { ErrorCode } from "@chancery/shared";
+import type { Actor } from "../../context";
 import type { Queryable } from "../../db/database";
 import { selectActiveRootAdmins } from "../../repository/accounts/accounts";
-import { selectMembersByLogins } from "../../repository/admin/members";
+import {
+  selectMembersByLogins,
+  selectUserIdsWithPrivateAccess
+} from "../../repository/admin/members";
 import {
   hasChangedField,
   type EditableField,
@@ -38,6 +42,29 @@ async function findEmailConflicts(
     .map(({ id }) => ({ userId: id, field: "email", code: "email_taken" }));
 }
 
+/** Whoever receives the activation code can read what awaits the account, so an admin may redirect it only while nothing does. */
+async function findActivationConflicts(
+  database: Queryable,
+  admin: Actor,
+  { updates }: MemberEdits
+): Promise<MemberConflict[]> {
+  const userIds = await selectUserIdsWithPrivateAccess(
+    database,
+    updates
+      .filter(
+        update =>
+          !update.previous.isActivated && hasChangedField(update, "email")
+      )
+      .map(update => update.next.id),
+    admin.unitId
+  );
+  return userIds.map(userId => ({
+    userId,
+    field: "email",
+    code: "email_change_needs_operator"
+  }));
+}
+
 async function findRootAdminConflicts(
   database: Queryable,
   { updates }: MemberEdits
@@ -67,11 +94,13 @@ async function findRootAdminConflicts(
 /** The rules that `edits`, taken together, would break. */
 export async function findMemberConflicts(
   database: Queryable,
+  admin: Actor,
   edits: MemberEdits,
   now: Date
 ): Promise<MemberConflict[]> {
   return [
     ...(await findEmailConflicts(database, edits, now)),
+    ...(await findActivationConflicts(database, admin, edits)),
     ...(await findRootAdminConflicts(database, edits))
   ];
 }

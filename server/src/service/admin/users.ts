@@ -18,10 +18,10 @@ import { requireAdministeredUnit, requireAdministeredUser } from "./scope";
 import { requireAdministeredApprover } from "./unit_heads";
 
 async function assertNoConflict(
-  { transaction, now }: OrganizationChange,
+  { transaction, admin, now }: OrganizationChange,
   edits: MemberEdits
 ): Promise<void> {
-  const [conflict] = await findMemberConflicts(transaction, edits, now);
+  const [conflict] = await findMemberConflicts(transaction, admin, edits, now);
   if (conflict) throw createFieldError(conflict.field, conflict.code, 409);
 }
 

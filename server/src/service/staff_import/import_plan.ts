@@ -137,6 +137,7 @@ function planRow(plan: ImportPlan, source: StaffRow, previous?: Member): void {
 
 async function findConflictErrors(
   database: Queryable,
+  admin: Actor,
   plan: ImportPlan,
   now: Date
 ): Promise<StaffRowError[]> {
@@ -144,7 +145,7 @@ async function findConflictErrors(
     ...plan.additions.map(({ id, source }) => [id, source] as const),
     ...plan.updates.map(({ next, source }) => [next.id, source] as const)
   ]);
-  const conflicts = await findMemberConflicts(database, plan, now);
+  const conflicts = await findMemberConflicts(database, admin, plan, now);
   return conflicts.flatMap(({ userId, field, code }) => {
     const source = sourcesByUserId.get(userId);
     return source
@@ -185,7 +186,7 @@ export async function buildImportPlan(
   }
   const errors = file.errors.concat(
     plan.errors,
-    await findConflictErrors(database, plan, now)
+    await findConflictErrors(database, admin, plan, now)
   );
   return {
     ...plan,

@@ -130,6 +130,8 @@ export const admin = {
     approver_role_required: "Choose an approver or an admin.",
     successor_is_same_member: "Choose someone else to take over.",
     member_not_invitable: "This account is already activated, or is disabled.",
+    email_change_needs_operator:
+      "This account already has access to private items, so admins cannot change its address. Ask the person who runs your server.",
     work_id_has_at_sign: "A work ID cannot contain @.",
     last_root_admin:
       "The organization needs at least one admin. Appoint another first."

@@ -125,6 +125,8 @@ export const admin: typeof english = {
     approver_role_required: "请选择审批人或管理员。",
     successor_is_same_member: "请选择其他人接手。",
     member_not_invitable: "该账号已激活或已停用。",
+    email_change_needs_operator:
+      "该账号已可访问私密内容，管理员不能再更改其邮箱。请联系服务器运维人员。",
     work_id_has_at_sign: "工号不能包含 @。",
     last_root_admin: "组织至少需要一名管理员，请先指定其他管理员。"
   }
