@@ -8,7 +8,6 @@ import {
   createTestChat
 } from "@chancery/test/support/test_chat";
 import { waitUntil } from "@chancery/test/support/wait_until";
-import { listGroupTransfers } from "../src/service/chat/group_ownership";
 
 const server = await startSuiteServer();
 const { database } = server.context;
@@ -102,15 +101,11 @@ test("a leaving owner transfers the group to the longest-standing member", async
   assert.equal(await getOwnerId(bo, id), cy.id);
 });
 
-test("a disabled owner's group passes to the active member that the preview names", async () => {
+test("a disabled owner's group passes to the longest-standing active member", async () => {
   const [id, ann, bo, cy] = await createTestChat(server, 3);
   await disableUser(server, bo);
-  const [transfer] = await listGroupTransfers(database, ann.id);
   await disableUser(server, ann);
-  assert.deepEqual(
-    [transfer.successor.id, await getOwnerId(cy, id)],
-    [cy.id, cy.id]
-  );
+  assert.equal(await getOwnerId(cy, id), cy.id);
 });
 
 test("a disabled user's messages stay readable", async () => {

@@ -8,12 +8,7 @@ import {
   pageQuerySchema,
   searchQuerySchema
 } from "../core";
-import {
-  orgUnitSchema,
-  roleSchema,
-  userStatusSchema,
-  userSummarySchema
-} from "../directory";
+import { orgUnitSchema, roleSchema, userStatusSchema } from "../directory";
 
 export const UNIT_PATH_SEPARATOR = "/";
 export const MAX_UNIT_DEPTH = 20;
@@ -111,12 +106,7 @@ export const memberHandoverSchema = z.object({
       isInScope: z.boolean()
     })
   ),
-  groups: z.array(
-    z.object({
-      id: idSchema,
-      title: z.string(),
-      successor: userSummarySchema.nullable()
-    })
-  )
+  /** Only a count, because a group's name and members are private. */
+  ownedGroupCount: z.int()
 });
 export type MemberHandover = z.infer<typeof memberHandoverSchema>;

@@ -11,7 +11,7 @@ import {
   transferApprovalDuties,
   previewApprovalHandover
 } from "../approvals/handover";
-import { listGroupTransfers } from "../chat/group_ownership";
+import { countOwnedGroups } from "../chat/group_ownership";
 import { hasChangedField, type MemberUpdate } from "./member_edits";
 import type { OrganizationChange } from "./organization_change";
 import {
@@ -35,7 +35,7 @@ export async function previewMemberHandover(
       name,
       isInScope: isInAdminScope(actor, pathIds)
     })),
-    groups: await listGroupTransfers(database, userId)
+    ownedGroupCount: await countOwnedGroups(database, userId)
   };
 }
 

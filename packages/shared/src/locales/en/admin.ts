@@ -110,8 +110,9 @@ export const admin = {
       leftWithoutHead: "Left vacant; the next head up decides",
       exceptions:
         "The successor's own requests, and those from units that you do not manage, go to the next head up.",
-      groups: "Groups that they own",
-      noGroupSuccessor: "No other active member"
+      ownedGroupCount_one: "Owner of 1 group chat",
+      ownedGroupCount_other: "Owner of {{count, number}} group chats",
+      groupSuccessor: "Passes to the longest-standing active member"
     }
   },
   errors: {

@@ -108,8 +108,9 @@ export const admin: typeof english = {
       leftWithoutHead: "暂时空缺，由上级负责人审批",
       exceptions:
         "接手人本人的申请，以及你管理范围以外的申请，将转给上级负责人。",
-      groups: "担任群主的群聊",
-      noGroupSuccessor: "没有其他可接任的成员"
+      ownedGroupCount_one: "担任 1 个群聊的群主",
+      ownedGroupCount_other: "担任 {{count, number}} 个群聊的群主",
+      groupSuccessor: "移交给入群最早且未停用的成员"
     }
   },
   errors: {

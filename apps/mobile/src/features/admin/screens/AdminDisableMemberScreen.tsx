@@ -1,8 +1,7 @@
-import type { MemberHandover, UserSummary } from "@chancery/shared";
+import type { UserSummary } from "@chancery/shared";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Avatar,
   Banner,
   Button,
   QueryView,
@@ -65,31 +64,19 @@ export function AdminDisableMemberScreen({
               successor={successor}
               onSuccessorChange={setSuccessor}
             />
-            <GroupHandover groups={handover.groups} />
+            {handover.ownedGroupCount > 0 && (
+              <RowGroup>
+                <Row
+                  title={t("admin.handover.ownedGroupCount", {
+                    count: handover.ownedGroupCount
+                  })}
+                  subtitle={t("admin.handover.groupSuccessor")}
+                />
+              </RowGroup>
+            )}
           </>
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function GroupHandover({ groups }: Pick<MemberHandover, "groups">): ReactNode {
-  const { t } = useTranslation();
-  if (groups.length === 0) return null;
-  return (
-    <RowGroup title={t("admin.handover.groups")}>
-      {groups.map(({ id, title, successor }) => (
-        <Row
-          key={id}
-          title={title}
-          subtitle={
-            successor
-              ? t("admin.handover.passesTo", { name: successor.name })
-              : t("admin.handover.noGroupSuccessor")
-          }
-          leading={<Avatar isGroup name={title} />}
-        />
-      ))}
-    </RowGroup>
   );
 }
