@@ -1,6 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
+import {
+  createDepartment,
+  findUnit,
+  inviteMember,
+  updateMember
+} from "@chancery/test/support/test_admin";
 
 const server = await startSuiteServer();
 const finance = await server.createUnit("Finance");
@@ -66,6 +72,46 @@ test("a unit's member count includes its descendants", async () => {
   const { items } = await zhang.call("listUnits");
   assert.equal(items.find(unit => unit.id === finance.id).memberCount, 3);
 });
+
+test("pages of a search list the names that start with its text, then the other matches", async () => {
+  const expectedNames = ["屈原", "Quentin Roe", "Ann Quill", "Rita Quist"];
+  for (const name of expectedNames) await inviteMember(server.admin, { name });
+  const names = [];
+  let cursor;
+  do {
+    const page = await zhang.call("listUsers", {
+      query: { q: "qu", limit: 1, cursor }
+    });
+    names.push(...page.items.map(user => user.name));
+    cursor = page.nextCursor;
+  } while (cursor);
+  assert.deepEqual(names, expectedNames);
+});
+
+for (const [description, applyChange, expectedCount] of [
+  ["added", ({ admin, team }) => inviteMember(admin, { unitId: team.id }), 2],
+  [
+    "disabled",
+    ({ admin, member }) => updateMember(admin, member, { status: "disabled" }),
+    0
+  ],
+  [
+    "transferred",
+    ({ admin, member, unit }) =>
+      updateMember(admin, member, { unitId: unit.id }),
+    0
+  ]
+]) {
+  test(`a unit's cached member count changes when a member is ${description}`, async () => {
+    const department = await createDepartment(server);
+    await findUnit(zhang, department.team);
+    await applyChange(department);
+    assert.equal(
+      (await findUnit(zhang, department.team)).memberCount,
+      expectedCount
+    );
+  });
+}
 
 test("contacts are private to their owner", async () => {
   await zhang.call("addContact", { params: { id: chloe.id } });

@@ -22,6 +22,16 @@ export function selectUnit(
   );
 }
 
+/** Triggers advance it with every change to the result of `selectDirectoryUnits`. */
+export async function selectUnitTreeRevision(
+  database: Queryable
+): Promise<number> {
+  const { revision } = await database.one<{ revision: number }>(
+    "SELECT revision FROM unit_tree_revision"
+  );
+  return revision;
+}
+
 export function selectDirectoryUnits(
   database: Queryable
 ): Promise<DirectoryUnit[]> {

@@ -75,6 +75,9 @@ export function selectUsersByIds(
 
 interface UserFilter {
   searchQuery: string | null;
+  sortNamePrefix: string;
+  /** Selects either the users whose sort name starts with `sortNamePrefix`, or the others. */
+  hasPrefix: boolean;
   ids: string[] | null;
   unitId: string | null;
   withinUnitId: string | null;
@@ -91,6 +94,7 @@ export function selectUsers(
   return database.any(
     `SELECT ${USER_COLUMNS} FROM ${USERS_WITH_UNITS}
      WHERE ($(searchQuery) IS NULL OR users.search_vector @@ $(searchQuery)::tsquery)
+       AND (users.sort_name ^@ $(sortNamePrefix)) = $(hasPrefix)
        AND ($(ids) IS NULL OR users.id = ANY($(ids)::uuid[]))
        AND ($(unitId) IS NULL OR users.unit_id = $(unitId))
        AND ($(withinUnitId) IS NULL OR units.path_ids @> ARRAY[$(withinUnitId)::uuid])

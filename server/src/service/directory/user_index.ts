@@ -23,6 +23,14 @@ function getPinyinSpellings(hanRun: string): string[] {
   ];
 }
 
+export function buildSortName(name: string): string {
+  return foldText(
+    name.replace(HAN_RUN_PATTERN, hanRun =>
+      convertToSyllables(hanRun).join(" ")
+    )
+  );
+}
+
 /** The derived columns by which the directory sorts and searches. */
 export function buildUserIndexFields({
   name,
@@ -43,11 +51,7 @@ export function buildUserIndexFields({
     title
   ]);
   return {
-    sortName: foldText(
-      name.replace(HAN_RUN_PATTERN, hanRun =>
-        convertToSyllables(hanRun).join(" ")
-      )
-    ),
+    sortName: buildSortName(name),
     searchVector: buildSearchVector([...searchTexts].join(" "), "names")
   };
 }

@@ -18,17 +18,29 @@ import {
   selectUsersByIds
 } from "../../repository/directory/users";
 import { buildSearchQuery, parseQueryTerms } from "../search/tokenizer";
+import { buildSortName } from "./user_index";
 
-const cursorSchema = z.tuple([idSchema]);
+/** The last user's id, and whether their name starts with the search text. */
+const cursorSchema = z.tuple([idSchema, z.boolean()]);
 
+/**
+ * Names that start with `q` precede the other matches. They are one range of the name index,
+ * so a search for "z" does not first pass over every name from A to Y.
+ */
 export async function listUsers(
   { database }: ServerContext,
   query: UserListQuery
 ): Promise<Page<User>> {
-  const users = await selectUsers(database, {
+  const [afterId, hasPrefix] = decodeCursor(query.cursor, cursorSchema) ?? [
+    null,
+    true
+  ];
+  const filter = {
     searchQuery: query.q
       ? buildSearchQuery(parseQueryTerms(query.q, "names"))
       : null,
+    sortNamePrefix: buildSortName(query.q ?? ""),
+    hasPrefix,
     ids: query.ids ?? null,
     unitId: query.unitId ?? null,
     withinUnitId: query.withinUnitId ?? null,
@@ -36,10 +48,24 @@ export async function listUsers(
       hasMinimumRole(role, query.minimumRole ?? "staff")
     ),
     includeDisabled: query.includeDisabled,
-    afterId: decodeCursor(query.cursor, cursorSchema)?.[0] ?? null,
+    afterId,
     limit: query.limit + 1
-  });
-  return createPage(users, query.limit, user => [user.id]);
+  };
+  const users = await selectUsers(database, filter);
+  const remainingCount = filter.limit - users.length;
+  const otherMatches =
+    query.q && hasPrefix && remainingCount > 0
+      ? await selectUsers(database, {
+          ...filter,
+          hasPrefix: false,
+          afterId: null,
+          limit: remainingCount
+        })
+      : [];
+  return createPage([...users, ...otherMatches], query.limit, user => [
+    user.id,
+    hasPrefix && users.includes(user)
+  ]);
 }
 
 export async function getUser(
