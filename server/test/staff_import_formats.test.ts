@@ -116,6 +116,15 @@ for (const [description, file] of Object.entries(equivalentFiles)) {
     assertReadsAsRows(file));
 }
 
+test("a work ID and a phone number written as floats lose their .0", async () => {
+  const {
+    additions: [{ workId, details }]
+  } = await previewImport(
+    "workId,name,email,unit,phone\n10042.0,Anna,anna@example.org,IT,13900000001.0"
+  );
+  assert.deepEqual([workId, details.phone], ["10042", "13900000001"]);
+});
+
 test("the admin's encoding overrides the detected one", async () => {
   const file = iconv.encode(
     joinRows([HEADER, ["1", "Łucja", "l@example.org", "IT"]]),

@@ -104,13 +104,16 @@ function parseStaffSheet({ encoding, rows }: StaffSheet): StaffFile {
     throw createStaffFileError("staff_file_too_large");
   }
 
-  const maxCellCount = encoding ? header.cells.length : Infinity;
   return {
     encoding,
     ignoredColumns: header.cells.filter(
       (cell, index) => cell && !usedIndexes.includes(index)
     ),
-    ...parseStaffRows(dataRows, { indexesByField, maxCellCount })
+    ...parseStaffRows(dataRows, {
+      indexesByField,
+      columnCount: header.cells.length,
+      isCsv: encoding !== null
+    })
   };
 }
 

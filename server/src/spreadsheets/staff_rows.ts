@@ -13,6 +13,9 @@ import { normalizeKeyword } from "./staff_columns";
 
 const MAX_UNIT_PATH_LENGTH = 2100;
 const MAX_QUOTED_CELL_LENGTH = 100;
+// A program that holds a column of digits as floating-point numbers writes 10042 to CSV as 10042.0.
+const INTEGER_AS_FLOAT = /^(\d+)\.0$/;
+const DIGIT_FIELDS: StaffField[] = ["workId", "phone"];
 
 /** Cell contents that a spreadsheet or a wrong encoding has already destroyed, with their error codes. */
 const CORRUPT_CELL_PATTERNS = [
@@ -96,8 +99,23 @@ type ErrorCodesByField = Map<StaffField, string>;
 
 interface StaffRowLayout {
   indexesByField: Map<StaffField, number>;
-  /** In a CSV file, a further cell means that an unquoted delimiter has shifted the row. */
-  maxCellCount: number;
+  columnCount: number;
+  isCsv: boolean;
+}
+
+function pickStaffCells(
+  allCells: string[],
+  { indexesByField, isCsv }: StaffRowLayout
+): StaffCells {
+  const cells: StaffCells = {};
+  for (const [field, index] of indexesByField) {
+    const text = allCells[index] ?? "";
+    cells[field] =
+      isCsv && DIGIT_FIELDS.includes(field)
+        ? text.replace(INTEGER_AS_FLOAT, "$1")
+        : text;
+  }
+  return cells;
 }
 
 function findCorruptCells(cells: StaffCells): ErrorCodesByField {
@@ -134,14 +152,15 @@ function createDuplicateFinder(): (
 /** Each sheet row yields either a valid row or its errors, at most one for each cell. */
 export function parseStaffRows(
   sheetRows: SheetRow[],
-  { indexesByField, maxCellCount }: StaffRowLayout
+  layout: StaffRowLayout
 ): { rows: StaffRow[]; errors: StaffRowError[] } {
   const rows: StaffRow[] = [];
   const errors: StaffRowError[] = [];
   const findDuplicates = createDuplicateFinder();
 
   for (const { number: row, cells: allCells } of sheetRows) {
-    if (allCells.slice(maxCellCount).some(Boolean)) {
+    // A further cell means that an unquoted delimiter has shifted the row.
+    if (layout.isCsv && allCells.slice(layout.columnCount).some(Boolean)) {
       errors.push({
         row,
         field: null,
@@ -150,11 +169,8 @@ export function parseStaffRows(
       });
       continue;
     }
-    const cells: StaffCells = {};
-    for (const [field, index] of indexesByField) {
-      cells[field] = allCells[index] ?? "";
-    }
 
+    const cells = pickStaffCells(allCells, layout);
     const result = staffValuesSchema.safeParse(cells, {
       error: mapIssueToFieldError
     });
