@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
 import {
   ApiError,
@@ -57,9 +58,14 @@ async function readXlsxStaffSheet(bytes: Buffer): Promise<StaffSheet> {
   return { encoding: null, rows: sheets[0]?.rows ?? [] };
 }
 
+/** chardet ranks ISO-8859-1 above UTF-8 for English text that has only a few accented letters. */
+function detectEncoding(bytes: Buffer): string {
+  return isUtf8(bytes) ? "UTF-8" : (chardet.detect(bytes) ?? "");
+}
+
 function readCsvStaffSheet(
   bytes: Buffer,
-  encoding: string = chardet.detect(bytes) ?? ""
+  encoding = detectEncoding(bytes)
 ): StaffSheet {
   if (!iconv.encodingExists(encoding)) {
     throw createStaffFileError("unknown_encoding", { encoding });
