@@ -46,6 +46,13 @@ test("the directory lists an avatar", async () => {
   assert.equal(await getAvatarUrl(user), photo.url);
 });
 
+test("a new avatar is announced to colleagues", async () => {
+  const socket = await colleague.openSocket();
+  const { user, photo } = await createUserWithAvatar();
+  const { id, avatarUrl } = await socket.takeFrame("user.update");
+  assert.deepEqual([id, avatarUrl], [user.id, photo.url]);
+});
+
 test("any colleague may download an avatar", async () => {
   const { photo } = await createUserWithAvatar();
   assert.equal(await getDownloadStatus(photo), 200);

@@ -1,12 +1,14 @@
 import { generatePicture } from "@chancery/dev/sample/documents/picture";
 import type { Page } from "@playwright/test";
 import { createTestChat } from "../support/test_chat";
+import { uploadTestFile } from "../support/test_files";
 import {
   chooseFile,
   expect,
   expectAccessible,
   fillField,
   getVisibleText,
+  openTab,
   pressButton,
   test
 } from "./support";
@@ -58,6 +60,30 @@ test("an avatar is set, replaced and removed", async ({ server, openApp }) => {
   await pressButton(page, "Remove photo");
 
   await expect(getAvatarImage(page)).toHaveCount(0);
+});
+
+test("a colleague's new avatar appears on screens that are already open", async ({
+  server,
+  openApp
+}) => {
+  const [id, ann, bo] = await createTestChat(server);
+  await bo.chat.sendMessage(id, "Hello");
+  const page = await openApp(ann);
+  const row = page.getByRole("button", { name: bo.name });
+  await row.waitFor();
+  await openTab(page, "Directory");
+  await page.getByRole("searchbox").fill(bo.workId);
+  await expect(row.filter({ hasText: "Test Office" })).toBeVisible();
+
+  const picture = await generatePicture({ width: 80, height: 80 });
+  const { url } = await uploadTestFile(bo, "photo.jpg", picture);
+  await bo.call("setAvatar", { body: { avatarUrl: url } });
+
+  await expect(
+    row.filter({ hasText: "Test Office" }).locator("img")
+  ).toHaveCount(1);
+  await openTab(page, "Messages");
+  await expect(row.filter({ hasText: "Hello" }).locator("img")).toHaveCount(1);
 });
 
 test("sign-out warns of a draft, and then clears storage", async ({

@@ -6,6 +6,7 @@ import type {
   NotificationTarget,
   ServerNotification
 } from "./core";
+import type { User } from "./directory";
 import type { Topic } from "./route-table";
 
 export const SOCKET_PATH = "/ws";
@@ -38,6 +39,8 @@ export interface ServerEvents extends ChatServerEvents {
   "session.resync": Record<string, never>;
   /** Cached responses of this topic's routes are stale. */
   "topic.change": { topic: Topic };
+  /** A user has changed their avatar. */
+  "user.update": User;
   "notification.show": ServerNotification;
   "notification.dismiss": NotificationTarget;
   /** `status` is the HTTP equivalent: 429 and 5xx may be retried, other values are final. */

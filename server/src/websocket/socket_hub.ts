@@ -95,10 +95,11 @@ export class SocketHub {
 
   /** Makes every connected app refetch its queries of `topic`. */
   broadcastChange(topic: Topic): void {
-    this.publishEvent({
-      type: "broadcast",
-      frame: { type: "topic.change", data: { topic } }
-    });
+    this.broadcastFrame({ type: "topic.change", data: { topic } });
+  }
+
+  broadcastFrame(frame: ServerFrame): void {
+    this.publishEvent({ type: "broadcast", frame });
   }
 
   showNotification(

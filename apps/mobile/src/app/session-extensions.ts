@@ -2,7 +2,10 @@ import type { ComponentType, PropsWithChildren } from "react";
 import { OfflineRequestSupport } from "../features/approvals";
 import { EventReminders } from "../features/calendar";
 import { ChatVisibilityProvider } from "../features/chat";
-import { OfflineDirectorySupport } from "../features/directory";
+import {
+  OfflineDirectorySupport,
+  UserUpdateHandler
+} from "../features/directory";
 import { DriveUploadNotices } from "../features/drive";
 import { FileCacheMaintenance } from "../features/files";
 import { MailDraftSync } from "../features/mail";
@@ -26,5 +29,6 @@ export const sessionComponents: ComponentType[] = [
   NotificationHandler,
   EventReminders,
   OfflineDirectorySupport,
+  UserUpdateHandler,
   OfflineRequestSupport
 ];

@@ -10,4 +10,5 @@ export type {
 export * from "./picker/use-directory-picker";
 export { useUnit, useUnitTree, type UnitTree } from "./unit-tree";
 export * from "./use-users";
+export * from "./UserUpdateHandler";
 export type { PersonAction } from "./person-actions";
