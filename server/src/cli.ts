@@ -1,4 +1,3 @@
-import { text } from "node:stream/consumers";
 import { parseArgs } from "node:util";
 import {
   createUnitInputSchema,
@@ -12,6 +11,7 @@ import { openDatabase } from "./db/database";
 import { runMigrations } from "./db/migrate";
 import { loadEnvironmentFile } from "./environment_file";
 import { exitWithError } from "./exit_with_error";
+import { readPassword } from "./read_password";
 import {
   createOrganization,
   overrideEmail,
@@ -32,16 +32,6 @@ function parseOptions<Shape extends z.ZodRawShape>(
   );
 }
 
-async function readPassword(): Promise<string> {
-  if (process.stdin.isTTY) {
-    console.error("Type the password, then press Enter and Ctrl-D.");
-  }
-  const password = (await text(process.stdin)).replace(/\r?\n$/, "");
-  return parseInput(setPasswordInputSchema.pick({ password: true }), {
-    password
-  }).password;
-}
-
 async function runCreateAdmin(context: OperatorContext): Promise<void> {
   const options = parseOptions({
     org: createUnitInputSchema.shape.name,
@@ -49,12 +39,16 @@ async function runCreateAdmin(context: OperatorContext): Promise<void> {
     name,
     email
   });
+  const { password } = parseInput(
+    setPasswordInputSchema.pick({ password: true }),
+    { password: await readPassword() }
+  );
   await createOrganization(context, {
     unitName: options.org,
     workId: options["work-id"],
     name: options.name,
     email: options.email,
-    password: await readPassword()
+    password
   });
   console.log(`Created ${options.org} with admin ${options["work-id"]}.`);
 }
