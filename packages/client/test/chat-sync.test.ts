@@ -12,6 +12,7 @@ import {
   createFakeTarget,
   startClient
 } from "@chancery/test/support/contract_targets";
+import { BACKFILL_INTERVAL_MS } from "../src/chat/history-backfill";
 
 const listSeqs = (firstSeq, lastSeq) =>
   Array.from(
@@ -54,6 +55,38 @@ async function openLongChat(context, onResponse = async () => {}) {
   );
   await waitForFirstLoad(client);
   return { server, ann, tablet: openChat(client, bo.id) };
+}
+
+/** Signs in on a second device, under mock timers, after `messageCount` messages that it has never shown. */
+async function startSecondDevice(context, messageCount) {
+  const { server, ann, bo } = await startPair(context);
+  await sendTexts(ann, messageCount);
+  // Going offline clears the real timers, which the mock cannot clear.
+  ann.setOnline(false);
+  bo.setOnline(false);
+  context.mock.timers.enable({ apis: ["setTimeout"] });
+  const client = await startClient(context, server, ann.user);
+  await flushPromises();
+  server.requests.length = 0;
+  return { server, client, conversationId: ann.id };
+}
+
+async function advanceBackfill(context, intervalCount) {
+  for (let index = 0; index < intervalCount; index++) {
+    context.mock.timers.tick(BACKFILL_INTERVAL_MS);
+    await flushPromises();
+  }
+}
+
+/** Pages back until the timeline needs the server. */
+async function listCachedSeqs(server, view) {
+  server.setRouteHandlers({
+    listMessages: () => Promise.reject(new Error("offline"))
+  });
+  while (!view.timeline.store.getState().failedLoad) {
+    await view.timeline.loadOlderPage();
+  }
+  return getShownSeqs(view);
 }
 
 function recordEvents(view) {
@@ -118,14 +151,38 @@ test("a reconnect catches up several conversations with one request", async cont
 test("the newest 1,000 messages can be read offline after a restart", async context => {
   const { server, ann, bo } = await startPair(context);
   await sendTexts(ann, MAX_CACHED_MESSAGES + 10);
-  server.setRouteHandlers({
-    listMessages: () => Promise.reject(new Error("offline"))
-  });
   await bo.restart();
-  while (!bo.timeline.store.getState().failedLoad) {
-    await bo.timeline.loadOlderPage();
-  }
-  assert.deepEqual(getShownSeqs(bo), listSeqs(11, 1010));
+  assert.deepEqual(await listCachedSeqs(server, bo), listSeqs(11, 1010));
+});
+
+test("the newest 1,000 messages of a chat that was never opened can be read offline", async context => {
+  const { server, client, conversationId } = await startSecondDevice(
+    context,
+    MAX_CACHED_MESSAGES + 10
+  );
+  await advanceBackfill(context, 5);
+  assert.deepEqual(
+    await listCachedSeqs(server, openChat(client, conversationId)),
+    listSeqs(11, 1010)
+  );
+});
+
+test("backfill stops when the cache holds the whole chat", async context => {
+  const { server } = await startSecondDevice(context, 3);
+  await advanceBackfill(context, 3);
+  assert.deepEqual(listChatRequests(server), ["listMessages"]);
+});
+
+test("backfill pauses while offline and resumes after the reconnect", async context => {
+  const { server, client } = await startSecondDevice(context, 3);
+  client.device.network.setOnline(false);
+  await advanceBackfill(context, 1);
+  client.device.network.setOnline(true);
+  await advanceBackfill(context, 2);
+  assert.deepEqual(listChatRequests(server), [
+    "listConversationStates",
+    "listMessages"
+  ]);
 });
 
 test("after missing more than 1,000 messages, catch-up fetches the newest 1,000", async context => {

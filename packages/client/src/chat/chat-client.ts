@@ -30,6 +30,7 @@ import {
   createConversationListStore,
   type ConversationList
 } from "./conversation-list";
+import { HistoryBackfill } from "./history-backfill";
 import { subscribeToLiveEvents } from "./live-events";
 import type { OutgoingContent } from "./outgoing-content";
 import { ReadMarks } from "./read-marks";
@@ -77,6 +78,7 @@ export class ChatClient {
   /** Chat's timers end when the session's socket stops. */
   start(): void {
     subscribeToLiveEvents(this.services);
+    new HistoryBackfill(this.services).start();
     this.services.sync.start();
   }
 
