@@ -10,6 +10,8 @@ const SEGMENT_PATTERN = new RegExp(
 );
 const CJK_RUN_PATTERN = new RegExp(`^${CJK_CHARACTER}`, "v");
 const ASCII_PATTERN = /^[\x20-\x7E]*$/;
+// Folding changes none of these characters, and it costs more than the rest of tokenizing.
+const COMMON_HAN_PATTERN = /^[\u4E00-\u9FFF]*$/;
 // PostgreSQL limits a lexeme to 2 KB and a position to 16,383.
 const MAX_LEXEME_LENGTH = 100;
 const MAX_POSITION = 16_383;
@@ -21,6 +23,8 @@ export interface Token {
   start: number;
   end: number;
 }
+
+type TokenVisitor = (lexeme: string, start: number, end: number) => void;
 
 /** One word, or one run of CJK characters, of a search query. */
 export interface QueryTerm {
@@ -50,55 +54,53 @@ function createWordLexeme(word: string, mode: TokenizerMode): string {
 }
 
 /** Overlapping character pairs, then the last character, so that every character starts one token. */
-function tokenizeCjkRun(run: string, runStart: number): Token[] {
+function visitCjkTokens(
+  run: string,
+  runStart: number,
+  visitToken: TokenVisitor
+): void {
   const characters = [...run];
+  const isFolded = COMMON_HAN_PATTERN.test(run);
   let start = runStart;
-  return characters.map((character, index) => {
+  characters.forEach((character, index) => {
     const pair = character + (characters[index + 1] ?? "");
-    const token = { lexeme: foldText(pair), start, end: start + pair.length };
+    const lexeme = isFolded ? pair : foldText(pair);
+    if (lexeme !== "") visitToken(lexeme, start, start + pair.length);
     start += character.length;
-    return token;
   });
-}
-
-function tokenizeSegment(
-  { 0: text, index }: RegExpExecArray,
-  mode: TokenizerMode
-): Token[] {
-  const tokens = CJK_RUN_PATTERN.test(text)
-    ? tokenizeCjkRun(text, index)
-    : [
-        {
-          lexeme: createWordLexeme(text, mode),
-          start: index,
-          end: index + text.length
-        }
-      ];
-  return tokens.filter(token => token.lexeme !== "");
-}
-
-/** The lexemes of `tokenizeSegment`, without the cost of their offsets. */
-function listSegmentLexemes(segment: string, mode: TokenizerMode): string[] {
-  if (CJK_RUN_PATTERN.test(segment)) {
-    return tokenizeText(segment, mode).map(token => token.lexeme);
-  }
-  const lexeme = createWordLexeme(segment, mode);
-  return lexeme === "" ? [] : [lexeme];
 }
 
 function listSegments(text: string): string[] {
   return text.match(SEGMENT_PATTERN) ?? [];
 }
 
+/** This runs for every chat message, so it allocates no match or token objects. */
+function visitTokens(
+  text: string,
+  mode: TokenizerMode,
+  visitToken: TokenVisitor
+): void {
+  let end = 0;
+  for (const segment of listSegments(text)) {
+    const start = text.indexOf(segment, end);
+    end = start + segment.length;
+    if (CJK_RUN_PATTERN.test(segment)) {
+      visitCjkTokens(segment, start, visitToken);
+    } else {
+      const lexeme = createWordLexeme(segment, mode);
+      if (lexeme !== "") visitToken(lexeme, start, end);
+    }
+  }
+}
+
 export function tokenizeText(
   text: string,
   mode: TokenizerMode = "prose"
 ): Token[] {
-  // flatMap is markedly slower than a loop.
   const tokens: Token[] = [];
-  for (const segment of text.matchAll(SEGMENT_PATTERN)) {
-    for (const token of tokenizeSegment(segment, mode)) tokens.push(token);
-  }
+  visitTokens(text, mode, (lexeme, start, end) =>
+    tokens.push({ lexeme, start, end })
+  );
   return tokens;
 }
 
@@ -107,7 +109,7 @@ export function parseQueryTerms(
   mode: TokenizerMode = "prose"
 ): QueryTerm[] {
   const terms = listSegments(query).map(segment => {
-    const lexemes = listSegmentLexemes(segment, mode);
+    const lexemes = tokenizeText(segment, mode).map(token => token.lexeme);
     const isCjkRun = CJK_RUN_PATTERN.test(segment);
     if (!isCjkRun) return { lexemes, isPrefix: mode === "names" };
     // In the indexed text the run may continue, so its last character is not a token of its own.
@@ -130,14 +132,11 @@ export function buildSearchVector(
   text: string,
   mode: TokenizerMode = "prose"
 ): string {
-  // This runs for every chat message, so it builds no tokens.
   const entries: string[] = [];
-  for (const segment of listSegments(text)) {
-    for (const lexeme of listSegmentLexemes(segment, mode)) {
-      const position = Math.min(entries.length + 1, MAX_POSITION);
-      entries.push(`${quoteLexeme(lexeme)}:${position}`);
-    }
-  }
+  visitTokens(text, mode, lexeme => {
+    const position = Math.min(entries.length + 1, MAX_POSITION);
+    entries.push(`${quoteLexeme(lexeme)}:${position}`);
+  });
   return entries.join(" ");
 }
 
