@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import https from "node:https";
 import { join } from "node:path";
 import { test } from "node:test";
 import { createRouteCaller } from "@chancery/dev/server/route_caller";
+import { generate as generateCertificate } from "selfsigned";
 import { openChat, waitForFirstLoad } from "../support/chat_clients";
 import { startClient } from "../support/contract_targets";
 import { findAccountCode } from "../support/memory_mailer";
@@ -39,20 +39,17 @@ async function createInstallation(context) {
   return { variables: environment.variables, admin, startServer };
 }
 
-function createCertificate(directory) {
+async function createCertificate(directory) {
   const files = {
     TLS_CERT_FILE: join(directory, "cert.pem"),
     TLS_KEY_FILE: join(directory, "key.pem")
   };
-  const args =
-    "req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=localhost -addext subjectAltName=IP:127.0.0.1".split(
-      " "
-    );
-  execFileSync(
-    "openssl",
-    [...args, "-out", files.TLS_CERT_FILE, "-keyout", files.TLS_KEY_FILE],
-    { stdio: "ignore" }
+  const pems = await generateCertificate(
+    [{ name: "commonName", value: "localhost" }],
+    { keyType: "ec", algorithm: "sha256" }
   );
+  writeFileSync(files.TLS_CERT_FILE, pems.cert);
+  writeFileSync(files.TLS_KEY_FILE, pems.private);
   return files;
 }
 
@@ -60,7 +57,7 @@ test("two people chat over TLS", async context => {
   const { variables, admin, startServer } = await createInstallation(context);
   const smtpServer = await startSmtpServer();
   context.after(() => smtpServer.close());
-  const certificateFiles = createCertificate(variables.DATA_DIR);
+  const certificateFiles = await createCertificate(variables.DATA_DIR);
   const { url } = await startServer({
     ...certificateFiles,
     SMTP_URL: smtpServer.url
