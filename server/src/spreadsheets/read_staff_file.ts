@@ -1,4 +1,3 @@
-import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
 import {
   ApiError,
@@ -58,14 +57,9 @@ async function readXlsxStaffSheet(bytes: Buffer): Promise<StaffSheet> {
   return { encoding: null, rows: sheets[0]?.rows ?? [] };
 }
 
-/** chardet ranks ISO-8859-1 above UTF-8 for English text that has only a few accented letters. */
-function detectEncoding(bytes: Buffer): string {
-  return isUtf8(bytes) ? "UTF-8" : (chardet.detect(bytes) ?? "");
-}
-
 function readCsvStaffSheet(
   bytes: Buffer,
-  encoding = detectEncoding(bytes)
+  encoding: string = chardet.detect(bytes) ?? ""
 ): StaffSheet {
   if (!iconv.encodingExists(encoding)) {
     throw createStaffFileError("unknown_encoding", { encoding });
