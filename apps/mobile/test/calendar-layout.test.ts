@@ -3,6 +3,7 @@ import {
   layOutDay,
   listEntriesOfDay
 } from "../src/features/calendar/day-layout";
+import { splitTitleLines } from "../src/features/calendar/title-lines";
 import { getDaySpan } from "../src/i18n";
 
 const DAY = getDaySpan("2027-01-12");
@@ -72,4 +73,13 @@ test("no block covers another", () => {
     }
   );
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  ["Quarterly budget review", 4, ["Quarterly", "budget", "review"]],
+  ["Quarterly budget review", 2, ["Quarterly", "budget review"]],
+  ["Quarterly budget review", 1, ["Quarterly budget review"]],
+  ["季度预算评审", 4, null]
+])("in a narrow column, %s on %d lines is %j", (title, lineCount, expected) => {
+  expect(splitTitleLines(title, lineCount)).toEqual(expected);
 });

@@ -8,6 +8,7 @@ import type { Block } from "../day-layout";
 import { useEventText } from "../event-text";
 import { EntryCard, getEntryLocation } from "./EntryCard";
 import { MINUTE_HEIGHT } from "./grid-metrics";
+import { NarrowTitle } from "./NarrowTitle";
 
 const GAP = spacing.xxs;
 const MIN_WIDTH_FOR_DETAILS = 80;
@@ -54,13 +55,17 @@ export function EventBlock({ block, dayWidth }: EventBlockProps): ReactNode {
       style={[styles.block, frame]}
       contentStyle={isNarrow ? styles.narrowContent : styles.content}
     >
-      <Text
-        variant={variant}
-        numberOfLines={hasDetails ? lineCount - 1 : lineCount}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
-        {getTitle(entry)}
-      </Text>
+      {isNarrow ? (
+        <NarrowTitle title={getTitle(entry)} lineCount={lineCount} />
+      ) : (
+        <Text
+          variant={variant}
+          numberOfLines={hasDetails ? lineCount - 1 : lineCount}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {getTitle(entry)}
+        </Text>
+      )}
       {hasDetails && (
         <Text
           variant="footnote"

@@ -19,6 +19,7 @@ import {
   HOURS,
   TIME_AXIS_WIDTH
 } from "./grid-metrics";
+import { NarrowTitle } from "./NarrowTitle";
 import type { CalendarDay } from "./use-calendar-days";
 
 const DEFAULT_FIRST_HOUR = 8;
@@ -128,13 +129,17 @@ function AllDayRow({ days }: Pick<TimeGridProps, "days">): ReactNode {
                 isSingleDay && styles.wideEntry
               ]}
             >
-              <Text
-                variant={isSingleDay ? "captionStrong" : "micro"}
-                numberOfLines={2}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {getTitle(entry)}
-              </Text>
+              {isSingleDay ? (
+                <Text
+                  variant="captionStrong"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
+                  {getTitle(entry)}
+                </Text>
+              ) : (
+                <NarrowTitle title={getTitle(entry)} lineCount={2} />
+              )}
             </EntryCard>
           ))}
         </View>
