@@ -33,6 +33,14 @@ function cancelRequest(user, { id }) {
   return user.call("cancelApprovalRequest", { params: { id } });
 }
 
+async function getMarchTotals(user) {
+  server.clock.setTime("2027-04-02T00:00:00+08:00");
+  const { totals } = await user.call("getAttendanceMonth", {
+    params: { month: "2027-03" }
+  });
+  return totals;
+}
+
 for (const [type, start] of [
   ["leave", "2027-03-15T13:00:00+08:00"],
   ["trip", "2027-03-16T09:00:00+08:00"]
@@ -43,11 +51,7 @@ for (const [type, start] of [
       const { applicant, request } = await createApprovedRequest(type);
       server.clock.setTime(new Date(Date.parse(start) - 1000).toISOString());
       await cancelRequest(applicant, request);
-      server.clock.setTime("2027-04-02T00:00:00+08:00");
-      const { totals } = await applicant.call("getAttendanceMonth", {
-        params: { month: "2027-03" }
-      });
-      assert.equal(totals[type], 0);
+      assert.equal((await getMarchTotals(applicant))[type], 0);
     }
   );
 
@@ -106,4 +110,130 @@ test("an approved trip cannot be withdrawn", async () => {
   await assert.rejects(withdrawRequest(applicant, request), {
     code: "request_not_withdrawable"
   });
+});
+
+function shortenRequest(user, { id }, date, half = "morning") {
+  return user.call("shortenApprovalRequest", {
+    params: { id },
+    body: { date, half }
+  });
+}
+
+/** Seven working days from Thursday 11 March, of which the first morning has begun. */
+async function createStartedLeave() {
+  const office = await createApprovalOffice(server, "leave");
+  const request = await submitLeave(
+    office.applicant,
+    "2027-03-11T09:00",
+    "2027-03-18T18:00"
+  );
+  await decideRequest(office.first, request);
+  await decideRequest(office.second, request);
+  server.clock.setTime("2027-03-11T10:00:00+08:00");
+  return { ...office, request };
+}
+
+testInServerTimeZones(
+  "after an early return, the request, the balance and attendance agree",
+  async () => {
+    const { applicant, request } = await createStartedLeave();
+    server.clock.setTime("2027-03-15T12:59:59+08:00");
+    const { formData } = await shortenRequest(
+      applicant,
+      request,
+      "2027-03-15",
+      "afternoon"
+    );
+    const { usage } = await applicant.call("getLeaveLedger", {
+      params: { id: applicant.id }
+    });
+    const totals = await getMarchTotals(applicant);
+    assert.deepEqual(
+      [formData.days, usage[0].takenDays, totals.leave],
+      [3.5, 3.5, 3.5]
+    );
+  }
+);
+
+test("a trip that ends a day early counts 2 days", async () => {
+  const { applicant, request } = await createApprovedRequest("trip");
+  server.clock.setTime("2027-03-18T08:59:59+08:00");
+  const { formData } = await shortenRequest(applicant, request, "2027-03-18");
+  const totals = await getMarchTotals(applicant);
+  assert.deepEqual([formData.days, totals.trip], [2, 2]);
+});
+
+test("a trip cannot end at midday", async () => {
+  const { applicant, request } = await createApprovedRequest("trip");
+  await assert.rejects(
+    shortenRequest(applicant, request, "2027-03-17", "afternoon"),
+    { details: { fields: { half: "trip_whole_days" } } }
+  );
+});
+
+for (const [date, half, expectedError] of [
+  ["2027-03-12", "morning", "return_in_past"],
+  ["2027-03-15", "afternoon", "return_in_past"],
+  ["2027-03-11", "morning", "return_outside_absence"],
+  ["2027-03-19", "morning", "return_outside_absence"]
+]) {
+  test(`at midday on 15 March, a return on the ${half} of ${date} is refused with ${expectedError}`, async () => {
+    const { applicant, request } = await createStartedLeave();
+    server.clock.setTime("2027-03-15T13:00:00+08:00");
+    await assert.rejects(shortenRequest(applicant, request, date, half), {
+      details: { fields: { date: expectedError } }
+    });
+  });
+}
+
+test("shortened leave cannot be lengthened again", async () => {
+  const { applicant, request } = await createStartedLeave();
+  await shortenRequest(applicant, request, "2027-03-15");
+  await assert.rejects(shortenRequest(applicant, request, "2027-03-17"), {
+    details: { fields: { date: "return_outside_absence" } }
+  });
+});
+
+test("leave that is shortened twice keeps the form that was approved", async () => {
+  const { applicant, request } = await createStartedLeave();
+  await shortenRequest(applicant, request, "2027-03-17");
+  const { earlyReturn } = await shortenRequest(
+    applicant,
+    request,
+    "2027-03-15"
+  );
+  assert.deepEqual(earlyReturn.approvedFormData, request.formData);
+});
+
+test("an early return that is repeated after its date changes nothing", async () => {
+  const { applicant, request } = await createStartedLeave();
+  const expected = await shortenRequest(applicant, request, "2027-03-15");
+  server.clock.setTime("2027-03-16T10:00:00+08:00");
+  assert.deepEqual(
+    await shortenRequest(applicant, request, "2027-03-15"),
+    expected
+  );
+});
+
+test("an early return notifies the approvers", async () => {
+  const { applicant, request, first } = await createStartedLeave();
+  const socket = await first.openSocket();
+  await shortenRequest(applicant, request, "2027-03-15");
+  const { template } = await socket.takeFrame("notification.show");
+  assert.equal(template, "request_shortened");
+});
+
+test("an approver cannot shorten a request", async () => {
+  const { first, request } = await createStartedLeave();
+  await assert.rejects(shortenRequest(first, request, "2027-03-15"), {
+    status: 403
+  });
+});
+
+test("a pending trip cannot be shortened", async () => {
+  const { applicant } = await createApprovalOffice(server);
+  await assert.rejects(
+    shortenRequest(applicant, await submitRequest(applicant), "2027-03-18"),
+    { status: 409, code: "request_not_shortenable" }
+  );
 });

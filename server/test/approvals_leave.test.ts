@@ -22,6 +22,13 @@ function setAllowance(user, days, fromYear = 2027) {
   });
 }
 
+function setUnitAllowance(unit, days, fromYear = 2027) {
+  return server.admin.call("setUnitLeaveAllowance", {
+    params: { id: unit.id },
+    body: { kind: "annual", fromYear, days }
+  });
+}
+
 async function getRemainingDays(user, year = 2027) {
   const ledger = await user.call("getLeaveLedger", { params: { id: user.id } });
   return computeLeaveBalance(ledger, "annual", year).remainingDays;
@@ -217,29 +224,74 @@ test("a holiday declared inside booked leave is not charged", async () => {
   assert.equal(await getRemainingDays(applicant), 10);
 });
 
-test("a unit's allowance is set for its members and counted", async () => {
+test("a unit's allowance limits someone who joins a subunit later", async () => {
+  const { unit } = await createOffice();
+  await setUnitAllowance(unit, 1);
+  const team = await server.createUnit("Team", unit.id);
+  const newcomer = await server.createUser({ unitId: team.id });
+  await assert.rejects(
+    submitLeave(newcomer, "2027-03-05T13:00", "2027-03-10T18:00"),
+    { code: "leave_balance_exceeded" }
+  );
+});
+
+test("a person's allowance precedes their unit's, which precedes its parent's", async () => {
+  const { unit } = await createOffice();
+  const team = await server.createUnit("Team", unit.id);
+  const member = await server.createUser({ unitId: team.id });
+  await setUnitAllowance(unit, 10);
+  await setUnitAllowance(team, 12);
+  assert.equal(await getRemainingDays(member), 12);
+  await setAllowance(member, 15);
+  assert.equal(await getRemainingDays(member), 15);
+});
+
+test("a unit's allowance replaces those below it, but not in earlier years", async () => {
+  const { unit } = await createOffice();
+  const team = await server.createUnit("Team", unit.id);
+  const member = await server.createUser({ unitId: team.id });
+  await setUnitAllowance(team, 12);
+  await setAllowance(member, 14, 2026);
+  await setAllowance(member, 15);
+  await setUnitAllowance(unit, 10);
+  assert.equal(await getRemainingDays(member, 2026), 14);
+  assert.equal(await getRemainingDays(member, 2027), 10);
+});
+
+test("a transferred person has the new unit's allowance", async () => {
   const { applicant, unit } = await createOffice();
-  const params = { id: unit.id };
-  await server.admin.call("setUnitLeaveAllowance", {
-    params,
-    body: { kind: "annual", fromYear: 2026, days: 10 }
+  const newUnit = await server.createUnit();
+  await setUnitAllowance(unit, 10);
+  await setUnitAllowance(newUnit, 12);
+  await server.admin.call("updateUser", {
+    params: { id: applicant.id },
+    body: { unitId: newUnit.id }
   });
+  assert.equal(await getRemainingDays(applicant), 12);
+});
+
+test("a unit lists its allowance and counts the people who have another", async () => {
+  const { applicant, first, second, unit } = await createOffice();
+  const team = await server.createUnit("Team", unit.id);
+  await server.createUser({ unitId: team.id });
+  const teamMember = await server.createUser({ unitId: team.id });
+  await setAllowance(first, 20, 2025);
+  await setUnitAllowance(unit, 10, 2026);
+  await setUnitAllowance(team, null);
+  await setAllowance(second, 10);
   await setAllowance(applicant, 15);
-  await server.createUser({ unitId: unit.id });
-  const { items } = await server.admin.call("listUnitLeaveAllowances", {
-    params,
+  await setAllowance(teamMember, 15);
+  const allowances = await server.admin.call("listUnitLeaveAllowances", {
+    params: { id: unit.id },
     query: { year: 2027 }
   });
-  assert.deepEqual(
-    items
-      .filter(({ kind }) => kind === "annual")
-      .map(({ days, memberCount }) => [days, memberCount]),
-    [
-      [10, 2],
-      [15, 1],
-      [null, 1]
+  assert.deepEqual(allowances, {
+    items: [{ kind: "annual", fromYear: 2026, days: 10 }],
+    exceptions: [
+      { kind: "annual", days: 15, memberCount: 2 },
+      { kind: "annual", days: null, memberCount: 1 }
     ]
-  );
+  });
 });
 
 test("an admin of another unit can neither read nor set an allowance", async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { addLocalDays } from "@chancery/shared";
 import {
   buildExpenseForm,
   decideRequest,
@@ -61,6 +62,15 @@ export const approvalsRules: AccessRules = {
       await submitRequest(owner, "trip", trip)
     );
     return { params: { id } };
+  }),
+  shortenApprovalRequest: allowParticipants(async ({ owner, head }) => {
+    const end = addLocalDays(FUTURE_DATE, 1);
+    const trip = { ...PRIVATE_TRIP, start: FUTURE_DATE, end };
+    const { id } = await decideRequest(
+      head,
+      await submitRequest(owner, "trip", trip)
+    );
+    return { params: { id }, body: { date: end } };
   }),
   decideApprovalRequest: allowParticipants(async fixture => ({
     ...(await createTripRequest(fixture)),

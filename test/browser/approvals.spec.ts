@@ -6,6 +6,7 @@ import {
   decideRequest,
   EXAMPLE_TRIP,
   listInboxIds,
+  submitLeave,
   submitRequest
 } from "../support/test_approvals";
 import {
@@ -257,4 +258,35 @@ test("the applicant cancels an approved trip, and its history keeps the approval
   await confirmAction(page, "Cancel request");
   await expect(getVisibleText(page, /^Cancelled /)).toBeVisible();
   await expect(getVisibleText(page, "Approved")).toHaveCount(2);
+});
+
+test("the applicant ends leave early, and its history keeps what was approved", async ({
+  server,
+  openApp
+}) => {
+  const { applicant, first, second } = await createApprovalOffice(
+    server,
+    "leave"
+  );
+  const request = await submitLeave(
+    applicant,
+    "2027-03-15T09:00",
+    "2027-03-19T18:00"
+  );
+  await decideRequest(first, request);
+  await decideRequest(second, request);
+  const now = "2027-03-16T10:00:00+08:00";
+  server.clock.setTime(now);
+  const page = await openApp(applicant);
+  await page.clock.setSystemTime(now);
+  await openTile(page, "Leave");
+  await pressButton(page, /Annual leave · 5 days/);
+  await pressButton(page, "End early");
+  await pickDate(page, "Back at work on", "2027-03-17");
+  await pickOption(page, "From", "Afternoon");
+  await pressButton(page, "Confirm return");
+  await expect(getVisibleText(page, "Annual leave · 2.5 days")).toBeVisible();
+  await expect(
+    getVisibleText(page, /^Approved as: Annual leave · 5 days/)
+  ).toBeVisible();
 });

@@ -126,6 +126,7 @@ export function createFakeApprovals(context: FakeContext): FakeModule {
       submittedAt: null,
       closedAt: null,
       cancellableUntil: null,
+      earlyReturn: null,
       steps: [],
       files: []
     };

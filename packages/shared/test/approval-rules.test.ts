@@ -6,6 +6,7 @@ import {
   computeLeaveCharges,
   countLeave,
   DEFAULT_WORK_CALENDAR,
+  getReturnDates,
   listWorkingHalfDays,
   moneySchema,
   resolveApprovalRoute,
@@ -189,3 +190,25 @@ test("a route is never empty, never has the applicant, and has nobody twice", ()
     )
   );
 });
+
+const TRIP = { start: getDate(0), end: getDate(2) };
+
+for (const [name, type, formData, todayIndex, expectedIndexes] of [
+  ["a day of leave", "leave", createSpan(0, 1), 0, [0, 0]],
+  ["a morning of leave", "leave", createSpan(0, 0), 0, null],
+  ["leave from an afternoon", "leave", createSpan(1, 5), 0, [1, 2]],
+  ["a trip on its first day", "trip", TRIP, 0, [1, 2]],
+  ["a trip on its last day", "trip", TRIP, 2, [2, 2]],
+  ["a finished trip", "trip", TRIP, 3, null]
+]) {
+  test(`the return dates of ${name} have the indexes ${expectedIndexes}`, () => {
+    const dates = getReturnDates(
+      { status: "approved", type, formData },
+      getDate(todayIndex)
+    );
+    assert.deepEqual(
+      dates && [dates.first, dates.last],
+      expectedIndexes && expectedIndexes.map(getDate)
+    );
+  });
+}

@@ -13,6 +13,7 @@ import {
   removeDelegation,
   setDelegation
 } from "../service/approvals/delegations";
+import { shortenRequest } from "../service/approvals/early_returns";
 import {
   countPendingRequests,
   listInbox,
@@ -39,6 +40,8 @@ export const approvalsRouter: RouteHandlers<typeof approvalsRoutes> = {
     withdrawRequest(context, actor, params.id),
   cancelApprovalRequest: ({ context, actor, params }) =>
     cancelRequest(context, actor, params.id),
+  shortenApprovalRequest: ({ context, actor, params, body }) =>
+    shortenRequest(context, actor, params.id, body),
   decideApprovalRequest: ({ context, actor, params, body }) =>
     decideRequest(context, actor, params.id, body),
   countPendingApprovals: ({ context, actor }) =>

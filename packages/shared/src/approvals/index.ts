@@ -1,5 +1,6 @@
 export * from "./chains";
 export * from "./deputies";
+export * from "./early-returns";
 export * from "./form-data";
 export * from "./forms";
 export * from "./leave-balances";

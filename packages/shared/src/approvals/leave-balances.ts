@@ -32,7 +32,7 @@ export const leaveLedgerSchema = z.object({
   calendar: workCalendarSchema,
   /** In the calendar's time zone. */
   today: localDateSchema,
-  /** In ascending order of `fromYear`. */
+  /** The person's own and their units', in ascending order of `fromYear`. */
   allowances: z.array(leaveAllowanceSchema),
   /** From the year before `today` on. */
   usage: z.array(
@@ -47,11 +47,18 @@ export const leaveLedgerSchema = z.object({
 export type LeaveLedger = z.infer<typeof leaveLedgerSchema>;
 type LeaveAccount = Pick<LeaveLedger, "allowances" | "usage">;
 
-/** How many of a unit's people have each allowance in one year. */
-export const allowanceCountSchema = leaveAllowanceSchema
+const allowanceCountSchema = leaveAllowanceSchema
   .pick({ kind: true, days: true })
   .extend({ memberCount: z.int() });
 export type AllowanceCount = z.infer<typeof allowanceCountSchema>;
+
+export const unitAllowancesSchema = z.object({
+  /** The unit's own or inherited allowances in one year. A kind that is absent has no limit. */
+  items: z.array(leaveAllowanceSchema),
+  /** How many people in or below the unit have each other allowance. */
+  exceptions: z.array(allowanceCountSchema)
+});
+export type UnitAllowances = z.infer<typeof unitAllowancesSchema>;
 
 export function getLocalYear(date: string): number {
   return Number(date.slice(0, 4));

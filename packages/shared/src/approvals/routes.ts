@@ -12,14 +12,15 @@ import {
 } from "./chains";
 import { delegationInputSchema, delegationsSchema } from "./deputies";
 import {
-  allowanceCountSchema,
   leaveAllowanceSchema,
-  leaveLedgerSchema
+  leaveLedgerSchema,
+  unitAllowancesSchema
 } from "./leave-balances";
 import { requestTypeSchema } from "./request-types";
 import {
   approvalRequestSchema,
   decisionInputSchema,
+  earlyReturnInputSchema,
   inboxEntrySchema,
   inboxQuerySchema,
   requestListQuerySchema,
@@ -72,6 +73,16 @@ export const approvalsRoutes = defineRoutes("approvals", {
     path: "/approvals/{id}/cancel",
     access: "staff",
     params: idParamsSchema,
+    response: approvalRequestSchema
+  },
+  shortenApprovalRequest: {
+    summary:
+      "End an approved leave or trip early, from a half-day that has not begun",
+    method: "POST",
+    path: "/approvals/{id}/shorten",
+    access: "staff",
+    params: idParamsSchema,
+    body: earlyReturnInputSchema,
     response: approvalRequestSchema
   },
   decideApprovalRequest: {
@@ -135,7 +146,7 @@ export const approvalsRoutes = defineRoutes("approvals", {
     body: leaveAllowanceSchema
   },
   listUnitLeaveAllowances: {
-    summary: "Count a unit's people by their allowances in one year",
+    summary: "List a unit's allowances in one year, and count who has another",
     method: "GET",
     path: "/admin/units/{id}/leave-allowances",
     access: "admin",
@@ -143,10 +154,10 @@ export const approvalsRoutes = defineRoutes("approvals", {
     query: z.object({
       year: z.coerce.number<number>().pipe(leaveAllowanceSchema.shape.fromYear)
     }),
-    response: createListSchema(allowanceCountSchema)
+    response: unitAllowancesSchema
   },
   setUnitLeaveAllowance: {
-    summary: "Set one allowance for everyone now in a unit or below it",
+    summary: "Set one allowance for a unit's present and future members",
     method: "PUT",
     path: "/admin/units/{id}/leave-allowances",
     access: "admin",

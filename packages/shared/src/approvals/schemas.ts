@@ -3,6 +3,7 @@ import {
   createTextSchema,
   idSchema,
   instantSchema,
+  localDateSchema,
   pageQuerySchema
 } from "../core";
 import { userSummarySchema } from "../directory";
@@ -12,6 +13,7 @@ import {
   MAX_VOICE_CLIP_DURATION_MS
 } from "../files";
 import { requestFormDataSchema } from "./form-data";
+import { leaveHalfSchema } from "./leave-days";
 import {
   MAX_OPINION_VOICE_LEVELS,
   MAX_REQUEST_ATTACHMENTS,
@@ -60,6 +62,19 @@ export const decisionInputSchema = z.object({
 });
 export type DecisionInput = z.infer<typeof decisionInputSchema>;
 
+/** The first half-day that the applicant works again. A trip has whole days, so its `half` must be the morning. */
+export const earlyReturnInputSchema = z.object({
+  date: localDateSchema,
+  half: leaveHalfSchema.default("morning")
+});
+
+const earlyReturnSchema = earlyReturnInputSchema.extend({
+  recordedAt: instantSchema,
+  /** The request's `formData` when it was approved. */
+  approvedFormData: requestFormDataSchema
+});
+export type EarlyReturn = z.infer<typeof earlyReturnSchema>;
+
 const approvalStepSchema = z.object({
   id: idSchema,
   requestId: idSchema,
@@ -98,6 +113,8 @@ export const approvalRequestSchema = requestFieldsSchema.extend({
   closedAt: instantSchema.nullable(),
   /** The start of an approved leave or trip. */
   cancellableUntil: instantSchema.nullable(),
+  /** Set if the leave or trip was ended early. `formData` then has the shortened period. */
+  earlyReturn: earlyReturnSchema.nullable(),
   steps: z.array(approvalStepSchema),
   /** Describes every URL in `formData`, `attachments` and `steps`. */
   files: z.array(attachmentSchema)

@@ -21,8 +21,8 @@ export function insertRecipients(
   announcementId: string
 ): Promise<string[]> {
   return transaction.map(
-    `INSERT INTO announcement_recipients (announcement_id, user_id)
-     SELECT announcements.id, users.id
+    `INSERT INTO announcement_recipients (announcement_id, user_id, sort_name)
+     SELECT announcements.id, users.id, users.sort_name
      FROM announcements JOIN units ON units.path_ids && target_unit_ids JOIN users ON users.unit_id = units.id
      WHERE announcements.id = $(announcementId) AND users.status = 'active' AND users.id <> author_id
      RETURNING user_id`,
@@ -77,6 +77,10 @@ interface RecipientFilter extends Pick<
   afterUserId: string | null;
 }
 
+/**
+ * A new announcement is absent from the statistics, so with a literal limit the planner expects less than a page
+ * and sorts every recipient. A limit that it cannot read makes it follow the index.
+ */
 export function selectRecipients(
   database: Queryable,
   filter: RecipientFilter
@@ -84,10 +88,15 @@ export function selectRecipients(
   return database.any(
     `SELECT users.id, users.name, users.avatar_url, users.title, read_at,
        (SELECT name FROM units WHERE units.id = users.unit_id) AS unit_name
-     FROM announcement_recipients JOIN users ON users.id = user_id
-     WHERE announcement_id = $(announcementId) AND ${CONDITIONS_BY_STATUS[filter.status]}
-       AND ($(afterUserId) IS NULL OR (users.sort_name, users.id) > (SELECT sort_name, id FROM users WHERE id = $(afterUserId)))
-     ORDER BY users.sort_name, users.id LIMIT $(limit)`,
+     FROM (
+       SELECT user_id, sort_name, read_at FROM announcement_recipients
+       WHERE announcement_id = $(announcementId) AND ${CONDITIONS_BY_STATUS[filter.status]}
+         AND ($(afterUserId) IS NULL OR (sort_name, user_id) > (
+           SELECT sort_name, user_id FROM announcement_recipients
+           WHERE announcement_id = $(announcementId) AND user_id = $(afterUserId)))
+       ORDER BY sort_name, user_id LIMIT (SELECT $(limit))
+     ) page JOIN users ON users.id = page.user_id
+     ORDER BY page.sort_name, page.user_id`,
     filter
   );
 }

@@ -1,12 +1,5 @@
-import {
-  leaveKindSchema,
-  type AllowanceCount,
-  type LeaveAllowance,
-  type LeaveKind,
-  type LeaveSpan
-} from "@chancery/shared";
+import type { LeaveKind, LeaveSpan } from "@chancery/shared";
 import type { Queryable, Transaction } from "../../db/database";
-import { USERS_WITH_UNITS } from "../directory/users";
 
 export interface LeaveReservation extends LeaveSpan {
   kind: LeaveKind;
@@ -63,49 +56,13 @@ export async function deleteLeaveReservation(
   );
 }
 
-export function selectLeaveAllowances(
-  database: Queryable,
-  userId: string
-): Promise<LeaveAllowance[]> {
-  return database.any(
-    "SELECT kind, from_year, days FROM leave_allowances WHERE user_id = $(userId) ORDER BY from_year, kind",
-    { userId }
-  );
-}
-
-export async function upsertLeaveAllowances(
+export async function updateLeaveReservationEnd(
   transaction: Transaction,
-  userIds: string[],
-  allowance: LeaveAllowance
+  requestId: string,
+  { endDate, endHalf }: LeaveSpan
 ): Promise<void> {
   await transaction.none(
-    `INSERT INTO leave_allowances (user_id, kind, from_year, days)
-     SELECT user_id, $(kind), $(fromYear), $(days)::real FROM unnest($(userIds)::uuid[]) user_id ORDER BY user_id
-     ON CONFLICT (user_id, kind, from_year) DO UPDATE SET days = excluded.days`,
-    { userIds, ...allowance }
-  );
-}
-
-/** Counts the active users of a unit and its descendants, for every kind of leave. */
-export function selectAllowanceCounts(
-  database: Queryable,
-  unitId: string,
-  year: number
-): Promise<AllowanceCount[]> {
-  return database.any(
-    `WITH members AS (
-       SELECT users.id FROM ${USERS_WITH_UNITS}
-       WHERE units.path_ids @> ARRAY[$(unitId)::uuid] AND users.status = 'active'
-     ), limited AS (
-       SELECT kind, days, count(*) AS member_count FROM (
-         SELECT DISTINCT ON (user_id, kind) kind, days FROM leave_allowances JOIN members ON members.id = user_id
-         WHERE from_year <= $(year) ORDER BY user_id DESC, kind DESC, from_year DESC
-       ) effective WHERE days IS NOT NULL GROUP BY kind, days
-     ), unlimited AS (
-       SELECT kind, NULL::real, ((SELECT count(*) FROM members) - coalesce(sum(member_count), 0))::bigint AS member_count
-       FROM unnest($(kinds)) kind LEFT JOIN limited USING (kind) GROUP BY kind
-     )
-     SELECT * FROM limited UNION ALL SELECT * FROM unlimited WHERE member_count > 0 ORDER BY kind, days`,
-    { unitId, year, kinds: leaveKindSchema.options }
+    "UPDATE leave_reservations SET end_date = $(endDate), end_half = $(endHalf) WHERE request_id = $(requestId)",
+    { requestId, endDate, endHalf }
   );
 }

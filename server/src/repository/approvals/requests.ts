@@ -1,5 +1,7 @@
 import type {
   ApprovalRequest,
+  EarlyReturn,
+  RequestFormData,
   RequestStatus,
   RequestType
 } from "@chancery/shared";
@@ -39,7 +41,7 @@ export function selectRequest(
 ): Promise<ApprovalRequest | null> {
   return database.oneOrNone(
     `SELECT ${REQUEST_COLUMNS}, units.name AS applicant_unit_name, request.closed_at, request.cancellable_until,
-       CASE WHEN request.status <> 'draft' THEN request.saved_at END AS submitted_at,
+       request.early_return, CASE WHEN request.status <> 'draft' THEN request.saved_at END AS submitted_at,
        ${STEP_LIST} AS steps, ${buildAttachmentListSql("approval_request", "request.id")} AS files
      FROM ${USERS_WITH_UNITS} JOIN approval_requests request ON request.applicant_id = users.id
      WHERE request.id = $(id)`,
@@ -129,6 +131,18 @@ export async function closeRequest(
      SET status = $(status), closed_at = $(now), cancellable_until = $(cancellableUntil) WHERE id = $(id);
      UPDATE approval_steps SET closed_at = $(now) WHERE request_id = $(id) AND closed_at IS NULL`,
     { id, status, now, cancellableUntil }
+  );
+}
+
+export async function updateEarlyReturn(
+  transaction: Transaction,
+  id: string,
+  formData: RequestFormData,
+  earlyReturn: EarlyReturn
+): Promise<void> {
+  await transaction.none(
+    "UPDATE approval_requests SET form_data = $(formData:json), early_return = $(earlyReturn:json) WHERE id = $(id)",
+    { id, formData, earlyReturn }
   );
 }
 

@@ -1,4 +1,5 @@
 import {
+  createForbiddenError,
   createNotFoundError,
   isVisibleToAdmins,
   type ApprovalRequest
@@ -74,4 +75,19 @@ export async function lockReadableRequest(
 ): Promise<ApprovalRequest> {
   await lockRequest(transaction, id);
   return requireReadableRequest(context, transaction, actor, id);
+}
+
+export async function lockOwnRequest(
+  context: ServerContext,
+  transaction: Transaction,
+  actor: Actor,
+  id: string
+): Promise<ApprovalRequest> {
+  const request = await lockReadableRequest(context, transaction, actor, id);
+  if (request.applicantId !== actor.id) {
+    throw createForbiddenError(
+      `The caller is not the applicant of request ${id}`
+    );
+  }
+  return request;
 }

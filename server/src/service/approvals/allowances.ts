@@ -2,22 +2,26 @@ import {
   computeLeaveBalance,
   getLocalYear,
   listWorkingHalfDays,
-  type AllowanceCount,
   type LeaveAllowance,
   type LeaveLedger,
-  type List,
+  type UnitAllowances,
   type WorkCalendar
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
 import { runInTransaction } from "../../db/database";
 import {
-  selectAllowanceCounts,
+  replaceUnitAllowance,
+  selectAllowanceExceptions,
   selectLeaveAllowances,
+  selectUnitAllowances,
+  upsertLeaveAllowance
+} from "../../repository/approvals/allowances";
+import {
   selectLeaveReservations,
-  upsertLeaveAllowances,
   type LeaveReservation
 } from "../../repository/approvals/leave";
 import { insertAuditEvent } from "../../repository/audit/events";
+import { lockOrganization } from "../../repository/directory/units";
 import { selectUserIdsWithinUnits } from "../../repository/directory/users";
 import { convertToLocal } from "../../time_zones";
 import {
@@ -93,7 +97,7 @@ export function setMemberAllowance(
       allowance.kind,
       allowance.fromYear
     );
-    await upsertLeaveAllowances(transaction, [userId], allowance);
+    await upsertLeaveAllowance(transaction, userId, allowance);
     await insertAuditEvent(transaction, context.clock.now(), {
       action: "leave_allowance_changed",
       actorId: actor.id,
@@ -111,9 +115,12 @@ export async function listUnitAllowances(
   actor: Actor,
   unitId: string,
   year: number
-): Promise<List<AllowanceCount>> {
+): Promise<UnitAllowances> {
   await requireAdministeredUnit(database, actor, unitId);
-  return { items: await selectAllowanceCounts(database, unitId, year) };
+  return {
+    items: await selectUnitAllowances(database, unitId, year),
+    exceptions: await selectAllowanceExceptions(database, unitId, year)
+  };
 }
 
 export function setUnitAllowance(
@@ -123,9 +130,10 @@ export function setUnitAllowance(
   allowance: LeaveAllowance
 ): Promise<void> {
   return runInTransaction(context.database, async transaction => {
+    await lockOrganization(transaction);
     await requireAdministeredUnit(transaction, actor, unitId);
+    await replaceUnitAllowance(transaction, unitId, allowance);
     const userIds = await selectUserIdsWithinUnits(transaction, [unitId]);
-    await upsertLeaveAllowances(transaction, userIds, allowance);
     await insertAuditEvent(transaction, context.clock.now(), {
       action: "leave_allowance_changed",
       actorId: actor.id,
@@ -133,7 +141,7 @@ export function setUnitAllowance(
       details: { ...allowance, memberCount: userIds.length }
     });
     transaction.afterCommit(() =>
-      context.hub.publishChange([actor.id], "approvals")
+      context.hub.publishChange([actor.id, ...userIds], "approvals")
     );
   });
 }

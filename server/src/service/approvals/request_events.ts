@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import {
   getWaitingStep,
   listStepUserIds,
@@ -19,15 +20,16 @@ function listParticipantIds({ applicantId, steps }: ApprovalRequest): string[] {
   return [applicantId, ...reachedSteps.flatMap(listStepUserIds)];
 }
 
-function notifyCancellation(
+function notifyApprovers(
   hub: SocketHub,
-  { id, type, applicant, steps }: ApprovalRequest
+  { id, type, applicant, steps }: ApprovalRequest,
+  template: "request_cancelled" | "request_shortened"
 ): void {
   const target: NotificationTarget = { category: "approval", recordId: id };
   hub.dismissNotification([applicant.id], target);
   hub.showNotification([...new Set(steps.flatMap(listStepUserIds))], {
     target,
-    template: "request_cancelled",
+    template,
     params: { type, name: applicant.name }
   });
 }
@@ -75,7 +77,9 @@ export async function publishRequestChange(
       "approvals"
     );
     if (previous.status === "approved" && current.status === "withdrawn") {
-      notifyCancellation(context.hub, current);
+      notifyApprovers(context.hub, current, "request_cancelled");
+    } else if (!isDeepStrictEqual(previous.earlyReturn, current.earlyReturn)) {
+      notifyApprovers(context.hub, current, "request_shortened");
     } else {
       notifyStepChange(context.hub, previous, current);
     }

@@ -1,6 +1,5 @@
 import {
   ApiError,
-  createForbiddenError,
   isRequestCancellable,
   isRequestWithdrawable,
   type ApprovalRequest
@@ -9,24 +8,9 @@ import type { Actor, ServerContext } from "../../context";
 import { runInTransaction, type Transaction } from "../../db/database";
 import { closeRequest } from "../../repository/approvals/requests";
 import { removeApprovedAbsence } from "../attendance/approved_requests";
-import { lockReadableRequest } from "./access";
+import { lockOwnRequest } from "./access";
 import { getRequestHooks } from "./hooks";
 import { publishRequestChange } from "./request_events";
-
-async function lockOwnRequest(
-  context: ServerContext,
-  transaction: Transaction,
-  actor: Actor,
-  id: string
-): Promise<ApprovalRequest> {
-  const request = await lockReadableRequest(context, transaction, actor, id);
-  if (request.applicantId !== actor.id) {
-    throw createForbiddenError(
-      `The caller is not the applicant of request ${id}`
-    );
-  }
-  return request;
-}
 
 async function closeWithdrawnRequest(
   context: ServerContext,

@@ -153,6 +153,14 @@ export const approvals = {
       keep: "Keep it",
       copyToDraft: "Copy to a new draft"
     },
+    earlyReturn: {
+      title: "End early",
+      date: "Back at work on",
+      half: "From",
+      explanation:
+        "You are expected at work from the time you choose, and any unused leave returns to your balance. The approvers are told. This cannot be undone.",
+      confirm: "Confirm return"
+    },
     speech: {
       introduction: "{{type}} from {{name}}",
       approved: "{{name}} approved",
@@ -163,6 +171,8 @@ export const approvals = {
       title: "History",
       submitted: "Submitted {{time}}",
       cancelled: "Cancelled {{time}}",
+      shortened: "Ended early {{time}}",
+      approvedPeriod: "Approved as: {{summary}}",
       waitingSince: "Since {{time}}",
       deputy: "Deputy: {{name}}",
       actedFor: "For {{name}}",
@@ -233,17 +243,16 @@ export const approvals = {
       previousYear: "Previous year",
       nextYear: "Next year",
       noLimit: "No limit",
-      varies: "Varies",
       tally_one: "{{allowance}} for 1 person",
       tally_other: "{{allowance}} for {{count}} people",
       daysFrom: "Days a year, from {{year}}",
       hint: "Leave it empty for no limit.",
       memberFootnote:
-        "An allowance repeats each year until you set another. Unused days are not carried over.",
+        "The unit's allowance applies unless you set one here. It repeats each year until another is set. Unused days are not carried over.",
       unitFootnote:
-        "Covers this unit and the units below it. Someone who joins later needs an allowance of their own.",
+        "Covers this unit and the units below it, including people who join later. Those with a different allowance are counted under each kind.",
       unitWarning:
-        "This replaces the allowance of everyone now in this unit and below it."
+        "This replaces the allowance of everyone in this unit and below it, including individual ones."
     },
     memberRequests: {
       title: "Requests",
@@ -274,6 +283,11 @@ export const approvals = {
       "This request can no longer be withdrawn, because its first step has been decided.",
     request_not_cancellable:
       "Only an approved leave or trip that has not started can be cancelled.",
+    request_not_shortenable:
+      "Only an approved leave or trip can be ended early.",
+    return_outside_absence: "Choose a time after it starts and before it ends.",
+    return_in_past: "That time has already begun. Choose a later one.",
+    trip_whole_days: "A trip covers whole days, so you return in the morning.",
     request_already_submitted: "This request has already been submitted.",
     deputy_is_self: "Choose someone other than yourself.",
     delegation_in_past: "Choose today or a later day.",
@@ -292,6 +306,10 @@ export const approvals = {
     request_cancelled: {
       title: "$t(approvals.types.{{type}})",
       body: "{{name}} cancelled this after it was approved."
+    },
+    request_shortened: {
+      title: "$t(approvals.types.{{type}})",
+      body: "{{name}} is returning to work early."
     },
     request_rejected: {
       title: "$t(approvals.types.{{type}})",

@@ -145,6 +145,14 @@ export const approvals: typeof english = {
       keep: "保留",
       copyToDraft: "复制为新草稿"
     },
+    earlyReturn: {
+      title: "提前结束",
+      date: "返岗日期",
+      half: "返岗时段",
+      explanation:
+        "自返岗起需正常出勤，未休的假期将退回余额，审批人会收到通知。此操作不可撤销。",
+      confirm: "确认返岗"
+    },
     speech: {
       introduction: "{{name}}的{{type}}",
       approved: "{{name}}已同意",
@@ -155,6 +163,8 @@ export const approvals: typeof english = {
       title: "审批记录",
       submitted: "{{time}} 提交",
       cancelled: "{{time}} 撤销",
+      shortened: "{{time}} 提前结束",
+      approvedPeriod: "原批准：{{summary}}",
       waitingSince: "{{time}} 送达",
       deputy: "代理人：{{name}}",
       actedFor: "代 {{name}} 审批",
@@ -223,14 +233,16 @@ export const approvals: typeof english = {
       previousYear: "上一年",
       nextYear: "下一年",
       noLimit: "不限",
-      varies: "因人而异",
       tally_one: "1 人 {{allowance}}",
       tally_other: "{{count}} 人 {{allowance}}",
       daysFrom: "{{year}} 年起每年天数",
       hint: "留空表示不限。",
-      memberFootnote: "额度每年沿用，直到重新设置。未休天数不结转。",
-      unitFootnote: "包含本部门及下级部门。之后加入的成员需另行设置额度。",
-      unitWarning: "这将替换本部门及下级部门所有现有成员的额度。"
+      memberFootnote:
+        "未单独设置时沿用部门额度。额度每年沿用，直到重新设置。未休天数不结转。",
+      unitFootnote:
+        "适用于本部门及下级部门，之后加入的成员同样适用。额度不同的人数列在各假别下方。",
+      unitWarning:
+        "这将替换本部门及下级部门所有成员的额度，包括单独设置的额度。"
     },
     memberRequests: { title: "申请记录", empty: "此成员没有你可以查看的申请。" }
   },
@@ -255,6 +267,10 @@ export const approvals: typeof english = {
     request_withdrawn: "申请人已撤回此申请。",
     request_not_withdrawable: "第一个环节已处理，无法撤回。",
     request_not_cancellable: "只能撤销已通过且尚未开始的请假或出差。",
+    request_not_shortenable: "只能提前结束已通过的请假或出差。",
+    return_outside_absence: "返岗时间须在开始之后、结束之前。",
+    return_in_past: "该时段已经开始，请选择之后的时间。",
+    trip_whole_days: "出差按整天计算，只能从上午返岗。",
     request_already_submitted: "此申请已提交。",
     deputy_is_self: "不能选择自己。",
     delegation_in_past: "请选择今天或之后的日期。",
@@ -273,6 +289,10 @@ export const approvals: typeof english = {
     request_cancelled: {
       title: "$t(approvals.types.{{type}})",
       body: "{{name}}撤销了已通过的申请。"
+    },
+    request_shortened: {
+      title: "$t(approvals.types.{{type}})",
+      body: "{{name}}将提前返岗。"
     },
     request_rejected: {
       title: "$t(approvals.types.{{type}})",

@@ -1,7 +1,9 @@
-import type {
-  PunchCorrection,
-  RequestType,
-  SubmittedForms
+import {
+  countTripDays,
+  createFieldError,
+  type PunchCorrection,
+  type RequestType,
+  type SubmittedForms
 } from "@chancery/shared";
 import { convertToInstant } from "../../../time_zones";
 import {
@@ -20,6 +22,10 @@ const tripHooks: RequestHooks<SubmittedForms["trip"]> = {
     const getCalendar = await loadWorkCalendars(transaction, userId);
     const { dayStart, timeZone } = getCalendar(start);
     return convertToInstant(start, dayStart, timeZone);
+  },
+  shortenAbsence(_scope, { formData }, { date: end, half }) {
+    if (half === "morning") throw createFieldError("half", "trip_whole_days");
+    return { ...formData, end, days: countTripDays(formData.start, end) };
   }
 };
 

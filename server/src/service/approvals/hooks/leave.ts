@@ -13,12 +13,13 @@ import {
   type SubmittedForms,
   type WorkCalendar
 } from "@chancery/shared";
+import { selectLeaveAllowances } from "../../../repository/approvals/allowances";
 import {
   deleteLeaveReservation,
   insertLeaveReservation,
   lockLeaveOfUser,
-  selectLeaveAllowances,
-  selectLeaveReservations
+  selectLeaveReservations,
+  updateLeaveReservationEnd
 } from "../../../repository/approvals/leave";
 import { convertToInstant, convertToLocal } from "../../../time_zones";
 import { recordApprovedLeave } from "../../attendance/approved_requests";
@@ -172,5 +173,16 @@ export const leaveHooks: RequestHooks<ParsedLeave, CompleteLeave> = {
       halfDays: getLeaveBounds(leave)
     }),
   getAbsenceStart: (_transaction, leave) => new Date(leave.start),
+  async shortenAbsence(scope, { id, formData }, { date, half }) {
+    const leave = await completeLeave(scope, {
+      ...formData,
+      start: undefined,
+      end: undefined,
+      endDate: date,
+      endHalf: half
+    });
+    await updateLeaveReservationEnd(scope.transaction, id, leave);
+    return { ...leave, start: formData.start };
+  },
   releaseRequest: deleteLeaveReservation
 };

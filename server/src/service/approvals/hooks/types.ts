@@ -1,4 +1,4 @@
-import type { RequestFormData } from "@chancery/shared";
+import type { HalfDay, RequestFormData } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../../context";
 import type { Transaction } from "../../../db/database";
 import type { RequestContent } from "../../../repository/approvals/requests";
@@ -30,6 +30,12 @@ export interface RequestHooks<Parsed = RequestFormData, Complete = Parsed> {
     transaction: Transaction,
     request: Complete & { userId: string }
   ): Date | Promise<Date>;
+  /** For a type that records an absence: releases what follows `lastHalfDay`, and returns the shortened form. */
+  shortenAbsence?(
+    scope: SaveScope,
+    request: { id: string; formData: Complete },
+    lastHalfDay: HalfDay
+  ): Complete | Promise<Complete>;
   /** Undoes `prepareSubmission` after a rejection, withdrawal or cancellation. */
   releaseRequest?(transaction: Transaction, requestId: string): Promise<void>;
 }

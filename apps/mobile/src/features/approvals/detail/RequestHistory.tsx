@@ -1,4 +1,8 @@
-import type { ApprovalRequest, ApprovalStep } from "@chancery/shared";
+import type {
+  ApprovalRequest,
+  ApprovalStep,
+  EarlyReturn
+} from "@chancery/shared";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "../../../components/ui";
@@ -8,6 +12,7 @@ import { VoiceClipPlayer } from "../../files";
 import { findRequestFile } from "../form/form-values";
 import { RequestStatusPill } from "../RequestStatusPill";
 import { Timeline, TimelineItem } from "../Timeline";
+import { REQUEST_TYPE_VIEWS } from "../types";
 import { useLocalizer } from "../types/request-type-view";
 
 interface StepProps {
@@ -78,6 +83,39 @@ function UndecidedStep({ request, step, isLast }: StepProps): ReactNode {
   );
 }
 
+function EarlyReturnItem({
+  request,
+  earlyReturn
+}: {
+  request: ApprovalRequest;
+  earlyReturn: EarlyReturn;
+}): ReactNode {
+  const styles = useStyles();
+  const localizer = useLocalizer();
+  const { t, formatDateTime } = localizer;
+  const { headline, caption } = REQUEST_TYPE_VIEWS[request.type].summarizeForm(
+    earlyReturn.approvedFormData,
+    localizer
+  );
+  return (
+    <TimelineItem
+      person={request.applicant}
+      caption={t("approvals.history.shortened", {
+        time: formatDateTime(earlyReturn.recordedAt)
+      })}
+      isLast={request.status === "approved"}
+    >
+      <View style={styles.opinion}>
+        <Text>
+          {t("approvals.history.approvedPeriod", {
+            summary: joinParts(headline, caption)
+          })}
+        </Text>
+      </View>
+    </TimelineItem>
+  );
+}
+
 export function RequestHistory({
   request
 }: {
@@ -86,6 +124,7 @@ export function RequestHistory({
   const { t, formatDateTime } = useLocalizer();
   const { applicant, status, steps, createdAt, submittedAt, closedAt } =
     request;
+  const { earlyReturn } = request;
   const isWithdrawn = status === "withdrawn";
   const shownSteps = isWithdrawn
     ? steps.filter(step => step.decision !== "pending")
@@ -106,10 +145,13 @@ export function RequestHistory({
             key={step.id}
             request={request}
             step={step}
-            isLast={!isWithdrawn && step.order === steps.length}
+            isLast={!isWithdrawn && !earlyReturn && step.order === steps.length}
           />
         );
       })}
+      {earlyReturn && (
+        <EarlyReturnItem request={request} earlyReturn={earlyReturn} />
+      )}
       {isWithdrawn && closedAt !== null && (
         <TimelineItem
           person={applicant}

@@ -1,5 +1,6 @@
 import {
   getDecidableStep,
+  getReturnDates,
   isRequestCancellable,
   isRequestWithdrawable,
   type ApprovalRequest
@@ -9,10 +10,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, QueryView, Screen } from "../../../components/ui";
 import { useApiQuery, useCurrentUser } from "../../../hooks";
+import { toLocalDate } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
 import { useDismissNotification } from "../../notifications";
 import { CancelButton, WithdrawButton } from "../detail/ApplicantButtons";
 import { DecisionBar } from "../detail/DecisionBar";
+import { EndEarlyButton } from "../detail/EndEarlyButton";
 import { RequestHistory } from "../detail/RequestHistory";
 import { RequestOverview } from "../detail/RequestOverview";
 import { buildFormParams } from "../form/form-values";
@@ -40,6 +43,10 @@ export function RequestDetailScreen({
     }
     if (isRequestCancellable(request, new Date())) {
       return <CancelButton requestId={request.id} />;
+    }
+    const returnDates = getReturnDates(request, toLocalDate(new Date()));
+    if (returnDates) {
+      return <EndEarlyButton request={request} returnDates={returnDates} />;
     }
     if (request.status !== "rejected" && request.status !== "withdrawn") {
       return null;

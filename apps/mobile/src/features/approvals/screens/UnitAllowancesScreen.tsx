@@ -1,4 +1,4 @@
-import type { AllowanceCount } from "@chancery/shared";
+import type { LeaveKind, UnitAllowances } from "@chancery/shared";
 import type { TFunction } from "i18next";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,20 +14,22 @@ import {
   type AllowanceRow
 } from "../admin/AllowanceEditor";
 
-function buildRow(t: TFunction, allowances: AllowanceCount[]): AllowanceRow {
-  const days = allowances[0]?.days ?? null;
-  if (allowances.length <= 1) return { days };
+function buildRow(
+  t: TFunction,
+  { items, exceptions }: UnitAllowances,
+  kind: LeaveKind
+): AllowanceRow {
+  const tallies = exceptions
+    .filter(exception => exception.kind === kind)
+    .map(({ days, memberCount }) =>
+      t("approvals.allowances.tally", {
+        allowance: formatAllowance(t, days),
+        count: memberCount
+      })
+    );
   return {
-    days,
-    value: t("approvals.allowances.varies"),
-    subtitle: joinParts(
-      ...allowances.map(allowance =>
-        t("approvals.allowances.tally", {
-          allowance: formatAllowance(t, allowance.days),
-          count: allowance.memberCount
-        })
-      )
-    )
+    days: items.find(allowance => allowance.kind === kind)?.days ?? null,
+    subtitle: joinParts(...tallies)
   };
 }
 
@@ -50,17 +52,12 @@ export function UnitAllowancesScreen({
     >
       <YearSwitcher year={year} onChange={setYear} />
       <QueryView query={query}>
-        {({ items }) => (
+        {allowances => (
           <AllowanceEditor
             year={year}
             footnote={t("approvals.allowances.unitFootnote")}
             warning={t("approvals.allowances.unitWarning")}
-            getRow={kind =>
-              buildRow(
-                t,
-                items.filter(allowance => allowance.kind === kind)
-              )
-            }
+            getRow={kind => buildRow(t, allowances, kind)}
             onSave={body => setAllowance.mutateAsync({ params, body })}
           />
         )}
