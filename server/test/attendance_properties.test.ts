@@ -201,3 +201,29 @@ test("every instant belongs to a date that is open at that instant", () => {
     OPTIONS
   );
 });
+
+test("schedules with the same cache key plan a day alike", () => {
+  fc.assert(
+    fc.property(histories, dates, instants, (history, date, joinedMs) => {
+      const [first, ...laterChanges] = history;
+      const effectiveMs = Math.min(
+        joinedMs,
+        laterChanges[0]?.effectiveMs ?? Infinity
+      );
+      const schedules = [
+        createSchedule(history),
+        createSchedule([{ ...first, effectiveMs }, ...laterChanges])
+      ];
+      const [firstKey, secondKey] = schedules.map(schedule =>
+        schedule.getCacheKey(date)
+      );
+      fc.pre(firstKey === secondKey);
+      const [firstDay, secondDay] = schedules.map(schedule => ({
+        ...schedule.getDay(date),
+        period: null
+      }));
+      assert.deepEqual(firstDay, secondDay);
+    }),
+    OPTIONS
+  );
+});

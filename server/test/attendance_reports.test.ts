@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { sumAttendanceTotals } from "@chancery/shared";
 import {
   createExampleOffice,
   EXAMPLE_RULE
@@ -26,11 +27,46 @@ async function createTeam(memberFields = {}) {
   return { unit, team, member };
 }
 
-async function findRow(unitId, user) {
-  const { rows } = await server.admin.call("getAttendanceReport", {
-    params: { unitId, month }
+function listRows(unitId, query = {}, reportMonth = month) {
+  return server.admin.call("listAttendanceReportRows", {
+    params: { unitId, month: reportMonth },
+    query
   });
-  return rows.find(row => row.user.id === user.id);
+}
+
+async function findRow(unitId, user) {
+  const { items } = await listRows(unitId);
+  return items.find(row => row.user.id === user.id);
+}
+
+/** Follows the cursors with one row on each page. */
+async function listPagedNames(unitId, query = {}) {
+  const names = [];
+  let cursor;
+  do {
+    const page = await listRows(unitId, { ...query, cursor, limit: 1 });
+    names.push(...page.items.map(row => row.user.name));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return names;
+}
+
+/** Ann and Eve are late once, Dee twice, and Fay never. Bo and Cy left before March. */
+async function createLateTeam() {
+  const { unit } = await createExampleOffice(server);
+  const team = await server.createUnit("Team", unit.id);
+  const [ann, bo, cy, dee, eve] = await Promise.all(
+    ["Ann", "Bo", "Cy", "Dee", "Eve", "Fay"].map(name =>
+      server.createUser({ unitId: team.id, name })
+    )
+  );
+  await updateUser(bo, { unitId: unit.id });
+  await updateUser(cy, { unitId: unit.id });
+  for (const member of [ann, dee, eve]) {
+    await sendPunch(member, "in", "2027-03-01T09:30");
+  }
+  await sendPunch(dee, "in", "2027-03-02T09:30");
+  return team;
 }
 
 function getMemberMonth(viewer, unitId, user) {
@@ -53,6 +89,36 @@ test("a report row, its days and the person's own month agree", async () => {
     (await getMemberMonth(server.admin, unit.id, member)).totals,
     expectedTotals
   );
+});
+
+test("pages list everyone once by name, and skip former members", async () => {
+  const team = await createLateTeam();
+  assert.deepEqual(await listPagedNames(team.id), ["Ann", "Dee", "Eve", "Fay"]);
+});
+
+test("pages for a figure list those who have it, the highest first", async () => {
+  const team = await createLateTeam();
+  assert.deepEqual(await listPagedNames(team.id, { figure: "late" }), [
+    "Dee",
+    "Ann",
+    "Eve"
+  ]);
+});
+
+test("a search finds a person only within the unit", async () => {
+  const team = await createLateTeam();
+  await server.createUser({ name: "Eve Outsider" });
+  assert.deepEqual(await listPagedNames(team.id, { q: "eve" }), ["Eve"]);
+});
+
+test("a unit's totals are the sums of its rows", async () => {
+  const team = await createLateTeam();
+  const { items } = await listRows(team.id);
+  const { totals } = await server.admin.call("getAttendanceReport", {
+    params: { unitId: team.id, month }
+  });
+  assert.equal(totals.late, 4);
+  assert.deepEqual(totals, sumAttendanceTotals(items.map(row => row.totals)));
 });
 
 test("a transfer divides the month between the two units", async () => {
@@ -83,11 +149,9 @@ test("a deleted unit's days stay in its parent's report", async () => {
 test("a disabled person is in the report of their last month only", async () => {
   const { team, member } = await createTeam();
   await updateUser(member, { status: "disabled" });
-  const april = await server.admin.call("getAttendanceReport", {
-    params: { unitId: team.id, month: "2027-04" }
-  });
+  const april = await listRows(team.id, {}, "2027-04");
   assert.equal((await findRow(team.id, member)).totals.workingDays, 2);
-  assert.deepEqual(april.rows, []);
+  assert.deepEqual(april.items, []);
 });
 
 for (const [name, createViewer] of Object.entries({
@@ -108,6 +172,7 @@ for (const [name, createViewer] of Object.entries({
     const params = { unitId: office.team.id, month, userId: office.member.id };
     for (const route of [
       "getAttendanceReport",
+      "listAttendanceReportRows",
       "getAttendanceReportMember",
       "exportAttendanceReport"
     ]) {
@@ -158,11 +223,13 @@ test("a higher unit's head sees times without locations", async () => {
   );
 });
 
-test("opening a report is recorded for each person in it", async () => {
-  const { team, member } = await createTeam();
-  await findRow(team.id, member);
-  assert.deepEqual(await listViewActions(member), ["attendance_viewed"]);
-});
+for (const route of ["getAttendanceReport", "listAttendanceReportRows"]) {
+  test(`${route} is recorded for each person in the report`, async () => {
+    const { team, member } = await createTeam();
+    await server.admin.call(route, { params: { unitId: team.id, month } });
+    assert.deepEqual(await listViewActions(member), ["attendance_viewed"]);
+  });
+}
 
 test("the audit log shows an opened report as one event", async () => {
   const { team, member } = await createTeam();

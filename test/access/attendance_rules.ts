@@ -56,6 +56,7 @@ export const attendanceRules: AccessRules = {
   createPunch: allowOwnData(createPunchRequest),
   getAttendanceMonth: allowOwnData(createPunchedMonthRequest),
   getAttendanceReport: allowDepartment(createReportRequest),
+  listAttendanceReportRows: allowDepartment(createReportRequest),
   getAttendanceReportMember: allowDepartment(createReportRequest),
   exportAttendanceReport: allowDepartment(createReportRequest),
   getUnitAttendanceSettings: allowDepartment(buildTeamRequest),

@@ -7,7 +7,8 @@ import { createPunch } from "../service/attendance/punches";
 import { exportAttendanceReport } from "../service/attendance/report_export";
 import {
   getAttendanceReport,
-  getAttendanceReportMember
+  getAttendanceReportMember,
+  listAttendanceReportRows
 } from "../service/attendance/reports";
 import {
   changeUnitSetting,
@@ -26,6 +27,8 @@ export const attendanceRouter: RouteHandlers<typeof attendanceRoutes> = {
     getAttendanceMonth(context, actor, params.month),
   getAttendanceReport: ({ context, actor, params }) =>
     getAttendanceReport(context, actor, params),
+  listAttendanceReportRows: ({ context, actor, params, query }) =>
+    listAttendanceReportRows(context, actor, params, query),
   getAttendanceReportMember: ({ context, actor, params }) =>
     getAttendanceReportMember(context, actor, params),
   exportAttendanceReport: ({ context, actor, params, query }) =>

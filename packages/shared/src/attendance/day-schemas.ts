@@ -4,7 +4,9 @@ import {
   instantSchema,
   localDateSchema,
   localMonthSchema,
-  localTimeSchema
+  localTimeSchema,
+  pageQuerySchema,
+  searchQuerySchema
 } from "../core";
 import { userSchema } from "../directory";
 import { attendanceRecordSchema, attendanceRuleSchema } from "./schemas";
@@ -68,7 +70,7 @@ export const attendanceMonthSchema = z.object({
 });
 export type AttendanceMonth = z.infer<typeof attendanceMonthSchema>;
 
-const reportRowSchema = z.object({
+export const attendanceReportRowSchema = z.object({
   user: userSchema.pick({
     id: true,
     workId: true,
@@ -78,14 +80,23 @@ const reportRowSchema = z.object({
   }),
   totals: totalsSchema
 });
-export type AttendanceReportRow = z.infer<typeof reportRowSchema>;
+export type AttendanceReportRow = z.infer<typeof attendanceReportRowSchema>;
+
+export const attendanceReportRowQuerySchema = pageQuerySchema.extend({
+  /** Matches people as the directory does. */
+  q: searchQuerySchema.optional(),
+  /** Lists only those for whom this figure is above 0, the highest first. */
+  figure: attendanceFigureSchema.optional()
+});
+export type AttendanceReportRowQuery = z.infer<
+  typeof attendanceReportRowQuerySchema
+>;
 
 export const attendanceReportSchema = z.object({
   unitId: idSchema,
   unitName: z.string(),
   month: localMonthSchema,
-  totals: totalsSchema,
-  rows: z.array(reportRowSchema)
+  totals: totalsSchema
 });
 export type AttendanceReport = z.infer<typeof attendanceReportSchema>;
 

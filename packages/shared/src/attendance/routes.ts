@@ -1,6 +1,7 @@
 import {
   BINARY,
   createListSchema,
+  createPageSchema,
   defineRoutes,
   exportQuerySchema,
   idParamsSchema,
@@ -10,6 +11,8 @@ import {
 import {
   attendanceMonthSchema,
   attendanceReportParamsSchema,
+  attendanceReportRowQuerySchema,
+  attendanceReportRowSchema,
   attendanceReportSchema,
   attendanceTodaySchema
 } from "./day-schemas";
@@ -54,6 +57,15 @@ export const attendanceRoutes = defineRoutes("attendance", {
     access: "approver",
     params: attendanceReportParamsSchema,
     response: attendanceReportSchema
+  },
+  listAttendanceReportRows: {
+    summary: "List each person's totals in a unit's report, by name",
+    method: "GET",
+    path: "/attendance/reports/{unitId}/{month}/users",
+    access: "approver",
+    params: attendanceReportParamsSchema,
+    query: attendanceReportRowQuerySchema,
+    response: createPageSchema(attendanceReportRowSchema)
   },
   getAttendanceReportMember: {
     summary: "Get the days behind one row of a unit's report",

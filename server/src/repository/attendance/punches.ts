@@ -17,10 +17,10 @@ export type PunchRow = PunchRecordRow &
     "id" | "lat" | "lng" | "distanceM" | "reason" | "requestId"
   > & { timeZone: string };
 
-const PUNCH_RECORD_COLUMNS = `user_id, date, type, in_range, is_mocked, ${buildEpochMsSql("at")} AS at_ms,
-  ${buildEpochMsSql("shift_start_at")} AS shift_start_ms, ${buildEpochMsSql("shift_midday_at")} AS shift_midday_ms,
-  ${buildEpochMsSql("shift_end_at")} AS shift_end_ms`;
-const PUNCH_COLUMNS = `${PUNCH_RECORD_COLUMNS}, id, time_zone, lat, lng, distance_m, reason, request_id`;
+const SHIFT_COLUMNS = `${buildEpochMsSql("shift_start_at")} AS shift_start_ms,
+  ${buildEpochMsSql("shift_midday_at")} AS shift_midday_ms, ${buildEpochMsSql("shift_end_at")} AS shift_end_ms`;
+const PUNCH_COLUMNS = `id, user_id, date, type, in_range, is_mocked, ${buildEpochMsSql("at")} AS at_ms,
+  ${SHIFT_COLUMNS}, time_zone, lat, lng, distance_m, reason, request_id`;
 const DATE_RANGE_CONDITION =
   "user_id = ANY($(userIds)::uuid[]) AND date BETWEEN $(from) AND $(to)";
 
@@ -69,13 +69,36 @@ export function selectPunches(
   );
 }
 
-/** Only what totals need: a report reads no locations. */
-export function selectPunchRecords(
+interface PunchGroup extends Omit<PunchRecordRow, "userId" | "atMs"> {
+  punches: [userId: string, atMs: number][];
+}
+
+/**
+ * Only what totals need: a report reads no locations. Punches that differ only in person and time share a row,
+ * because decoding a row for each took longer than computing the report.
+ */
+export async function selectPunchRecords(
   database: Queryable,
   filter: DateRangeFilter
 ): Promise<PunchRecordRow[]> {
-  return database.any(
-    `SELECT ${PUNCH_RECORD_COLUMNS} FROM attendance_punches WHERE ${DATE_RANGE_CONDITION}`,
+  const groups = await database.any<PunchGroup>(
+    `SELECT date, type, in_range, is_mocked, ${SHIFT_COLUMNS},
+       json_agg(json_build_array(user_id, ${buildEpochMsSql("at")})) AS punches
+     FROM attendance_punches WHERE ${DATE_RANGE_CONDITION}
+     GROUP BY date, type, in_range, is_mocked, shift_start_at, shift_midday_at, shift_end_at`,
     filter
+  );
+  return groups.flatMap(group =>
+    group.punches.map(([userId, atMs]) => ({
+      userId,
+      atMs,
+      date: group.date,
+      type: group.type,
+      inRange: group.inRange,
+      isMocked: group.isMocked,
+      shiftStartMs: group.shiftStartMs,
+      shiftMiddayMs: group.shiftMiddayMs,
+      shiftEndMs: group.shiftEndMs
+    }))
   );
 }

@@ -34,16 +34,25 @@ export async function isHeadOfAnyUnit(
 
 export type ReportMember = Omit<AttendanceReportRow["user"], "unitName">;
 
-/** Everyone who has ever been in the unit or below it, by name. */
+export interface MemberFilter {
+  unitId: string;
+  searchQuery?: string | null;
+  afterId?: string | null;
+  limit?: number | null;
+}
+
+/** Those who have ever been in the unit or below it, by name. */
 export function selectHistoricalMembers(
   database: Queryable,
-  unitId: string
+  { unitId, searchQuery = null, afterId = null, limit = null }: MemberFilter
 ): Promise<ReportMember[]> {
   return database.any(
     `SELECT id, work_id, name, avatar_url FROM users
      WHERE id IN (SELECT user_id FROM membership_versions WHERE unit_path_ids @> ARRAY[$(unitId)::uuid])
-     ORDER BY sort_name, id`,
-    { unitId }
+       AND ($(searchQuery) IS NULL OR search_vector @@ $(searchQuery)::tsquery)
+       AND ($(afterId) IS NULL OR (sort_name, id) > (SELECT sort_name, id FROM users WHERE id = $(afterId)))
+     ORDER BY sort_name, id LIMIT $(limit)`,
+    { unitId, searchQuery, afterId, limit }
   );
 }
 

@@ -8,7 +8,8 @@ import type { BinaryResponse } from "../../binary_body";
 import type { Actor, ServerContext } from "../../context";
 import type { SpreadsheetSheet } from "../../spreadsheets/write_xlsx";
 import { createSpreadsheetResponse } from "../spreadsheets/spreadsheet_response";
-import { getAttendanceReport, type DetailedReportRow } from "./reports";
+import type { DetailedReportRow } from "./report_rows";
+import { getAttendanceReport } from "./reports";
 
 const EXCEPTION_FIGURES = ATTENDANCE_FIGURES.filter(
   figure => figure !== "workingDays" && figure !== "present"
@@ -37,10 +38,18 @@ export async function exportAttendanceReport(
   params: AttendanceReportParams,
   language: Language
 ): Promise<BinaryResponse> {
+  const totalRows: SpreadsheetSheet["rows"] = [];
   const exceptionRows: SpreadsheetSheet["rows"] = [];
-  const report = await getAttendanceReport(context, actor, params, row =>
-    exceptionRows.push(...listExceptionRows(row, language))
-  );
+  const report = await getAttendanceReport(context, actor, params, row => {
+    const { user, totals } = row;
+    totalRows.push([
+      user.workId,
+      user.name,
+      user.unitName,
+      ...ATTENDANCE_FIGURES.map(figure => totals[figure])
+    ]);
+    exceptionRows.push(...listExceptionRows(row, language));
+  });
   const { title, figures, spreadsheet } = translations[language].attendance;
   const personColumns = [
     { header: spreadsheet.workId, width: 14 },
@@ -57,12 +66,7 @@ export async function exportAttendanceReport(
           width: 16
         }))
       ],
-      rows: report.rows.map(({ user, totals }) => [
-        user.workId,
-        user.name,
-        user.unitName,
-        ...ATTENDANCE_FIGURES.map(figure => totals[figure])
-      ])
+      rows: totalRows
     },
     {
       name: spreadsheet.details,

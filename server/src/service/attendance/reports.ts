@@ -1,46 +1,34 @@
 import {
-  computeDayFigures,
   createForbiddenError,
   createNotFoundError,
-  getDayAbsence,
-  groupBy,
   listDatesOfMonth,
-  splitIntoBatches,
   sumAttendanceTotals,
   type AttendanceDay,
   type AttendanceMonth,
   type AttendanceReport,
   type AttendanceReportParams,
-  type AttendanceReportRow
+  type AttendanceReportRow,
+  type AttendanceReportRowQuery,
+  type Page
 } from "@chancery/shared";
 import type { Actor, ServerContext } from "../../context";
 import type { Queryable } from "../../db/database";
-import { selectAbsences } from "../../repository/attendance/absences";
-import { selectPunchRecords } from "../../repository/attendance/punches";
 import {
   canSeeLocations,
   isHeadOfAnyUnit,
-  selectHistoricalMembers,
-  selectUnitNamesById,
-  type ReportMember
+  selectHistoricalMembers
 } from "../../repository/attendance/supervision";
 import { selectUnit, type UnitRow } from "../../repository/directory/units";
 import { isInAdminScope } from "../admin/scope";
 import { recordRecordViews } from "../audit/record_views";
-import { createMonthFilter, loadAttendanceMonth } from "./days";
+import { loadAttendanceMonth } from "./days";
+import { loadReportPage } from "./report_pages";
 import {
-  loadSchedule,
-  loadSchedules,
-  type Schedule,
-  type ScheduledDay
-} from "./schedule";
-
-// Bounds memory, and the time for which a large report blocks other requests.
-const MEMBERS_PER_BATCH = 20;
-
-export interface DetailedReportRow extends AttendanceReportRow {
-  days: Pick<AttendanceDay, "date" | "figures">[];
-}
+  computeReportRows,
+  listDaysInUnit,
+  type ReportRowVisitor
+} from "./report_rows";
+import { loadSchedule } from "./schedule";
 
 async function requireSupervisedUnit(
   database: Queryable,
@@ -60,104 +48,49 @@ async function requireSupervisedUnit(
   );
 }
 
-function listDaysInUnit(
-  schedule: Schedule,
-  dates: string[],
-  unitId: string
-): ScheduledDay[] {
-  return dates
-    .map(date => schedule.getDay(date))
-    .filter(day => day.unitPathIds.includes(unitId));
-}
-
-async function computeRows(
-  { database, clock }: ServerContext,
+function recordReportViews(
+  context: ServerContext,
+  actor: Actor,
   { unitId, month }: AttendanceReportParams,
-  members: ReportMember[],
-  unitNamesById: Map<string, string>
-): Promise<DetailedReportRow[]> {
-  const filter = createMonthFilter(
-    members.map(member => member.id),
-    month
-  );
-  const [getSchedule, punches, absences] = await Promise.all([
-    loadSchedules(database, filter.userIds),
-    selectPunchRecords(database, filter),
-    selectAbsences(database, filter)
-  ]);
-  const punchesByUserId = groupBy(punches, punch => punch.userId);
-  const absencesByUserId = groupBy(absences, absence => absence.userId);
-  const dates = listDatesOfMonth(month);
-  const nowMs = clock.now().getTime();
-
-  return members.flatMap(member => {
-    const scheduledDays = listDaysInUnit(getSchedule(member.id), dates, unitId);
-    const punchesByDate = groupBy(
-      punchesByUserId.get(member.id) ?? [],
-      punch => punch.date
-    );
-    const lastDay = scheduledDays.findLast(
-      day => day.isActive || punchesByDate.has(day.date)
-    );
-    if (!lastDay) return [];
-
-    const days = scheduledDays.map(day => {
-      const absence = getDayAbsence(day, absencesByUserId.get(member.id) ?? []);
-      const dayPunches = punchesByDate.get(day.date) ?? [];
-      return {
-        date: day.date,
-        figures: computeDayFigures(day, absence, dayPunches, nowMs)
-      };
-    });
-    // A deleted unit is represented by its nearest remaining ancestor.
-    const unitName =
-      lastDay.unitPathIds.map(id => unitNamesById.get(id)).findLast(Boolean) ??
-      "";
-    return {
-      user: { ...member, unitName },
-      totals: sumAttendanceTotals(days.map(day => day.figures)),
-      days
-    };
+  rows: AttendanceReportRow[]
+): Promise<void> {
+  return recordRecordViews(context, actor, {
+    action: "attendance_viewed",
+    userIds: rows.map(row => row.user.id),
+    period: month,
+    unitId
   });
 }
 
-/** Counts each person's days in the unit or below it. `visitRow` receives the days behind each row. */
+/** A small unit's totals reveal its people's figures, so the view is recorded for everyone whom they count. */
 export async function getAttendanceReport(
   context: ServerContext,
   actor: Actor,
   params: AttendanceReportParams,
-  visitRow?: (row: DetailedReportRow) => void
+  visitRow?: ReportRowVisitor
 ): Promise<AttendanceReport> {
   const { database } = context;
   const unit = await requireSupervisedUnit(database, actor, params.unitId);
-  const [members, unitNamesById] = await Promise.all([
-    selectHistoricalMembers(database, unit.id),
-    selectUnitNamesById(database)
-  ]);
-  const rows: AttendanceReportRow[] = [];
-  for (const batch of splitIntoBatches(members, MEMBERS_PER_BATCH)) {
-    for (const row of await computeRows(
-      context,
-      params,
-      batch,
-      unitNamesById
-    )) {
-      visitRow?.(row);
-      rows.push({ user: row.user, totals: row.totals });
-    }
-  }
-  await recordRecordViews(context, actor, {
-    action: "attendance_viewed",
-    userIds: rows.map(row => row.user.id),
-    period: params.month,
-    unitId: unit.id
-  });
+  const members = await selectHistoricalMembers(database, { unitId: unit.id });
+  const rows = await computeReportRows(context, params, members, visitRow);
+  await recordReportViews(context, actor, params, rows);
   return {
     ...params,
     unitName: unit.name,
-    totals: sumAttendanceTotals(rows.map(row => row.totals)),
-    rows
+    totals: sumAttendanceTotals(rows.map(row => row.totals))
   };
+}
+
+export async function listAttendanceReportRows(
+  context: ServerContext,
+  actor: Actor,
+  params: AttendanceReportParams,
+  query: AttendanceReportRowQuery
+): Promise<Page<AttendanceReportRow>> {
+  await requireSupervisedUnit(context.database, actor, params.unitId);
+  const page = await loadReportPage(context, params, query);
+  await recordReportViews(context, actor, params, page.items);
+  return page;
 }
 
 /** The reason for a punch usually says where the person was, so it is hidden with the location. */

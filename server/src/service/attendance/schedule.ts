@@ -35,10 +35,15 @@ function isDueInPeriod(period: Period, date: string): boolean {
   );
 }
 
+/** The periods that can affect `date` or a later one. */
+function listPeriodsFrom(timeline: Timeline, date: string): Timeline {
+  const earliestMs = Date.parse(date) - MAX_ZONE_OFFSET_MS;
+  return timeline.filter(({ toMs }) => toMs > earliestMs);
+}
+
 /** A date is governed by the period in which its shift ended, so no later change can affect it. */
 function planDay(timeline: Timeline, date: string): ScheduledDay {
-  const earliestMs = Date.parse(date) - MAX_ZONE_OFFSET_MS;
-  const periods = timeline.filter(({ toMs }) => toMs > earliestMs);
+  const periods = listPeriodsFrom(timeline, date);
   const period = findPeriod(
     periods,
     candidate => getShiftInstants(candidate, date).end
@@ -78,6 +83,15 @@ export class Schedule {
 
   getDay(date: string): ScheduledDay {
     return planDay(this.timeline, date);
+  }
+
+  /** Schedules with the same key plan `date` and every later one alike. */
+  getCacheKey(date: string): string {
+    return JSON.stringify(
+      listPeriodsFrom(this.timeline, date).map(
+        ({ fromMs: _fromMs, ...period }) => period
+      )
+    );
   }
 }
 

@@ -49,7 +49,6 @@ export function FigureGrid({
           return (
             <Touchable
               key={figure}
-
               onPress={() => onPressFigure(figure)}
               style={[
                 styles.cell,

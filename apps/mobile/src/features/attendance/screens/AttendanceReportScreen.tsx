@@ -1,16 +1,24 @@
 import type { AttendanceFigure, AttendanceReportRow } from "@chancery/shared";
 import Download from "lucide-react-native/icons/download";
 import Users from "lucide-react-native/icons/users";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   MonthSwitcher,
   PagedList,
+  QueryView,
   Screen,
-  SearchField
+  SearchField,
+  Skeleton
 } from "../../../components/ui";
-import { useApiQuery, useShareExport } from "../../../hooks";
+import {
+  useApiPages,
+  useApiQuery,
+  useDebouncedValue,
+  useShareExport,
+  type ApiQuery
+} from "../../../hooks";
 import { toLocalMonth } from "../../../i18n";
 import { useAppNavigation, type StackScreenProps } from "../../../navigation";
 import { spacing } from "../../../styles";
@@ -68,19 +76,36 @@ function MemberRow({
   );
 }
 
-function filterRows(
-  rows: AttendanceReportRow[],
-  searchText: string,
-  figure: AttendanceFigure | null
-): AttendanceReportRow[] {
-  const term = searchText.trim().toLowerCase();
-  const matches = rows.filter(({ user }) =>
-    `${user.name}\n${user.workId}`.toLowerCase().includes(term)
+interface ReportTotalsProps {
+  query: ApiQuery<"getAttendanceReport">;
+  figure: AttendanceFigure | null;
+  onChangeFigure: (figure: AttendanceFigure | null) => void;
+}
+
+function ReportTotals({
+  query,
+  figure,
+  onChangeFigure
+}: ReportTotalsProps): ReactNode {
+  const { t } = useTranslation();
+  // The default skeleton is so tall that it would hide the rows, which load first.
+  if (!query.data && !query.error) return <Skeleton rowCount={4} />;
+  return (
+    <View style={styles.totals}>
+      <QueryView query={query}>
+        {({ totals }) => (
+          <FigureGrid
+            totals={totals}
+            footnote={t("attendance.report.viewsLogged")}
+            selectedFigure={figure}
+            onPressFigure={pressed =>
+              onChangeFigure(pressed === figure ? null : pressed)
+            }
+          />
+        )}
+      </QueryView>
+    </View>
   );
-  if (!figure) return matches;
-  return matches
-    .filter(row => row.totals[figure] > 0)
-    .sort((first, second) => second.totals[figure] - first.totals[figure]);
 }
 
 export function AttendanceReportScreen({
@@ -95,31 +120,44 @@ export function AttendanceReportScreen({
   const [searchText, setSearchText] = useState("");
   const params = { unitId: route.params.unitId, month };
   const unit = useUnit(params.unitId);
-  const query = useApiQuery(
-    "getAttendanceReport",
-    { params },
+  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const rowsQuery = useApiPages(
+    "listAttendanceReportRows",
+    { params, query: { q, figure: figure ?? undefined } },
     { isPersisted: false }
   );
-  const report = query.data;
-  const rows = useMemo(
-    () => filterRows(report?.rows ?? [], searchText, figure),
-    [report, searchText, figure]
+  // The totals count the whole unit, which takes longer, so they load after the first page.
+  const unfilteredRows = useApiPages(
+    "listAttendanceReportRows",
+    { params, query: {} },
+    { isPersisted: false }
+  ).data;
+  const totalsQuery = useApiQuery(
+    "getAttendanceReport",
+    unfilteredRows ? { params } : null,
+    { isPersisted: false }
   );
+
+  async function refetchReport(): Promise<void> {
+    await rowsQuery.refetch();
+    if (unfilteredRows) await totalsQuery.refetch();
+  }
 
   function clearFilters(): void {
     setFigure(null);
     setSearchText("");
   }
 
-  const emptyState = report?.rows.length
-    ? {
-        message: t("attendance.report.noMatches"),
-        action: {
-          label: t("attendance.report.showEveryone"),
-          onPress: clearFilters
+  const emptyState =
+    q || figure
+      ? {
+          message: t("attendance.report.noMatches"),
+          action: {
+            label: t("attendance.report.showEveryone"),
+            onPress: clearFilters
+          }
         }
-      }
-    : { message: t("attendance.report.empty") };
+      : { message: t("attendance.report.empty") };
   const exportAction = {
     icon: Download,
     label: t("attendance.report.export"),
@@ -135,37 +173,29 @@ export function AttendanceReportScreen({
     <Screen
       title={t("attendance.report.title")}
       subtitle={unit?.name}
-      actions={[report && exportAction]}
+      actions={[rowsQuery.data && exportAction]}
       toolbar={<MonthSwitcher month={month} onChange={setMonth} />}
     >
       <PagedList
-        query={query}
-        items={rows}
+        query={{ ...rowsQuery, refetch: refetchReport }}
         keyExtractor={row => row.user.id}
         renderItem={row => <MemberRow row={row} figure={figure} {...params} />}
         empty={{ icon: Users, ...emptyState }}
         header={
-          report && (
-            <>
-              <SearchField
-                label={t("attendance.report.search")}
-                value={searchText}
-                onChangeText={setSearchText}
+          <>
+            <SearchField
+              label={t("attendance.report.search")}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            {!searchText && !rowsQuery.error && (
+              <ReportTotals
+                query={totalsQuery}
+                figure={figure}
+                onChangeFigure={setFigure}
               />
-              {!searchText && (
-                <View style={styles.totals}>
-                  <FigureGrid
-                    totals={report.totals}
-                    footnote={t("attendance.report.viewsLogged")}
-                    selectedFigure={figure}
-                    onPressFigure={pressed =>
-                      setFigure(pressed === figure ? null : pressed)
-                    }
-                  />
-                </View>
-              )}
-            </>
-          )
+            )}
+          </>
         }
       />
     </Screen>
