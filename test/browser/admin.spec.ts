@@ -53,6 +53,26 @@ test("an admin adds a unit and invites its first member", async ({
   await expectAccessible(page);
 });
 
+test("a staff member who is named head becomes an approver", async ({
+  server,
+  openApp
+}) => {
+  const { admin, member } = await createDepartment(server);
+  const page = await openConsole(openApp, admin);
+
+  await pressButton(page, "Units and members");
+  await pressButton(page, /^Unit settings/);
+  await pressButton(page, /^Head/);
+  await pressButton(page.getByRole("dialog"), /^Team/);
+  await pressButton(page, new RegExp(member.name));
+  await pressButton(page, "Confirm");
+
+  await expect(
+    page.getByRole("button", { name: new RegExp(`^Head.*${member.name}`) })
+  ).toBeVisible();
+  expect((await member.call("getAccount")).role).toBe("approver");
+});
+
 test("a disabled head's request passes to the successor whom the admin picks", async ({
   server,
   openApp

@@ -64,7 +64,7 @@ const test = base.extend({
 });
 
 async function importStaffInConsole(page) {
-  await pressButton(page, "Import staff");
+  await pressButton(page, /^Import your staff/);
   await chooseStaffFile(page, "Choose a file", STAFF);
   await pressButton(page, /^Import 2,?000 people$/);
   await pressButton(page, "Import");
@@ -117,8 +117,9 @@ test("a department goes from an empty database to a signed-in third-party app", 
   const app =
     await test.step("the admin imports staff and registers the app", async () => {
       const page = await openApp(installation.admin, { serverUrl });
-      await openTile(page, "Admin Console");
+      await pressButton(page, "Set it up");
       await importStaffInConsole(page);
+      await expect(page.getByText("Import your staff")).toHaveCount(0);
       expect((await admin.call("getMemberCounts")).invited).toBe(STAFF.length);
       return registerAppInConsole(
         page,

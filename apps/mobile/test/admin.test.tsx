@@ -54,6 +54,18 @@ test("an open console closes to an admin who loses the role", async () => {
   expect(screen.queryByText("Units and members")).toBeNull();
 });
 
+test("the setup banner disappears when the organization gains a second member", async () => {
+  const server = new FakeServer();
+  const user = server.createUser({ role: "admin" });
+  await renderSignedInApp({ server, user });
+  await screen.findByText("Set it up");
+  server.createUser();
+  server.context.publishChange([user.id], "directory");
+  await waitFor(() =>
+    expect(screen.queryAllByText("Set it up")).toHaveLength(0)
+  );
+});
+
 test("unlocking a member removes the notice", async () => {
   const { server, member } = await openMember({
     state: "locked",

@@ -24,14 +24,29 @@ function useChangeHead(
   const withinUnitId = useCurrentUser().unitId;
   const openPicker = useDirectoryPicker();
   const showActionSheet = useActionSheet();
+  const confirm = useConfirm();
+  const updateUser = useOrganizationMutation("updateUser");
 
   async function pickHead(): Promise<void> {
     const selection = await openPicker({
       title: t("admin.unit.chooseHead"),
-      minimumRole: "approver",
       withinUnitId
     });
-    if (selection) await saveUnit({ headId: selection.people[0]?.id });
+    const head = selection?.people[0];
+    if (!head) return;
+    if (head.role === "staff") {
+      const isConfirmed = await confirm({
+        title: t("admin.unit.promoteTitle", { name: head.name }),
+        message: t("admin.unit.promoteMessage"),
+        confirmLabel: t("common.confirm")
+      });
+      if (!isConfirmed) return;
+      await updateUser.mutateAsync({
+        params: { id: head.id },
+        body: { role: "approver" }
+      });
+    }
+    await saveUnit({ headId: head.id });
   }
 
   function showHeadMenu(): void {

@@ -14,6 +14,17 @@ export const admin = {
     emptyUnit: "This unit has no members yet.",
     noMatchingMembers: "No member matches.",
     clearFilters: "Clear filters",
+    setup: {
+      onlyMember: "You are the only member of this organization so far.",
+      start: "Set it up",
+      title: "Finish setting up",
+      calendar: "Set the working week",
+      calendarHint: "Until then, leave is counted in UTC",
+      staff: "Import your staff",
+      staffHint: "Creates their units and invites them",
+      head: "Name the top unit's head",
+      headHint: "Decides when no other head can"
+    },
     fields: {
       workId: "Work ID",
       name: "Name",
@@ -46,6 +57,9 @@ export const admin = {
       headHint:
         "The head decides requests that have no approval chain, and sees the members' attendance. Without one, the next head up does.",
       chooseHead: "Choose a head",
+      promoteTitle: "Make {{name}} an approver and head?",
+      promoteMessage:
+        "A head decides requests, so their role changes from Staff to Approver.",
       removeHead: "Remove the head",
       rename: "Rename unit",
       moveTo: "Move into",

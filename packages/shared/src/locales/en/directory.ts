@@ -29,6 +29,7 @@ export const directory = {
       selectAll: "Select everyone in this unit",
       deselectAll: "Deselect all",
       openUnit: "Open {{name}}",
+      approversOnly: "Only approvers and admins are listed",
       insideUnit: "Inside this unit"
     }
   },

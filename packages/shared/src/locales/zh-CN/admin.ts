@@ -16,6 +16,17 @@ export const admin: typeof english = {
     emptyUnit: "该部门还没有成员。",
     noMatchingMembers: "没有符合条件的成员。",
     clearFilters: "清除筛选",
+    setup: {
+      onlyMember: "本单位目前只有您一名成员。",
+      start: "开始设置",
+      title: "完成初始设置",
+      calendar: "设置工作时间",
+      calendarHint: "设置之前，请假按 UTC 时间计算",
+      staff: "导入人员名单",
+      staffHint: "同时创建部门并发送邀请",
+      head: "指定单位负责人",
+      headHint: "没有其他负责人时由其审批"
+    },
     fields: {
       workId: "工号",
       name: "姓名",
@@ -48,6 +59,8 @@ export const admin: typeof english = {
       headHint:
         "负责人审批未设流程的申请，并可查看成员考勤。未设负责人时由上级负责人处理。",
       chooseHead: "选择负责人",
+      promoteTitle: "将 {{name}} 设为审批人和负责人？",
+      promoteMessage: "负责人需要审批申请，因此其角色将由员工改为审批人。",
       removeHead: "取消负责人",
       rename: "重命名部门",
       moveTo: "移动到",

@@ -31,6 +31,7 @@ export const directory: typeof english = {
       selectAll: "选择本部门所有人",
       deselectAll: "全部取消",
       openUnit: "打开{{name}}",
+      approversOnly: "仅列出审批人和管理员",
       insideUnit: "下级"
     }
   },

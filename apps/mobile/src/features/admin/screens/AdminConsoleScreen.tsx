@@ -18,7 +18,9 @@ import {
 import { useApiQuery, useCurrentUser, useShareExport } from "../../../hooks";
 import { useLanguage } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation";
+import { useUnit } from "../../directory";
 import { CountTiles } from "../CountTiles";
+import { SetupSteps } from "../SetupSteps";
 import { UnitPagesCard } from "../UnitPagesCard";
 
 export function AdminConsoleScreen({
@@ -26,6 +28,7 @@ export function AdminConsoleScreen({
 }: StackScreenProps<"AdminConsole">): ReactNode {
   const { t } = useTranslation();
   const { unitId, unitName } = useCurrentUser();
+  const unit = useUnit(unitId);
   const query = useApiQuery("getMemberCounts");
   return (
     <Screen
@@ -48,6 +51,7 @@ export function AdminConsoleScreen({
                 }))}
               />
             </RowGroup>
+            {unit?.parentId === null && <SetupSteps rootUnit={unit} />}
             <RowGroup title={t("admin.organization")}>
               <Row
                 title={t("admin.unitsAndMembers")}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { PagedList, Screen, SearchButton } from "../../../components/ui";
 import { useDayKey } from "../../../hooks";
 import { useAppNavigation } from "../../../navigation";
+import { SetupBanner } from "../../admin";
 import { ConversationRow } from "../list/ConversationRow";
 import { useConversationList } from "../list/use-conversation-list";
 import { useConnectionHint } from "../use-connection-hint";
@@ -32,6 +33,7 @@ export function MessagesScreen(): ReactNode {
         />
       }
     >
+      <SetupBanner />
       <PagedList
         key={dayKey}
         query={query}

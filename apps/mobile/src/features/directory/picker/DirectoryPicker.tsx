@@ -143,6 +143,11 @@ export function DirectoryPicker({
   return (
     <FullScreenPanel
       title={title}
+      subtitle={
+        minimumRole === "approver"
+          ? t("directory.picker.approversOnly")
+          : undefined
+      }
       footer={
         isMultiple && (
           <SelectionFooter
