@@ -33,6 +33,11 @@ test("a work ID or e-mail address matches regardless of case and surrounding spa
   }
 });
 
+test("a work ID in full-width characters signs in as the admin typed it", async () => {
+  const user = await server.createUser({ workId: "财（００７）" });
+  assert.equal(await getSignInStatus("财（００７）", user.password), 200);
+});
+
 test("the work ID and the e-mail address share one failure count", async () => {
   const { workId, email } = await server.createUser();
   assert.deepEqual(

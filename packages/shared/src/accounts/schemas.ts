@@ -7,8 +7,8 @@ import {
   MIN_PASSWORD_LENGTH
 } from "./limits";
 
-/** A work ID or an e-mail address. */
-const loginSchema = createLineSchema(MAX_EMAIL_LENGTH).min(1);
+/** A work ID or an e-mail address, normalized as a stored work ID is. */
+const loginSchema = createLineSchema(MAX_EMAIL_LENGTH).normalize("NFKC").min(1);
 const codeSchema = createLineSchema(40).min(1);
 const passwordSchema = z.string().min(1).max(1024, { abort: true });
 
