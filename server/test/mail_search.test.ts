@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
 import { test } from "node:test";
 import { startSuiteServer } from "@chancery/test/support/suite_server";
 import { uploadTestFile } from "@chancery/test/support/test_files";
@@ -8,6 +10,8 @@ import {
   listIds,
   sendTestMail
 } from "@chancery/test/support/test_mail";
+import { MIGRATIONS_DIRECTORY } from "../src/paths";
+import { SCANNED_MAIL_COUNT } from "../src/repository/mail/search";
 
 const server = await startSuiteServer();
 
@@ -86,4 +90,63 @@ test("results are paged, newest first", async () => {
     newerMail.id,
     mail.id
   ]);
+});
+
+/** Inserts mails without text, which are newer than any other, because sending so many is slow. */
+function fillMailbox(user, mailCount) {
+  return server.context.database.none(
+    `WITH mail AS (
+       INSERT INTO mails (id, from_id, state, sent_at)
+       SELECT gen_random_uuid(), $(userId), 'sent', now() + interval '1 day' FROM generate_series(1, $(mailCount))
+       RETURNING *
+     )
+     INSERT INTO mail_copies (mail_id, user_id, thread_id, is_author, original_folder, folder, is_read, listed_at)
+     SELECT id, from_id, thread_id, true, 'sent', 'sent', true, sent_at FROM mail`,
+    { userId: user.id, mailCount }
+  );
+}
+
+async function createMailInLargeMailboxes(fields) {
+  const { ann, bo, mail } = await createReceivedMail(fields);
+  await Promise.all(
+    [ann, bo].map(user => fillMailbox(user, SCANNED_MAIL_COUNT))
+  );
+  return { ann, bo, mail };
+}
+
+test("the author and the recipient find an old mail in a large mailbox", async () => {
+  const { ann, bo, mail } = await createMailInLargeMailboxes({
+    subject: "Bridges",
+    body: "提交预算报告"
+  });
+  for (const user of [ann, bo]) {
+    assert.deepEqual(listIds(await searchMail(user, "bridge 预算报告")), [
+      mail.id
+    ]);
+  }
+});
+
+test("an old mail in a large mailbox needs every term", async () => {
+  const { bo } = await createMailInLargeMailboxes({ subject: "Bridges" });
+  assert.deepEqual(await searchMail(bo, "bridge tunnel"), []);
+});
+
+test("an old mail deleted from a large mailbox is not found", async () => {
+  const { bo, mail } = await createMailInLargeMailboxes({ body: "Tender" });
+  await deleteMailPermanently(bo, mail.id);
+  assert.deepEqual(await searchMail(bo, "tender"), []);
+});
+
+test("the migration that adds the index covers existing mail", async () => {
+  const { ann, bo, mail } = await createMailInLargeMailboxes({
+    body: "Tender"
+  });
+  await server.context.database.none(
+    `ALTER TABLE mail_search_chunks DROP participant_ids;
+     DROP INDEX mail_copies_newest, drive_items_newest_files;
+     ${await readFile(join(MIGRATIONS_DIRECTORY, "0015_search_indexes.sql"), "utf8")}`
+  );
+  for (const user of [ann, bo]) {
+    assert.deepEqual(listIds(await searchMail(user, "tender")), [mail.id]);
+  }
 });

@@ -17,7 +17,6 @@ interface MatchingChunk {
   sha256: string;
   pageNumber: number | null;
   text: string;
-  rank: number;
 }
 
 /**
@@ -80,14 +79,13 @@ export function selectBestChunks(
   hashes: string[],
   { terms }: DocumentQuery
 ): Promise<MatchingChunk[]> {
-  const anyTerm = terms.join(" | ");
   return database.any(
-    `SELECT best.sha256, best.page_number, best.text, ts_rank(best.search_vector, $(anyTerm)::tsquery) AS rank
+    `SELECT best.sha256, best.page_number, best.text
      FROM unnest($(hashes)::text[]) AS requested (sha256), LATERAL (
        (${buildChunkScanSql("requested.sha256", terms.join(" & "))})
-       UNION ALL (${buildChunkScanSql("requested.sha256", anyTerm)})
+       UNION ALL (${buildChunkScanSql("requested.sha256", terms.join(" | "))})
        LIMIT 1
      ) best`,
-    { hashes, anyTerm }
+    { hashes }
   );
 }

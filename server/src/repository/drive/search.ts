@@ -12,7 +12,7 @@ import { buildCanViewSql, REACHABLE_SPACE_IDS } from "./access_sql";
 // For a term in more documents than this, one scan of the items is faster than an index lookup for each.
 const MAX_INDEX_LOOKUP_COUNT = 5000;
 // Past this many candidates, reading their chunks can take longer than looking a frequent term up in the index.
-const MAX_DEFERRED_CHECK_COUNT = 300;
+export const MAX_DEFERRED_CHECK_COUNT = 1000;
 const MAX_FILTER_OPTION_COUNT = 200;
 
 export interface SearchTerm {
@@ -87,12 +87,43 @@ function buildCandidateItemsSql([firstTerm]: SearchTerm[]): string {
     ${rareTermItemsSql} AND ${buildLabelMatchSql(firstTerm)} AND (sha256 IN (TABLE documents_0)) IS NOT TRUE`;
 }
 
-/** Viewable items after `page.afterKey` that the index matches to each of `indexedTerms`, in result order. */
-function buildSortedCandidatesSql(
+function buildAfterKeySql({ afterKey }: SearchPage, rankSql: string): string {
+  return afterKey
+    ? `(${rankSql}, updated_at, id) < ($(afterKey:list))`
+    : "true";
+}
+
+/**
+ * The candidates if every term is frequent: items with a term in their labels, and the newest of the
+ * other files. The spaces are literals, by whose sizes the planner chooses between two indexes.
+ */
+async function buildLeadingItemsSql(
+  database: Queryable,
+  actor: Actor,
   terms: SearchTerm[],
-  indexedTerms: SearchTerm[],
   filters: SearchFilters,
   page: SearchPage
+): Promise<string> {
+  const { spaceIds } = await database.one<{ spaceIds: string }>(
+    `SELECT ARRAY(SELECT DISTINCT id FROM (${REACHABLE_SPACE_IDS}) space)::text AS space_ids`,
+    { actor }
+  );
+  const itemsSql = `${SEARCHABLE_ITEMS} AND space_id = ANY(${pgp.as.text(spaceIds)}::uuid[])`;
+  const hasLabelMatchSql = terms.map(buildLabelMatchSql).join(" OR ");
+  return `${itemsSql} AND (${hasLabelMatchSql})
+    UNION ALL (
+      ${itemsSql} AND sha256 IS NOT NULL AND NOT (${hasLabelMatchSql})
+        AND ${buildFilterSql(filters)} AND ${buildAfterKeySql(page, "0")}
+      ORDER BY updated_at DESC, id DESC LIMIT ${MAX_DEFERRED_CHECK_COUNT + 1}
+    )`;
+}
+
+/** The CTE `matches`: those of `itemsSql` that pass the filters, and that the index matches to each of `indexedTerms`. */
+function buildMatchesCte(
+  itemsSql: string,
+  terms: SearchTerm[],
+  indexedTerms: SearchTerm[],
+  filters: SearchFilters
 ): string {
   const documentCtes = indexedTerms.map(
     ({ contentQuery }, index) =>
@@ -107,12 +138,16 @@ function buildSortedCandidatesSql(
   return `WITH ${documentCtes.join(" ")} matches AS MATERIALIZED (
       SELECT id, scope_id, sha256, updated_at,
         ARRAY[${terms.map(buildLabelMatchSql).join(", ")}]::boolean[] AS label_matches
-      FROM (${buildCandidateItemsSql(indexedTerms)}) item
+      FROM (${itemsSql}) item
       WHERE ${joinConditions([buildFilterSql(filters), ...termConditions])}
-    )
-    SELECT * FROM (${VIEWABLE_MATCHES}) viewable,
+    )`;
+}
+
+/** The rows of `matchesSql` after `page.afterKey`, in result order. */
+function buildSortedSql(matchesSql: string, page: SearchPage): string {
+  return `SELECT * FROM (${matchesSql}) unsorted,
       LATERAL (SELECT cardinality(array_remove(label_matches, false)) AS rank) ranking
-    WHERE ${page.afterKey ? "(rank, updated_at, id) < ($(afterKey:list))" : "true"}
+    WHERE ${buildAfterKeySql(page, "rank")}
     ${RESULT_ORDER}`;
 }
 
@@ -153,12 +188,17 @@ async function selectMatchesOfFrequentTerms(
     term.contentQuery.terms.some(query => frequentQueries.includes(query))
   );
   const indexedTerms = terms.filter(term => !deferredTerms.includes(term));
+  const itemsSql =
+    indexedTerms.length > 0
+      ? buildCandidateItemsSql(indexedTerms)
+      : await buildLeadingItemsSql(database, actor, terms, filters, page);
   const rows = await database.any<SearchMatch & { isUnchecked: boolean }>(
-    `SELECT id, rank, updated_at, is_unchecked FROM (
+    `${buildMatchesCte(itemsSql, terms, indexedTerms, filters)}
+     SELECT id, rank, updated_at, is_unchecked FROM (
        SELECT *, row_number() OVER (${RESULT_ORDER}) > ${MAX_DEFERRED_CHECK_COUNT} AS is_unchecked
-       FROM (${buildSortedCandidatesSql(terms, indexedTerms, filters, page)} LIMIT ${MAX_DEFERRED_CHECK_COUNT + 1}) candidate
+       FROM (${buildSortedSql("TABLE matches", page)} LIMIT ${MAX_DEFERRED_CHECK_COUNT + 1}) candidate
      ) sorted
-     WHERE is_unchecked OR (${buildChunkChecksSql(terms, deferredTerms)})
+     WHERE is_unchecked OR (${buildChunkChecksSql(terms, deferredTerms)} AND ${buildCanViewSql("sorted.scope_id")})
      ${RESULT_ORDER} LIMIT $(limit)`,
     { actor, ...filters, ...page }
   );
@@ -182,8 +222,9 @@ export async function selectSearchMatches(
   );
   if (matches) return matches;
   return database.any(
-    `SELECT id, rank, updated_at
-     FROM (${buildSortedCandidatesSql(terms, terms, filters, page)} OFFSET 0) sorted
+    `${buildMatchesCte(buildCandidateItemsSql(terms), terms, terms, filters)}
+     SELECT id, rank, updated_at
+     FROM (${buildSortedSql(VIEWABLE_MATCHES, page)} OFFSET 0) sorted
      WHERE ${buildChunkChecksSql(terms, [])}
      ${RESULT_ORDER} LIMIT $(limit)`,
     { actor, ...filters, ...page }

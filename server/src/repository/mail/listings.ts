@@ -62,7 +62,7 @@ export function buildPageSourceSql(
     : "true";
   return `(
       SELECT mail_id FROM (
-        SELECT mail_id, thread_id FROM mail_copies copy
+        SELECT mail_id, thread_id, row_number() OVER (${NEWEST_FIRST}) FROM mail_copies copy
         WHERE copy.user_id = $(userId) AND ${cursorSql} AND ${indexedSql}
         ${NEWEST_FIRST} OFFSET 0
       ) candidate

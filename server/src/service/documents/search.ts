@@ -12,7 +12,6 @@ export interface DocumentExcerpt {
   snippet: Snippet;
   /** Null if no page shows the matching text. */
   pageNumber: number | null;
-  rank: number;
 }
 
 export function resolveTextStatus(
@@ -46,9 +45,9 @@ export async function findDocumentExcerpts(
     buildDocumentQuery(terms)
   );
   return new Map(
-    chunks.map(({ sha256, text, pageNumber, rank }) => [
+    chunks.map(({ sha256, text, pageNumber }) => [
       sha256,
-      { snippet: buildSnippet(text, terms), pageNumber, rank }
+      { snippet: buildSnippet(text, terms), pageNumber }
     ])
   );
 }
