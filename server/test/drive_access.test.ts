@@ -190,6 +190,23 @@ test("loading several pages writes one view event", async () => {
   ]);
 });
 
+test("each opening of a preview writes a view event, and a refresh writes none", async () => {
+  const file = await uploadFile(
+    ann,
+    undefined,
+    "one.pdf",
+    await generatePdf(["One"])
+  );
+  for (const isRefresh of [false, true, true, false]) {
+    await ann.call("getDrivePreview", { params: file, query: { isRefresh } });
+  }
+  assert.deepEqual(await listOperations(ann, file), [
+    "Ann viewed",
+    "Ann viewed",
+    "Ann uploaded"
+  ]);
+});
+
 test("only the owner and those who may share see other readers", async () => {
   const file = await uploadFile(ann, financeRoot);
   await bo.call("getDriveContent", { params: file });

@@ -5,7 +5,7 @@ import {
   createForbiddenError,
   DRIVE_FLAGS
 } from "@chancery/shared";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
   fillField,
   openTab,
@@ -118,4 +118,20 @@ test("the file picker uploads into the open folder", async () => {
     name: "notice.pdf",
     parentId: file.parentId
   });
+});
+
+test("an open preview that is refetched is not reported as another view", async () => {
+  const { server, platform } = await renderDrive();
+  const refreshFlags = [];
+  server.setRouteHandlers({
+    getDrivePreview: ({ query }) => {
+      refreshFlags.push(query.isRefresh);
+      return { pages: [{ width: 1, height: 1 }], canDownload: true };
+    }
+  });
+  await pressButton(/^plan\.pdf/);
+  await screen.findByText("Page 1 of 1");
+  await act(() => platform.network.setOnline(false));
+  await act(() => platform.network.setOnline(true));
+  await waitFor(() => expect(refreshFlags.slice(0, 2)).toEqual([false, true]));
 });

@@ -77,8 +77,8 @@ export const driveRouter: RouteHandlers<typeof driveRoutes> = {
     createAttachmentFromDrive(context, actor, params.id),
   getDriveContent: ({ context, actor, params }) =>
     getDriveContent(context, actor, params.id),
-  getDrivePreview: ({ context, actor, params }) =>
-    getDrivePreview(context, actor, params.id),
+  getDrivePreview: ({ context, actor, params, query }) =>
+    getDrivePreview(context, actor, params.id, query),
   getDrivePage: ({ context, actor, params, query }) =>
     getDrivePage(context, actor, params.id, {
       pageNumber: params.pageNumber,

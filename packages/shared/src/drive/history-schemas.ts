@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { idParamsSchema, idSchema, instantSchema } from "../core";
+import {
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  queryBooleanSchema
+} from "../core";
 import { userSummarySchema } from "../directory";
 
 export const driveVersionSchema = z.object({
@@ -57,3 +62,9 @@ export const fileEventSchema = z.object({
   at: instantSchema
 });
 export type FileEvent = z.infer<typeof fileEventSchema>;
+
+export const drivePreviewQuerySchema = z.object({
+  /** Marks a repeated request for a preview that is already open, which is not another view. */
+  isRefresh: queryBooleanSchema.default(false)
+});
+export type DrivePreviewQuery = z.infer<typeof drivePreviewQuerySchema>;

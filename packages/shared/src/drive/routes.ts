@@ -13,6 +13,7 @@ import {
   documentPreviewSchema
 } from "../files";
 import {
+  drivePreviewQuerySchema,
   driveVersionParamsSchema,
   driveVersionSchema,
   fileEventSchema
@@ -192,6 +193,7 @@ export const driveRoutes = defineRoutes("drive", {
     path: "/drive/items/{id}/preview",
     access: "staff",
     params: idParamsSchema,
+    query: drivePreviewQuerySchema,
     response: documentPreviewSchema
   },
   getDrivePage: {

@@ -1,4 +1,4 @@
-import type { DocumentPreview } from "@chancery/shared";
+import type { DocumentPreview, DrivePreviewQuery } from "@chancery/shared";
 import { subMinutes } from "date-fns/subMinutes";
 import type { BinaryResponse } from "../../binary_body";
 import type { Actor, ServerContext } from "../../context";
@@ -31,13 +31,17 @@ export async function getDriveContent(
 export async function getDrivePreview(
   context: ServerContext,
   actor: Actor,
-  id: string
+  id: string,
+  { isRefresh }: DrivePreviewQuery
 ): Promise<DocumentPreview> {
   const file = await requireFile(context.database, actor, id, "view");
   const preview = await getDocumentPreview(context, file, {
     canDownload: file.flags.includes("download")
   });
-  await recordAccess(context, context.database, actor, id, "viewed");
+  // A caller cannot hide a view this way, because `getDrivePage` records one that is missing.
+  if (!isRefresh) {
+    await recordAccess(context, context.database, actor, id, "viewed");
+  }
   return preview;
 }
 

@@ -14,7 +14,11 @@ export function usePreviewQuery(
   const input = { params: { id } };
   return useQuery<DocumentPreview, ApiError>({
     queryKey: getApiQueryKey(route, input),
-    queryFn: () => callApi(route, input),
+    queryFn: ({ client, queryKey }) => {
+      if (route !== "getDrivePreview") return callApi(route, input);
+      const isRefresh = client.getQueryData(queryKey) !== undefined;
+      return callApi(route, { ...input, query: { isRefresh } });
+    },
     enabled: isEnabled,
     gcTime: 0,
     retry: (_failureCount, error) => error.code === "preview_pending",
