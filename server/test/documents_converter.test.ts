@@ -7,6 +7,7 @@ import {
 } from "@chancery/dev/sample/documents/office";
 import fc from "fast-check";
 import { findLibreOffice } from "../src/converter/document_converter";
+import { drawText } from "../src/converter/fonts";
 import { extractOfficeText } from "../src/converter/office_text";
 import { paginateText } from "../src/converter/plain_pages";
 import { buildTextIndex } from "../src/converter/text_chunks";
@@ -47,6 +48,49 @@ test("an empty xlsx cell keeps its column", async () => {
     extractOfficeText(xlsx),
     "Unit | Plan | Spent\nRoads |  | 860.5"
   );
+});
+
+function generateSheet(cellsXml: string) {
+  return generateZip({ "xl/worksheets/sheet1.xml": `<row>${cellsXml}</row>` });
+}
+
+test("an xlsx number loses the binary rounding error that the file stores", () => {
+  const xlsx = generateSheet(
+    '<c><v>1234.5599999999999</v></c><c t="n"><v>7.0000000000000007E-2</v></c>'
+  );
+  assert.equal(extractOfficeText(xlsx), "1234.56 | 0.07");
+});
+
+test("xlsx text that consists of digits is not rounded", () => {
+  const xlsx = generateSheet('<c t="str"><v>011010119900307123</v></c>');
+  assert.equal(extractOfficeText(xlsx), "011010119900307123");
+});
+
+test("a repeated ods cell fills each of its columns", () => {
+  const ods = generateZip({
+    "content.xml": `<table:table-row>
+      <table:table-cell table:number-columns-repeated="2"><text:p>5</text:p></table:table-cell>
+      <table:table-cell table:number-columns-repeated="2"/>
+      <table:table-cell><text:p>9</text:p></table:table-cell>
+      <table:table-cell table:number-columns-repeated="16379"/>
+    </table:table-row>`
+  });
+  assert.equal(extractOfficeText(ods), "5 | 5 |  |  | 9");
+});
+
+test("a repeated ods row is shown each time", () => {
+  const ods = generateZip({
+    "content.xml": `<table:table>
+      <table:table-row table:number-rows-repeated="2"><table:table-cell><text:p>5</text:p></table:table-cell></table:table-row>
+      <table:table-row table:number-rows-repeated="1048574"><table:table-cell table:number-columns-repeated="16384"/></table:table-row>
+    </table:table>`
+  });
+  assert.equal(extractOfficeText(ods), "5\n5");
+});
+
+test("quotation marks in an English line are drawn without gaps", async () => {
+  const drawLine = text => drawText(text, 13, "#000000").raw().toBuffer();
+  assert.deepEqual(await drawLine("“They’re”"), await drawLine(`"They're"`));
 });
 
 test("slides are read in numeric order", () => {

@@ -15,15 +15,22 @@ function escapePangoMarkup(text: string): string {
   return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;");
 }
 
+/** The font's curly quotation marks are as wide as a Chinese character, which leaves gaps in other text. */
+function straightenQuotes(line: string): string {
+  if (/\p{Script=Han}/u.test(line)) return line;
+  return line.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
 /** Draws `text` on a transparent image of its own size. `color` is `#rrggbb` or `#rrggbbaa`. */
 export function drawText(
   text: string,
   fontSizePixels: number,
   color: string
 ): Sharp {
+  const markup = escapePangoMarkup(text).replace(/.+/g, straightenQuotes);
   return sharp({
     text: {
-      text: `<span foreground="${color}">${escapePangoMarkup(text)}</span>`,
+      text: `<span foreground="${color}">${markup}</span>`,
       font: `${FONT_FAMILY} ${fontSizePixels.toFixed(1)}`,
       fontfile: FALLBACK_FONT_PATH,
       spacing: Math.round(fontSizePixels * LINE_GAP_EMS),

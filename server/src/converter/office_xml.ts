@@ -26,6 +26,10 @@ const SPACE_ELEMENTS = new Set(["tab", "s", "pt", "note-citation"]);
 const CELL_SEPARATOR = "\t";
 /** XML cannot contain this character. */
 const SHARED_STRING_SEPARATOR = "\0";
+// Excel shows 15 digits and stores 17, so 1234.56 is stored as 1234.5599999999999.
+const SIGNIFICANT_DIGIT_COUNT = 15;
+// An ods file repeats an empty cell up to its last column, and an empty row up to its last row.
+const MAX_BLANK_REPEAT_COUNT = 256;
 
 function getLocalName({ name }: SaxesTagPlain): string {
   return name.slice(name.indexOf(":") + 1);
@@ -36,6 +40,31 @@ function getSeparator(localName: string, isInsideCell: boolean): string {
   if (CELL_ELEMENTS.has(localName)) return CELL_SEPARATOR;
   if (LINE_ELEMENTS.has(localName)) return isInsideCell ? " " : "\n";
   return SPACE_ELEMENTS.has(localName) ? " " : "";
+}
+
+/** `cellType` is the `t` attribute of the enclosing xlsx cell, or null outside one. */
+function formatCellValue(
+  text: string,
+  cellType: string | null,
+  sharedStrings: string[]
+): string {
+  if (cellType === "s") return sharedStrings[Number(text)] ?? "";
+  if (cellType !== "n" || Number.isNaN(Number(text))) return text;
+  return String(Number(Number(text).toPrecision(SIGNIFICANT_DIGIT_COUNT)));
+}
+
+/** OpenDocument stores a run of equal cells or rows once, with its length. */
+function getRepeatCount({ attributes }: SaxesTagPlain): number {
+  return Number(
+    attributes["table:number-columns-repeated"] ??
+      attributes["table:number-rows-repeated"] ??
+      1
+  );
+}
+
+function repeatText(text: string, count: number): string {
+  const isBlank = text.trim() === "";
+  return text.repeat(isBlank ? Math.min(count, MAX_BLANK_REPEAT_COUNT) : count);
 }
 
 /** 1 for a cell reference such as "A7", and 27 for "AA7". */
@@ -53,7 +82,10 @@ export function extractPartText(
   sharedStrings: string[] = []
 ): string {
   const fragments: string[] = [];
-  const depths = { text: 0, skipped: 0, cell: 0, sharedString: 0 };
+  const depths = { text: 0, skipped: 0, cell: 0 };
+  /** For each open element, the index of its first fragment. */
+  const startIndexes: number[] = [];
+  let cellType: string | null = null;
   let previousColumnNumber = 0;
 
   function updateDepths(tag: SaxesTagPlain, change: 1 | -1): void {
@@ -63,16 +95,11 @@ export function extractPartText(
     }
     if (SKIPPED_ELEMENTS.has(localName)) depths.skipped += change;
     if (CELL_ELEMENTS.has(localName)) depths.cell += change;
-    if (localName === "c" && tag.attributes.t === "s") {
-      depths.sharedString += change;
-    }
   }
 
   function appendText(text: string): void {
     if (depths.text === 0 || depths.skipped > 0) return;
-    fragments.push(
-      depths.sharedString > 0 ? (sharedStrings[Number(text)] ?? "") : text
-    );
+    fragments.push(formatCellValue(text, cellType, sharedStrings));
   }
 
   /** An xlsx row omits its empty cells, which would shift values under the wrong heading. */
@@ -87,17 +114,30 @@ export function extractPartText(
   parser.on("opentag", tag => {
     const localName = getLocalName(tag);
     updateDepths(tag, 1);
+    startIndexes.push(fragments.length);
     if (localName === "row") previousColumnNumber = 0;
-    if (localName === "c") appendOmittedCells(tag);
+    if (localName === "c") {
+      appendOmittedCells(tag);
+      cellType = tag.attributes.t ?? "n";
+    }
     // A text box starts in the middle of the paragraph that anchors it.
     if (["txbxContent", "text-box"].includes(localName)) fragments.push("\n");
   });
   parser.on("text", appendText);
   parser.on("cdata", appendText);
   parser.on("closetag", tag => {
+    const localName = getLocalName(tag);
     updateDepths(tag, -1);
-    const separator = getSeparator(getLocalName(tag), depths.cell > 0);
+    if (localName === "c") cellType = null;
+    const separator = getSeparator(localName, depths.cell > 0);
     if (separator && depths.skipped === 0) fragments.push(separator);
+
+    const startIndex = startIndexes.pop() ?? 0;
+    const repeatCount = getRepeatCount(tag);
+    if (repeatCount > 1) {
+      const elementText = fragments.splice(startIndex).join("");
+      fragments.push(repeatText(elementText, repeatCount));
+    }
   });
   parser.write(xml).close();
   return fragments.join("");
