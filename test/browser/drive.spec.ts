@@ -49,7 +49,7 @@ async function runItemAction(page: Page, name: string, action: string) {
 }
 
 async function searchDrive(page: Page, text: string) {
-  await pressButton(page, "Search contents, names and tags");
+  await pressButton(page, "Search text, names and tags");
   await page.getByRole("searchbox").fill(text);
 }
 

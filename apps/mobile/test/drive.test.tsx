@@ -99,6 +99,24 @@ test("a refused upload can be retried", async () => {
   expect(await screen.findByText("Instant")).toBeOnTheScreen();
 });
 
+test.each([
+  ["Keep", true],
+  ["Discard", false]
+])("cancelling an upload asks first: %s", async (answer, isKept) => {
+  const { platform } = await renderDrive();
+  const photo = platform.files.addFile("site.jpg", "image/jpeg");
+  platform.documentPicker.pickDocuments.mockResolvedValue([photo]);
+  await screen.findByText("plan.pdf");
+  await act(() => platform.network.setOnline(false));
+  await pressButton("Upload");
+  await pressButton("Cancel uploading site.jpg");
+  await pressButton(answer);
+  await waitFor(() => expect(screen.queryByText(answer)).toBeNull());
+  await waitFor(async () =>
+    expect(await platform.files.hasFile(photo)).toBe(isKept)
+  );
+});
+
 test("the file picker uploads into the open folder", async () => {
   const { server, platform, file } = await renderDrive();
   const initDriveUpload = jest

@@ -44,6 +44,9 @@ export const drive = {
       finished: "Uploaded {{name}}",
       finishedInstantly: "Instant upload: {{name}}",
       failed: "{{name}} was not uploaded. {{reason}}",
+      discardTitle: "Discard the upload of {{name}}?",
+      discardMessage: "A photo taken in Chancery has no other copy.",
+      keep: "Keep",
       failedCount: "{{count}} failed"
     },
     picker: {
@@ -194,7 +197,7 @@ export const drive = {
     },
     search: {
       title: "Search drive",
-      placeholder: "Search contents, names and tags",
+      placeholder: "Search text, names and tags",
       inFolder: "Search this folder",
       hint: "Type words from inside a document, or choose a filter.",
       noResults: "No files match.",

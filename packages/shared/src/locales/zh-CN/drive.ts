@@ -42,6 +42,9 @@ export const drive: typeof english = {
       finished: "已上传 {{name}}",
       finishedInstantly: "已秒传 {{name}}",
       failed: "{{name}} 上传失败。{{reason}}",
+      discardTitle: "放弃上传 {{name}}？",
+      discardMessage: "在 Chancery 中拍摄的照片没有其他副本。",
+      keep: "保留",
       failedCount: "{{count}} 个失败"
     },
     picker: {

@@ -1,4 +1,5 @@
 import type { DriveUpload, QueueItem } from "@chancery/client";
+import { getFileKind } from "@chancery/shared";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -10,7 +11,8 @@ import {
   IconButton,
   ProgressBar,
   Row,
-  Text
+  Text,
+  useConfirm
 } from "../../../components/ui";
 import { useIsOnline, useSession } from "../../../hooks";
 import { translateFailure, useFormatters } from "../../../i18n";
@@ -24,9 +26,24 @@ export function DriveUploadRow({
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const { driveUploads, sendQueue } = useSession();
+  const confirm = useConfirm();
   const isOnline = useIsOnline();
   const { id, name, size } = upload.payload.file;
   const progress = useStore(driveUploads.progressStore, state => state[id]);
+
+  async function cancelUpload(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t("drive.uploads.discardTitle", { name }),
+      message:
+        getFileKind(name) === "image"
+          ? t("drive.uploads.discardMessage")
+          : undefined,
+      confirmLabel: t("common.discard"),
+      cancelLabel: t("drive.uploads.keep"),
+      isDestructive: true
+    });
+    if (isConfirmed) driveUploads.cancelUpload(id);
+  }
 
   function renderStatus(): ReactNode {
     if (upload.failure) {
@@ -65,7 +82,7 @@ export function DriveUploadRow({
               icon={X}
               color="textSecondary"
               label={t("files.cancelUpload", { name })}
-              onPress={() => driveUploads.cancelUpload(id)}
+              onPress={cancelUpload}
             />
           </>
         }
