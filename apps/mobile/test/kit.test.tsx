@@ -8,7 +8,7 @@ import {
 import { FakeServer } from "@chancery/test/fake/fake_server";
 import { useNavigation } from "@react-navigation/native";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { z } from "zod";
 import {
@@ -21,7 +21,13 @@ import {
   usePrompt,
   useSchemaForm
 } from "../src/components/form";
-import { Button, Input, QueuedItemRow, Sheet } from "../src/components/ui";
+import {
+  Button,
+  Input,
+  QueuedItemRow,
+  Sheet,
+  useConfirm
+} from "../src/components/ui";
 import { PeopleField, UnitField } from "../src/features/directory";
 import { useApiMutation, useQueuedRequests } from "../src/hooks";
 import { DeviceError } from "../src/platform";
@@ -289,6 +295,44 @@ describe("overlays", () => {
     await pressButton("Save");
     await screen.findByText(/do not have permission/);
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Minutes");
+  });
+});
+
+describe.each([
+  ["on a screen", Fragment],
+  ["in a sheet", props => <Sheet title="Item" onClose={jest.fn()} {...props} />]
+])("a button %s that asks for confirmation", (_name, Container) => {
+  function DeleteButton() {
+    const confirm = useConfirm();
+    async function deleteItem() {
+      if (await confirm({ title: "Delete it?", confirmLabel: "Confirm" })) {
+        await new Promise(() => {});
+      }
+    }
+    return (
+      <Container>
+        <Button label="Delete" onPress={deleteItem} />
+      </Container>
+    );
+  }
+
+  async function openDialog() {
+    await renderScreen(DeleteButton);
+    await pressButton("Delete");
+    await screen.findByText("Delete it?");
+  }
+
+  test("shows no spinner while the user decides", async () => {
+    await openDialog();
+    expect(
+      screen.queryByLabelText("Loading", { includeHiddenElements: true })
+    ).toBeNull();
+  });
+
+  test("shows a spinner during the confirmed action", async () => {
+    await openDialog();
+    await pressButton("Confirm");
+    expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
   });
 });
 

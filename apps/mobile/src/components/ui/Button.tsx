@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useContext, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import {
   createStyles,
@@ -8,6 +8,7 @@ import {
   type ColorName
 } from "../../styles";
 import { Icon, type IconComponent } from "./Icon";
+import { IsCoveredContext } from "./overlay/overlay-store";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import type { LabeledAction } from "./toast-context";
@@ -43,6 +44,9 @@ export function Button({
   const styles = useStyles();
   const [isPending, setIsPending] = useState(false);
   const isBusy = isLoading || isPending;
+  const isCovered = useContext(IsCoveredContext);
+  // Under a dialog or a picker, the pending promise is waiting for the user.
+  const hasSpinner = isBusy && !isCovered;
   const color = CONTENT_COLORS[variant];
 
   function handlePress(): unknown {
@@ -67,7 +71,7 @@ export function Button({
         style
       ]}
     >
-      <View style={[styles.content, isBusy && styles.hidden]}>
+      <View style={[styles.content, hasSpinner && styles.hidden]}>
         {icon && <Icon icon={icon} color={color} />}
         <Text
           variant={isCompact || variant === "text" ? "bodyStrong" : "button"}
@@ -78,7 +82,7 @@ export function Button({
           {label}
         </Text>
       </View>
-      {isBusy && <Spinner color={color} style={StyleSheet.absoluteFill} />}
+      {hasSpinner && <Spinner color={color} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }

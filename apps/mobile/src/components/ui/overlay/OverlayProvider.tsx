@@ -14,6 +14,7 @@ import { useStore } from "zustand";
 import { useAndroidBack } from "../../../hooks";
 import { durationsMs } from "../../../styles";
 import {
+  IsCoveredContext,
   OverlayEntryContext,
   OverlayStore,
   OverlayStoreContext,
@@ -36,10 +37,14 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
         aria-hidden={topEntry !== undefined}
         style={styles.content}
       >
-        {children}
+        <IsCoveredContext value={entries.length > 0}>
+          {children}
+        </IsCoveredContext>
       </View>
       {entries.map(entry => (
-        <OverlayLayer key={entry.id} entry={entry} isTop={entry === topEntry} />
+        <IsCoveredContext key={entry.id} value={entry !== entries.at(-1)}>
+          <OverlayLayer entry={entry} isTop={entry === topEntry} />
+        </IsCoveredContext>
       ))}
     </OverlayStoreContext>
   );
@@ -89,6 +94,5 @@ function OverlayLayer({ entry, isTop }: OverlayLayerProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-
   closing: { pointerEvents: "none" }
 });

@@ -64,6 +64,9 @@ export class OverlayStore {
 export const OverlayStoreContext = createContext<OverlayStore | null>(null);
 export const OverlayEntryContext = createContext<OverlayEntry | null>(null);
 
+/** Whether an overlay, even a closing one, is above this screen or overlay. */
+export const IsCoveredContext = createContext(false);
+
 export function useOverlayStore(): OverlayStore {
   return useRequiredContext(OverlayStoreContext, "OverlayProvider");
 }
