@@ -272,6 +272,16 @@ describe("message actions", () => {
     expect(await findHistoryText("Forwarded")).toBeOnTheScreen();
   });
 
+  it("offers the directory when no chat matches the search", async () => {
+    await renderOpenChat();
+    await selectMessageAction("Good morning", "Forward");
+    await fillField("Search chats", "Cy");
+    await screen.findByText("Nothing matches “Cy”.");
+    await pressButton("Choose from the directory");
+    await pressButton(/^Cy Díaz/);
+    expect(await screen.findByText("To Cy Díaz")).toBeOnTheScreen();
+  });
+
   it("opens a link in the browser", async () => {
     const { bo, platform } = await renderOpenChat();
     bo.sendText("See https://example.org/agenda.");

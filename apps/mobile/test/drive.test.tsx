@@ -117,6 +117,24 @@ test.each([
   );
 });
 
+async function openFilePicker() {
+  await pressButton("Back");
+  await pressButton("Documents");
+  await pressButton("New request");
+  await pressButton(/^Document:/);
+}
+
+test("the file picker offers My files when nothing is shared", async () => {
+  const { server } = await renderDrive();
+  server.setRouteHandlers({
+    listSharedDriveItems: () => ({ items: [], nextCursor: null })
+  });
+  await openFilePicker();
+  await openTab("Shared with me");
+  await pressButton("My files");
+  expect(await screen.findByText("plan.pdf")).toBeOnTheScreen();
+});
+
 test("the file picker uploads into the open folder", async () => {
   const { server, platform, file } = await renderDrive();
   const initDriveUpload = jest
@@ -126,10 +144,7 @@ test("the file picker uploads into the open folder", async () => {
   platform.documentPicker.pickDocuments.mockResolvedValue([
     platform.files.addFile("notice.pdf", "application/pdf")
   ]);
-  await pressButton("Back");
-  await pressButton("Documents");
-  await pressButton("New request");
-  await pressButton(/^Document:/);
+  await openFilePicker();
   await pressButton("Upload");
   await waitFor(() => expect(initDriveUpload).toHaveBeenCalled());
   expect(initDriveUpload.mock.lastCall[0].body).toMatchObject({

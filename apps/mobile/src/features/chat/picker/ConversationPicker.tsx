@@ -66,6 +66,8 @@ export function ConversationPicker({
     : selectedIds.filter(id => !ids.includes(id));
   const options = useConversationOptions([...unlistedIds, ...ids]);
   const selectedOptions = useConversationOptions(selectedIds);
+  const isEmpty = query.data !== undefined && options.length === 0;
+  const directoryLabel = t("chatScreens.picker.fromDirectory");
 
   function setChatSelected(id: string, isSelected: boolean): void {
     setSelectedIds(currentIds => {
@@ -76,7 +78,7 @@ export function ConversationPicker({
 
   async function selectFromDirectory(): Promise<void> {
     const selection = await pickPeople({
-      title: t("chatScreens.picker.fromDirectory"),
+      title: directoryLabel,
       excludedIds: [userId]
     });
     const person = selection?.people[0];
@@ -102,13 +104,21 @@ export function ConversationPicker({
       <PagedList
         query={query}
         items={options}
-        empty={null}
+        empty={{
+          icon: BookUser,
+          message: searchText
+            ? t("common.noMatches", { text: searchText })
+            : t("chatScreens.list.empty"),
+          action: { label: directoryLabel, onPress: selectFromDirectory }
+        }}
         header={
-          <Row
-            icon={BookUser}
-            title={t("chatScreens.picker.fromDirectory")}
-            onPress={selectFromDirectory}
-          />
+          !isEmpty && (
+            <Row
+              icon={BookUser}
+              title={directoryLabel}
+              onPress={selectFromDirectory}
+            />
+          )
         }
         renderItem={({ id, ...texts }) => (
           <CheckboxRow

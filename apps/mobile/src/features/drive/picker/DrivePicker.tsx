@@ -57,7 +57,8 @@ export function DrivePicker({
   const listing = useListing({ tab, folderId });
   const { folder } = listing;
   const openFolder = (opened: OpenedFolder): void => setPath([...path, opened]);
-  useAndroidBack(path.length > 0, () => setPath(path.slice(0, -1)));
+  const closeFolder = (): void => setPath(path.slice(0, -1));
+  useAndroidBack(path.length > 0, closeFolder);
 
   function renderItem(item: DriveItem): ReactElement {
     return (
@@ -92,6 +93,10 @@ export function DrivePicker({
     onPress: () => uploadDocuments({ parentId: writableFolder.id })
   };
   const addAction = isFolderPicker ? newFolderAction : uploadAction;
+  const leaveAction =
+    path.length > 0
+      ? { label: t("common.back"), onPress: closeFolder }
+      : { label: t("drive.tabs.personal"), onPress: () => setTab("personal") };
 
   return (
     <FullScreenPanel
@@ -113,7 +118,7 @@ export function DrivePicker({
           empty={{
             icon: FolderOpen,
             message: t(`drive.empty.${listing.kind}`),
-            action: addAction
+            action: addAction ?? leaveAction
           }}
         />
       )}
