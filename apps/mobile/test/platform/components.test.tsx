@@ -40,6 +40,13 @@ describe("WebView", () => {
     );
   });
 
+  test("a page gets neither an earlier session nor the app's location permission", () => {
+    expect(renderWebView()).toMatchObject({
+      incognito: true,
+      geolocationEnabled: false
+    });
+  });
+
   test("a navigation that skipped the check is undone", () => {
     const view = renderWebView();
     view.onNavigationStateChange({

@@ -55,8 +55,10 @@ export function WebView(props: WebViewProps): ReactNode {
         // The library's own list matches prefixes, and opens whatever it refuses in another app.
         originWhitelist={["*"]}
         setSupportMultipleWindows={false}
-        // No cookie or cached page outlives the view, so the phone's next user inherits no session.
+        // Each view starts without cookies or web storage, so the phone's next user inherits no session.
         incognito
+        // Left unset, Android gives a page the app's location permission without a prompt.
+        geolocationEnabled={false}
         // Safe Browsing would contact Google or Tencent.
         fraudulentWebsiteWarningEnabled={false}
         allowsLinkPreview={false}
