@@ -3,6 +3,7 @@ import { App } from "@chancery/mobile/app";
 import { createRoot } from "react-dom/client";
 import { createBrowserPlatform } from "./platform/create-browser-platform";
 import { getRootElement } from "./root-element";
+import { applyScenario } from "./scenarios";
 
-const platform = await createBrowserPlatform();
-createRoot(getRootElement()).render(<App platform={platform} />);
+const appProps = applyScenario(await createBrowserPlatform());
+createRoot(getRootElement()).render(<App {...appProps} />);

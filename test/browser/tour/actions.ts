@@ -87,6 +87,17 @@ export function chooseCsvFiles(
   };
 }
 
+/** Restarts the app in one of the states of `dev/browser/scenarios.ts`. */
+export function restartInScenario(
+  scenario: string,
+  expectedHeading: string
+): TourAction {
+  return async page => {
+    await page.goto(new URL(`/?scenario=${scenario}`, page.url()).href);
+    await page.getByRole("heading", { name: expectedHeading }).waitFor();
+  };
+}
+
 export function disconnectNetwork(): TourAction {
   return page => page.context().setOffline(true);
 }

@@ -6,6 +6,7 @@ import {
   listPublishingStops,
   listRuleStops
 } from "./admin";
+import { listLaunchStops, listLockStops } from "./launch";
 import { listDirectoryStops, listMessageStops } from "./messages";
 import {
   listCalendarStops,
@@ -24,11 +25,20 @@ interface Tour {
 
 /** Each is one test, with its own sign-in. */
 export const TOURS: Tour[] = [
-  { title: "signed out", user: null, stopLists: [listSignedOutStops] },
+  {
+    title: "signed out",
+    user: null,
+    stopLists: [listSignedOutStops, listLaunchStops]
+  },
   {
     title: "staff: messages, directory and settings",
     user: "staff",
-    stopLists: [listMessageStops, listDirectoryStops, listMeStops]
+    stopLists: [
+      listMessageStops,
+      listDirectoryStops,
+      listMeStops,
+      listLockStops
+    ]
   },
   {
     title: "staff: working day and requests",
