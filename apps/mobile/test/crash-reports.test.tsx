@@ -59,3 +59,21 @@ test("a retry returns to the signed-in app", async () => {
   await pressButton("Try again");
   expect(await screen.findByRole("tab", { name: "Me" })).toBeOnTheScreen();
 });
+
+describe("a cached response that crashes its screen", () => {
+  async function openDevices() {
+    await openTab("Me");
+    await pressButton(/^Signed-in devices/);
+  }
+
+  test("is fetched again after a retry", async () => {
+    const { server } = await renderSignedInApp();
+    server.setRouteHandlers({ listSessions: () => ({ items: null }) });
+    await openDevices();
+    await screen.findByText("Something went wrong");
+    server.setRouteHandlers({ listSessions: () => ({ items: [] }) });
+    await pressButton("Try again");
+    await openDevices();
+    expect(await screen.findByText("Other devices")).toBeOnTheScreen();
+  });
+});

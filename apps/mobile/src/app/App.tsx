@@ -18,7 +18,7 @@ export function App({ platform, onRetryLaunch }: AppProps): ReactNode {
   if (onRetryLaunch) return renderCrashScreen(onRetryLaunch);
   return (
     <ErrorBoundary
-      crashReporter={platform.crashReporter}
+      onError={error => platform.crashReporter.reportError(error)}
       renderFallback={renderCrashScreen}
     >
       <AppProviders platform={platform}>

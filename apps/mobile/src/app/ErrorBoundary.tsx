@@ -1,8 +1,7 @@
 import { Component, type ReactNode } from "react";
-import type { CrashReporter } from "../platform";
 
 interface ErrorBoundaryProps {
-  crashReporter: CrashReporter;
+  onError: (error: unknown) => void;
   /** `retry` mounts `children` again. */
   renderFallback: (retry: () => void) => ReactNode;
   children: ReactNode;
@@ -24,7 +23,7 @@ export class ErrorBoundary extends Component<
   }
 
   override componentDidCatch(error: unknown): void {
-    this.props.crashReporter.reportError(error);
+    this.props.onError(error);
   }
 
   override render(): ReactNode {

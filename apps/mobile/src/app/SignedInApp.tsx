@@ -5,6 +5,7 @@ import { useConnection } from "../hooks";
 import { RootNavigator } from "../navigation/RootNavigator";
 import { ThemedNavigationContainer } from "../navigation/ThemedNavigationContainer";
 import { SessionProvider } from "../session/SessionProvider";
+import { CacheResetBoundary } from "./CacheResetBoundary";
 import { sessionComponents, sessionProviders } from "./session-extensions";
 
 export function SignedInApp({ session }: { session: UserSession }): ReactNode {
@@ -19,14 +20,16 @@ export function SignedInApp({ session }: { session: UserSession }): ReactNode {
   );
   return (
     <SessionProvider session={session} network={network}>
-      <ThemedNavigationContainer>
-        {sessionProviders.reduceRight(
-          (children, Provider) => (
-            <Provider>{children}</Provider>
-          ),
-          content
-        )}
-      </ThemedNavigationContainer>
+      <CacheResetBoundary>
+        <ThemedNavigationContainer>
+          {sessionProviders.reduceRight(
+            (children, Provider) => (
+              <Provider>{children}</Provider>
+            ),
+            content
+          )}
+        </ThemedNavigationContainer>
+      </CacheResetBoundary>
     </SessionProvider>
   );
 }

@@ -35,6 +35,10 @@ export class ResponseCache {
     }
   }
 
+  deleteAllResponses(): void {
+    for (const queryHash of this.queryHashes) this.deleteResponse(queryHash);
+  }
+
   deleteResponse(queryHash: string): void {
     this.queryHashes.delete(queryHash);
     this.store.deleteValue(KEY_PREFIX + queryHash);
