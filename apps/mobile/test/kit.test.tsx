@@ -29,7 +29,11 @@ import {
   useConfirm
 } from "../src/components/ui";
 import { PeopleField, UnitField } from "../src/features/directory";
-import { useApiMutation, useQueuedRequests } from "../src/hooks";
+import {
+  useAndroidBack,
+  useApiMutation,
+  useQueuedRequests
+} from "../src/hooks";
 import { DeviceError } from "../src/platform";
 import { fillField, pressButton } from "./support/render-app";
 import { renderScreen } from "./support/render-screen";
@@ -264,6 +268,31 @@ describe("overlays", () => {
     expect(screen.getByLabelText("Title")).toBeOnTheScreen();
   });
 
+  if (Platform.OS === "android") {
+    test("a sheet's content handles the back button before the sheet does", async () => {
+      const onBack = jest.fn();
+      function FolderList() {
+        useAndroidBack(true, onBack);
+        return null;
+      }
+      await renderScreen(function MoveButton() {
+        const [isOpen, setIsOpen] = useState(false);
+        return (
+          <>
+            <Button label="Move" onPress={() => setIsOpen(true)} />
+            <Sheet isOpen={isOpen} title="Folders" onClose={jest.fn()}>
+              <FolderList />
+            </Sheet>
+          </>
+        );
+      });
+      await pressButton("Move");
+      await screen.findByText("Folders");
+      performSystemBack();
+      expect(onBack).toHaveBeenCalled();
+    });
+  }
+
   test("a sheet keeps its input mounted while the user types", async () => {
     await renderScreen(CommentSheet);
     const input = await screen.findByLabelText("Comment");
@@ -278,7 +307,7 @@ describe("overlays", () => {
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
 
-  test("a prompt keeps its text after a refusal", async () => {
+  async function submitPrompt(onSubmit: () => Promise<unknown>) {
     await renderScreen(function RenameButton() {
       const prompt = usePrompt();
       const options = {
@@ -286,15 +315,36 @@ describe("overlays", () => {
         label: "Name",
         confirmLabel: "Save",
         schema: schema.shape.title,
-        onSubmit: () => Promise.reject(createFieldError("name", "forbidden"))
+        onSubmit
       };
       return <Button label="Rename" onPress={() => prompt(options)} />;
     });
     await pressButton("Rename");
     await fillField("Name", "Minutes");
     await pressButton("Save");
+  }
+
+  test("a prompt keeps its text after a refusal", async () => {
+    await submitPrompt(() =>
+      Promise.reject(createFieldError("name", "forbidden"))
+    );
     await screen.findByText(/do not have permission/);
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Minutes");
+  });
+
+  test("a field's refusal is shown although its form has closed", async () => {
+    let rejectRequest;
+    await submitPrompt(
+      () => new Promise((_resolve, reject) => (rejectRequest = reject))
+    );
+    await pressButton("Cancel");
+    await waitFor(() =>
+      expect(
+        screen.queryByLabelText("Name", { includeHiddenElements: true })
+      ).toBeNull()
+    );
+    rejectRequest(createFieldError("name", "forbidden"));
+    expect(await screen.findByText(/do not have permission/)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import { ApiError, mapIssueToFieldError } from "@chancery/shared";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, type RefObject } from "react";
+import { useEffect, useRef, type RefObject } from "react";
 import {
   get,
   useForm,
@@ -48,12 +48,20 @@ export function useSchemaForm<Values extends FieldValues, Output>({
   onSubmit
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values, Output> {
   const { t } = useTranslation();
-  const { showError } = useToast();
+  const { showError, showToast } = useToast();
   const isSubmittingRef = useRef(false);
+  const isMountedRef = useRef(false);
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema, { error: mapIssueToFieldError }),
     defaultValues
   });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function showSubmitError(error: unknown): void {
     const { fields = {}, params } =
@@ -61,7 +69,14 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     const fieldErrors = Object.entries(fields).filter(
       ([path]) => get(form.getValues(), path) !== undefined
     );
-    if (fieldErrors.length === 0) showError(error);
+    const firstError = fieldErrors[0]?.[1];
+    if (firstError === undefined) return showError(error);
+    // The user can close a form while its request is pending.
+    if (!isMountedRef.current) {
+      return showToast(translateFieldError(t, firstError, params), {
+        tone: "danger"
+      });
+    }
     fieldErrors.forEach(([path, fieldError], index) =>
       form.setError(
         path as FieldPath<Values>,

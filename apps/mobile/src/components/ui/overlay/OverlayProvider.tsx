@@ -60,7 +60,6 @@ function OverlayLayer({ entry, isTop }: OverlayLayerProps): ReactNode {
   const overlayStore = useOverlayStore();
   const isMotionReduced = useReducedMotion();
 
-  useAndroidBack(!isClosing, onDismiss);
   useEffect(
     () => owner.navigation?.addListener("blur", onDismiss),
     [owner.navigation, onDismiss]
@@ -83,6 +82,7 @@ function OverlayLayer({ entry, isTop }: OverlayLayerProps): ReactNode {
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
     >
+      {!isClosing && <BackButtonListener onBack={onDismiss} />}
       <NavigationContext value={owner.navigation}>
         <NavigationRouteContext value={owner.route}>
           <OverlayEntryContext value={entry}>{content}</OverlayEntryContext>
@@ -90,6 +90,12 @@ function OverlayLayer({ entry, isTop }: OverlayLayerProps): ReactNode {
       </NavigationContext>
     </View>
   );
+}
+
+/** Precedes the content, because the listener that is added last gets the back button first. */
+function BackButtonListener({ onBack }: { onBack: () => void }): ReactNode {
+  useAndroidBack(true, onBack);
+  return null;
 }
 
 const styles = StyleSheet.create({
