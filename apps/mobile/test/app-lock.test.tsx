@@ -214,6 +214,17 @@ describe("the password", () => {
 });
 
 describe("under the lock", () => {
+  it("every button is disabled, because a hardware keyboard can still reach it", async () => {
+    await renderChatAppWithLock();
+    const buttons = await screen.findAllByRole("button", {
+      name: /^(Bo Chen|New chat)/
+    });
+    await setAppState("background", "active");
+    await screen.findByText(LOCK_TITLE);
+    expect(buttons).toHaveLength(2);
+    for (const button of buttons) expect(button).toBeDisabled();
+  });
+
   it("a form keeps its typed text", async () => {
     const { platform } = await renderAppWithLock();
     await openTab("Me");

@@ -1,5 +1,5 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import { useEffect, type ReactNode } from "react";
+import { useContext, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -49,6 +49,7 @@ export function SwipeableRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
+  const isTouchDisabled = useContext(TouchDisabledContext);
   const translateX = useSharedValue(0);
   const openOffset = -actions.length * ACTION_WIDTH;
 
@@ -98,7 +99,7 @@ export function SwipeableRow({
       )}
       <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View style={[styles.row, { transform: [{ translateX }] }]}>
-          <TouchDisabledContext value={isRevealed}>
+          <TouchDisabledContext value={isTouchDisabled || isRevealed}>
             {children}
           </TouchDisabledContext>
           {isRevealed && (

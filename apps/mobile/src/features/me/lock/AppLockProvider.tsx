@@ -1,7 +1,11 @@
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { LaunchScreen } from "../../../app/LaunchScreen";
-import { OverlayProvider, ToastProvider } from "../../../components/ui";
+import {
+  OverlayProvider,
+  ToastProvider,
+  TouchDisabledContext
+} from "../../../components/ui";
 import {
   AppLockedContext,
   useConnection,
@@ -34,8 +38,11 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
         aria-hidden={isLocked}
         style={[styles.content, isLocked && styles.inert]}
       >
-        {/* The root provider would draw these screens' toasts above the lock. */}
-        <ToastProvider>{children}</ToastProvider>
+        {/* A hardware keyboard can press a button that ignores touches. */}
+        <TouchDisabledContext value={isLocked}>
+          {/* The root provider would draw these screens' toasts above the lock. */}
+          <ToastProvider>{children}</ToastProvider>
+        </TouchDisabledContext>
       </View>
       {isLockEnabled && !isLocked && !isAppActive && (
         // Keeps the content out of iOS's app switcher.
