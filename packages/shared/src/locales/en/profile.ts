@@ -122,7 +122,7 @@ export const profile = {
       description:
         "Chancery ran into a problem. Your unsent items and drafts are still on this phone.",
       retry: "Try again",
-      hint: "If this keeps happening, tell your admin. You are using version {{version}}."
+      hint: "If this keeps happening, tell your admin.\nYou are using version {{version}}."
     }
   },
   errors: {

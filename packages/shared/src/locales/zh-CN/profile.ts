@@ -121,7 +121,7 @@ export const profile: typeof english = {
       title: "出现问题",
       description: "Chancery 遇到了问题。未发送的内容和草稿仍保存在本机。",
       retry: "重试",
-      hint: "如果问题反复出现，请联系管理员，并告知当前版本号 {{version}}。"
+      hint: "如果问题反复出现，请联系管理员。\n当前版本：{{version}}"
     }
   },
   errors: { avatar_unreadable: "无法读取这张图片，请另选一张。" }
