@@ -1,9 +1,14 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { AppLockedContext } from "../../src/hooks/use-app-lock";
+import { PlatformProvider } from "../../src/platform";
+import { ComposerTextInput } from "../../src/platform/native/components/ComposerTextInput";
 import { DateTimePicker } from "../../src/platform/native/components/DateTimePicker";
+import { VideoPlayer } from "../../src/platform/native/components/VideoPlayer";
 import { WebView } from "../../src/platform/native/components/WebView";
 
+jest.mock("react-native-video", () => "SystemVideo");
 jest.mock("react-native-webview", () => "SystemWebView");
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
@@ -116,4 +121,36 @@ describe("DateTimePicker", () => {
     });
     expect(minimumDate <= value && value <= maximumDate).toBe(true);
   });
+});
+
+test.each([
+  ["", Platform.OS === "ios" ? 1 : undefined],
+  ["Hello", undefined]
+])(
+  "a composer with the text %j has the line limit %s",
+  (value, expectedLimit) => {
+    render(<ComposerTextInput aria-label="Message" value={value} />);
+    expect(screen.getByLabelText("Message").props.numberOfLines).toBe(
+      expectedLimit
+    );
+  }
+);
+
+test("the video player is removed when the app locks", async () => {
+  const platform = { files: { getFileUri: async () => "file:///video.mp4" } };
+  const createPlayer = (isLocked: boolean) => (
+    <PlatformProvider platform={platform}>
+      <AppLockedContext value={isLocked}>
+        <VideoPlayer
+          file={{ id: "video" }}
+          accessibilityLabel="Video"
+          onError={jest.fn()}
+        />
+      </AppLockedContext>
+    </PlatformProvider>
+  );
+  render(createPlayer(false));
+  await screen.findByLabelText("Video");
+  screen.rerender(createPlayer(true));
+  expect(screen.queryByLabelText("Video")).toBeNull();
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import Video from "react-native-video";
+import { useIsAppLocked } from "../../../hooks/use-app-lock";
 import { useFileUri } from "../../common/use-file-uri";
 import type { VideoPlayerProps } from "../../components";
 
@@ -10,7 +11,9 @@ export function VideoPlayer({
   style = { flex: 1 }
 }: VideoPlayerProps): ReactNode {
   const uri = useFileUri(file, onError);
-  if (!uri) return null;
+  const isAppLocked = useIsAppLocked();
+  // The player resumes by itself in the foreground, and its full-screen view is above the lock.
+  if (!uri || isAppLocked) return null;
   return (
     <Video
       source={{ uri }}
