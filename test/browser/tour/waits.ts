@@ -26,6 +26,10 @@ export function createIdleWaiter(page: Page, loadingLabel: string) {
   page.on("request", request => pendingRequests.add(request));
   page.on("requestfinished", request => pendingRequests.delete(request));
   page.on("requestfailed", request => pendingRequests.delete(request));
+  // A request that a restart interrupts may emit neither event.
+  page.on("framenavigated", frame => {
+    if (frame === page.mainFrame()) pendingRequests.clear();
+  });
   const indicators = page.locator(
     `[aria-label="${loadingLabel}"]:visible:not([aria-hidden=true] *)`
   );
