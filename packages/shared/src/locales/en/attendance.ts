@@ -34,8 +34,8 @@ export const attendance = {
       unavailable:
         "Your location could not be found, so nothing was saved. Turn on location or move near a window.",
       refresh: "Refresh",
-      meters: "{{value, number}} m",
-      kilometers: "{{value, number}} km",
+      meters: "{{value, number}}\u00A0m",
+      kilometers: "{{value, number}}\u00A0km",
       fromOffice: "{{distance}} from the office"
     },
     reasonPrompt: {

@@ -34,8 +34,8 @@ export const attendance: typeof english = {
         "此操作需要定位权限，未授权时不会保存任何记录。应用不会在后台追踪你的位置。",
       unavailable: "无法获取位置，未保存任何记录。请开启定位或移到窗边再试。",
       refresh: "重新定位",
-      meters: "{{value, number}} 米",
-      kilometers: "{{value, number}} 公里",
+      meters: "{{value, number}}\u00A0米",
+      kilometers: "{{value, number}}\u00A0公里",
       fromOffice: "距办公地点 {{distance}}"
     },
     reasonPrompt: {
