@@ -71,8 +71,8 @@ async function renderForm({
     const { control, ...form } = useForm({
       schema,
       defaultValues,
-      onSubmit: values => {
-        onSubmit(values);
+      onSubmit: async values => {
+        await onSubmit(values);
         navigation.goBack();
       }
     });
@@ -159,6 +159,32 @@ describe("forms", () => {
     await pressButton("Back");
     await pressButton("Keep editing");
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Audit");
+  });
+
+  async function goBackDuringSave() {
+    const { onSubmit } = await renderForm();
+    const save = {};
+    onSubmit.mockReturnValue(
+      new Promise((resolve, reject) => Object.assign(save, { resolve, reject }))
+    );
+    await fillField("Title", "Audit");
+    await pressButton("Submit");
+    await waitFor(() => expect(onSubmit).toHaveBeenCalled());
+    await pressButton("Back");
+    return save;
+  }
+
+  test("keep typed text when the user goes back during a save that fails", async () => {
+    const save = await goBackDuringSave();
+    save.reject(createFieldError("title", "forbidden"));
+    await screen.findByText(/do not have permission/);
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Audit");
+  });
+
+  test("close when the user goes back during a save that succeeds", async () => {
+    const save = await goBackDuringSave();
+    save.resolve();
+    expect(await screen.findByText("Previous screen")).toBeOnTheScreen();
   });
 
   test("close when the user discards typed text", async () => {

@@ -26,7 +26,7 @@ export function FormScreen({
   ...screenProps
 }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
-  useDiscardGuard(form.hasUnsavedChanges, form.isSubmittingRef);
+  useDiscardGuard(form.hasUnsavedChanges, form.pendingSaveRef);
   return (
     <Screen
       isScrollable

@@ -1,6 +1,6 @@
 import { ApiError, mapIssueToFieldError } from "@chancery/shared";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef, type RefObject } from "react";
+import { useEffect, useRef } from "react";
 import {
   get,
   useForm,
@@ -13,6 +13,7 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { translateFieldError } from "../../i18n";
 import { useToast } from "../ui";
+import type { PendingSaveRef } from "./use-discard-guard";
 
 /** The `type` of a field error whose `message` is already translated. Any other message is an error code. */
 export const TRANSLATED_ERROR_TYPE = "translated";
@@ -28,8 +29,7 @@ export interface FormSubmission {
   /** Validates, calls `onSubmit`, and resolves with whether both succeeded. */
   submit: () => Promise<boolean>;
   isSubmitting: boolean;
-  /** Unlike `isSubmitting`, already true when `onSubmit` runs before the next render. */
-  isSubmittingRef: RefObject<boolean>;
+  pendingSaveRef: PendingSaveRef;
   hasErrors: boolean;
   hasUnsavedChanges: boolean;
 }
@@ -49,7 +49,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values, Output> {
   const { t } = useTranslation();
   const { showError, showToast } = useToast();
-  const isSubmittingRef = useRef(false);
+  const pendingSaveRef: PendingSaveRef = useRef(null);
   const isMountedRef = useRef(false);
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema, { error: mapIssueToFieldError }),
@@ -89,19 +89,24 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     );
   }
 
-  async function submit(): Promise<boolean> {
-    if (isSubmittingRef.current) return false;
-    isSubmittingRef.current = true;
-    let isSubmitted = false;
+  async function validateAndSave(): Promise<boolean> {
+    let isSaved = false;
     await form
       .handleSubmit(async values => {
         await onSubmit(values);
         form.reset(form.getValues(), { keepValues: true, keepErrors: true });
-        isSubmitted = true;
+        isSaved = true;
       })()
       .catch(showSubmitError);
-    isSubmittingRef.current = false;
-    return isSubmitted;
+    return isSaved;
+  }
+
+  async function submit(): Promise<boolean> {
+    if (pendingSaveRef.current) return false;
+    pendingSaveRef.current = validateAndSave();
+    const isSaved = await pendingSaveRef.current;
+    pendingSaveRef.current = null;
+    return isSaved;
   }
 
   const { isSubmitting, isDirty, errors } = form.formState;
@@ -109,7 +114,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     ...form,
     submit,
     isSubmitting,
-    isSubmittingRef,
+    pendingSaveRef,
     hasErrors: Object.keys(errors).length > 0,
     hasUnsavedChanges: isDirty
   };

@@ -43,10 +43,10 @@ export function DecisionBar({ request, step }: DecisionBarProps): ReactNode {
   const [comment, setComment] = useState("");
   const [clip, setClip] = useTemporaryClip();
   const [sendingDecision, setSendingDecision] = useState<ApprovalDecision>();
-  const isSendingRef = useRef(false);
+  const pendingSaveRef = useRef<Promise<boolean>>(null);
   const recorder = useVoiceRecorder(setClip);
   const isRecording = useIsRecording(recorder);
-  useDiscardGuard(comment !== "" || clip !== null, isSendingRef);
+  useDiscardGuard(comment !== "" || clip !== null, pendingSaveRef);
 
   function confirmDecision(decision: ApprovalDecision): Promise<boolean> {
     const { headline } = REQUEST_TYPE_VIEWS[request.type].summarizeForm(
@@ -72,12 +72,16 @@ export function DecisionBar({ request, step }: DecisionBarProps): ReactNode {
 
   async function sendDecision(decision: ApprovalDecision): Promise<void> {
     if (!(await confirmDecision(decision))) return;
-    isSendingRef.current = true;
+    const decisionRequest = decideStep({ decision, comment, clip });
+    pendingSaveRef.current = decisionRequest.then(
+      () => true,
+      () => false
+    );
     setSendingDecision(decision);
     try {
-      await decideStep({ decision, comment, clip });
+      await decisionRequest;
     } finally {
-      isSendingRef.current = false;
+      pendingSaveRef.current = null;
       setSendingDecision(undefined);
     }
   }
