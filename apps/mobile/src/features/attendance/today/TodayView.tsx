@@ -102,13 +102,17 @@ export function TodayView({ today, clockSkewMs }: TodayViewProps): ReactNode {
     label: t("attendance.setRule"),
     onPress: () => navigation.navigate("AttendanceRule", { unitId })
   };
+  const checkInAction = {
+    label: t("checkIns.newTitle"),
+    onPress: () => navigation.navigate("CheckInForm")
+  };
 
   if (!today.rule) {
     return (
       <EmptyState
         icon={ClockCheck}
         message={t("attendance.noRule")}
-        action={role === "admin" ? setRuleAction : undefined}
+        action={role === "admin" ? setRuleAction : checkInAction}
       />
     );
   }
