@@ -85,6 +85,21 @@ test("Read aloud speaks the applicant and the form", async () => {
   );
 });
 
+test("reading aloud stops when the app locks", async () => {
+  const { platform } = await renderTrip("pending", "head");
+  const { biometrics, speech } = platform;
+  biometrics.getBiometryType.mockResolvedValue("faceId");
+  await setAppState("background", "active");
+  await pressButton("Turn on");
+  await waitFor(() => expect(biometrics.verifyUser).toHaveBeenCalled());
+  speech.speakText.mockReturnValue(new Promise(() => {}));
+  await pressButton("Read aloud");
+  const { signal } = speech.speakText.mock.lastCall[1];
+  expect(signal.aborted).toBe(false);
+  await setAppState("background");
+  expect(signal.aborted).toBe(true);
+});
+
 test("Chinese text is read with a Chinese voice in an English app", async () => {
   const { platform } = await renderTrip("pending", "head", {
     ...TRIP,

@@ -14,6 +14,7 @@ export * from "./use-draft";
 export * from "./use-file-picker";
 export * from "./use-is-screen-visible";
 export * from "./use-mark-as-read";
+export * from "./use-on-blur-or-lock";
 export * from "./use-queued-requests";
 export * from "./use-required-context";
 export * from "./use-screen-reader-alert";

@@ -1,6 +1,6 @@
 import type { ApprovalRequest, Language } from "@chancery/shared";
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
+import { useOnBlurOrLock } from "../../../hooks";
 import { useLanguage } from "../../../i18n";
 import { usePlatform } from "../../../platform";
 import { REQUEST_TYPE_VIEWS } from "../types";
@@ -51,14 +51,13 @@ interface ReadAloud {
   toggleReading: () => Promise<void>;
 }
 
-/** Reading stops when the screen loses focus. */
 export function useReadAloud(request: ApprovalRequest): ReadAloud {
   const { speech } = usePlatform();
   const localizer = useLocalizer();
   const language = useLanguage();
   const [isReading, setIsReading] = useState(false);
   const controllerRef = useRef<AbortController>(null);
-  useFocusEffect(useCallback(() => () => controllerRef.current?.abort(), []));
+  useOnBlurOrLock(useCallback(() => controllerRef.current?.abort(), []));
 
   async function toggleReading(): Promise<void> {
     if (isReading) return controllerRef.current?.abort();

@@ -1,7 +1,6 @@
 import type { FormFile } from "@chancery/client";
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useSession } from "../../../hooks";
+import { useOnBlurOrLock, useSession } from "../../../hooks";
 import { usePlatform } from "../../../platform";
 
 type PlaybackState =
@@ -12,7 +11,6 @@ interface ClipPlayback {
   togglePlayback: () => Promise<void>;
 }
 
-/** Playback stops when the screen loses focus, or when a list recycles the component for another file. */
 export function useClipPlayback(file: FormFile): ClipPlayback {
   const { fileCache } = useSession();
   const { audioPlayer } = usePlatform();
@@ -25,8 +23,9 @@ export function useClipPlayback(file: FormFile): ClipPlayback {
     controllerRef.current = null;
     setState({ status: "stopped" });
   }, []);
+  // A list may recycle the component for another file.
   useEffect(() => stopPlayback, [file.id, stopPlayback]);
-  useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
+  useOnBlurOrLock(stopPlayback);
 
   async function togglePlayback(): Promise<void> {
     if (controllerRef.current) return stopPlayback();
