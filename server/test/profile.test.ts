@@ -49,8 +49,10 @@ test("the directory lists an avatar", async () => {
 test("a new avatar is announced to colleagues", async () => {
   const socket = await colleague.openSocket();
   const { user, photo } = await createUserWithAvatar();
-  const { id, avatarUrl } = await socket.takeFrame("user.update");
-  assert.deepEqual([id, avatarUrl], [user.id, photo.url]);
+  assert.deepEqual(await socket.takeFrame("user.update"), {
+    id: user.id,
+    avatarUrl: photo.url
+  });
 });
 
 test("any colleague may download an avatar", async () => {

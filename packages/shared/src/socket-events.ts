@@ -40,7 +40,7 @@ export interface ServerEvents extends ChatServerEvents {
   /** Cached responses of this topic's routes are stale. */
   "topic.change": { topic: Topic };
   /** A user has changed their avatar. */
-  "user.update": User;
+  "user.update": Pick<User, "id" | "avatarUrl">;
   "notification.show": ServerNotification;
   "notification.dismiss": NotificationTarget;
   /** `status` is the HTTP equivalent: 429 and 5xx may be retried, other values are final. */

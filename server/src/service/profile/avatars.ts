@@ -8,7 +8,6 @@ import type { Actor, ServerContext } from "../../context";
 import { runInTransaction } from "../../db/database";
 import { lockCredentials } from "../../repository/accounts/accounts";
 import { updateAvatarUrl } from "../../repository/profile/avatars";
-import { getUser } from "../directory/users";
 import { replaceAttachments } from "../files/attachment_owners";
 import { getAttachmentThumbnail } from "../files/attachment_previews";
 
@@ -28,12 +27,12 @@ async function assertDecodablePicture(
   }
 }
 
-async function replaceAvatar(
+function replaceAvatar(
   context: ServerContext,
   actor: Actor,
   url: string | null
 ): Promise<void> {
-  await runInTransaction(context.database, async transaction => {
+  return runInTransaction(context.database, async transaction => {
     // Without the row lock, two concurrent changes would each keep their attachment.
     await lockCredentials(transaction, actor.id);
     const [attachment] = await replaceAttachments(
@@ -44,13 +43,16 @@ async function replaceAvatar(
       url ? [url] : [],
       { field: "avatarUrl", maxBytes: MAX_AVATAR_BYTES }
     );
-    await updateAvatarUrl(transaction, actor.id, attachment?.url ?? null);
-  });
-  context.hub.publishChange([actor.id], "accounts");
-  // A change of the directory topic would make every app refetch the whole unit tree.
-  context.hub.broadcastFrame({
-    type: "user.update",
-    data: await getUser(context, actor.id)
+    const avatarUrl = attachment?.url ?? null;
+    await updateAvatarUrl(transaction, actor.id, avatarUrl);
+    transaction.afterCommit(() => {
+      context.hub.publishChange([actor.id], "accounts");
+      // A change of the directory topic would make every app refetch the whole unit tree.
+      context.hub.broadcastFrame({
+        type: "user.update",
+        data: { id: actor.id, avatarUrl }
+      });
+    });
   });
 }
 

@@ -17,7 +17,8 @@ export function UserUpdateHandler(): null {
   useEffect(
     () =>
       realtime.events.subscribe("user.update", user => {
-        if (chat.peopleStore.getState()[user.id]) chat.cachePerson(user);
+        const person = chat.peopleStore.getState()[user.id];
+        if (person) chat.cachePerson({ ...person, ...user });
         void queryClient.invalidateQueries({
           predicate: query => containsRecord(query.state.data, user.id)
         });
