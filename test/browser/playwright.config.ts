@@ -2,8 +2,28 @@ import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./support/chromium";
 
+const DISABLED_FEATURES = [
+  // Each new context would render the address bar's popups, which costs as much as starting the app.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This switch replaces Playwright's own, so it repeats the features that affect tests or use the network.
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch"
+];
+
 export default defineConfig({
-  testMatch: "*.spec.ts",
+  // The tour is the longest file, so it starts first.
+  projects: [
+    { name: "tour", testMatch: "tour.spec.ts" },
+    { name: "journeys", testMatch: "*.spec.ts", testIgnore: "tour.spec.ts" }
+  ],
   globalSetup: "./support/global_setup.ts",
   outputDir: "test-results",
   reporter: "list",
@@ -26,6 +46,8 @@ export default defineConfig({
       args: [
         "--disable-background-networking",
         "--disable-component-update",
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+        "--disable-gpu",
         "--disable-sync",
         "--use-fake-device-for-media-stream"
       ]

@@ -1,4 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import baseConfig from "./playwright.config";
 
-export default defineConfig(baseConfig, { testMatch: "readme_images.ts" });
+export default defineConfig({
+  ...baseConfig,
+  projects: [{ testMatch: "readme_images.ts" }]
+});
