@@ -1,4 +1,4 @@
-// Runs the node:test files named by the arguments in one process for each core.
+// Runs the node:test files named by the arguments in a few long-lived processes.
 // `node --test` starts a process for each file, and loading the server takes longer than most files' tests.
 import { mkdtemp, rm } from "node:fs/promises";
 import { availableParallelism, tmpdir } from "node:os";
@@ -8,7 +8,7 @@ import { run } from "node:test";
 import { spec } from "node:test/reporters";
 
 // Each worker's server opens up to 20 of PostgreSQL's default 100 connections.
-const workerCount = Math.min(availableParallelism(), 4);
+const workerCount = Math.min(availableParallelism(), 3);
 
 const claimDirectory = await mkdtemp(join(tmpdir(), "chancery-test-claims-"));
 process.env.TEST_CLAIM_DIRECTORY = claimDirectory;
