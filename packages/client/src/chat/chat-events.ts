@@ -51,7 +51,7 @@ export function createChatEvents(
   replica.events.subscribe(
     "messagesAppended",
     ({ conversationId, messages }) => {
-      indexConversationFiles(services, conversationId, messages);
+      indexConversationFiles(services.stores, conversationId, messages);
       void announceMessages(conversationId, messages);
     }
   );

@@ -11,6 +11,7 @@ import {
   type RouteInput
 } from "@chancery/shared";
 import type { ApiClient } from "../api/api-client";
+import type { UserStores } from "../storage/user-stores";
 import {
   isBehind,
   mergeState,
@@ -18,6 +19,7 @@ import {
 } from "./chat-conversation";
 import type { ChatPeople } from "./chat-people";
 import type { ChatReplica } from "./chat-replica";
+import { indexConversationFiles } from "./conversation-files";
 import type { MessagePatch } from "./message-patches";
 import { SerialTasks } from "./serial-tasks";
 
@@ -48,6 +50,7 @@ export class ChatFetcher {
 
   constructor(
     private readonly api: ApiClient,
+    private readonly stores: UserStores,
     private readonly replica: ChatReplica,
     private readonly people: ChatPeople
   ) {
@@ -92,6 +95,7 @@ export class ChatFetcher {
         });
         const messages = items.map(this.replayPatches);
         this.people.savePeople(people);
+        indexConversationFiles(this.stores, id, messages);
         onPage(messages);
       })
     );

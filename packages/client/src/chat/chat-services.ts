@@ -28,7 +28,7 @@ export interface ChatServices extends ChatOptions {
 export function createChatServices(options: ChatOptions): ChatServices {
   const replica = new ChatReplica(options.stores.cache);
   const people = new ChatPeople(options.api, options.stores.cache);
-  const fetcher = new ChatFetcher(options.api, replica, people);
+  const fetcher = new ChatFetcher(options.api, options.stores, replica, people);
   const services = { ...options, replica, people, fetcher };
   return { ...services, sync: new ChatSync(services) };
 }

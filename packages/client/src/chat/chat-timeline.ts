@@ -11,7 +11,6 @@ import type { RecordsById } from "../storage/record-store";
 import type { HistoryQuery } from "./chat-fetcher";
 import type { ChatMessage } from "./chat-outbox";
 import type { ChatServices } from "./chat-services";
-import { indexConversationFiles } from "./conversation-files";
 
 type LoadKind = "older" | "newer" | "jump";
 
@@ -200,7 +199,6 @@ export class ChatTimeline {
       this.conversationId,
       query,
       page => {
-        indexConversationFiles(this.services, this.conversationId, page);
         if (generation === this.generation) onPage(page);
       }
     );

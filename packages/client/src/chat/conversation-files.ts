@@ -1,5 +1,6 @@
 import type { Message } from "@chancery/shared";
 import { resolveFileSource } from "../files/file-references";
+import type { UserStores } from "../storage/user-stores";
 import type { ChatOptions } from "./chat-services";
 
 /** By attachment URL. A file's name is part of its path in private storage. */
@@ -29,7 +30,7 @@ export async function evictFiles(
 
 /** The message cache holds only the newest messages, so it cannot list every file that was downloaded. */
 export function indexConversationFiles(
-  { stores }: ChatOptions,
+  stores: UserStores,
   conversationId: string,
   messages: Message[]
 ): void {

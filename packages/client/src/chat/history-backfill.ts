@@ -1,7 +1,6 @@
 import { MAX_CACHED_MESSAGES, MAX_PAGE_SIZE } from "@chancery/shared";
 import type { ChatConversation } from "./chat-conversation";
 import type { ChatServices } from "./chat-services";
-import { indexConversationFiles } from "./conversation-files";
 
 export const BACKFILL_INTERVAL_MS = 2000;
 
@@ -68,7 +67,6 @@ export class HistoryBackfill {
       id,
       { before: oldestMessage.id, limit: MAX_PAGE_SIZE },
       page => {
-        indexConversationFiles(this.services, id, page);
         replica.prependMessages(id, page);
         if (page.length > 0) this.scheduleNextPage();
       }
