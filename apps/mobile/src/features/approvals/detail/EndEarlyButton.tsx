@@ -1,6 +1,5 @@
 import {
   earlyReturnInputSchema,
-  leaveHalfSchema,
   type ApprovalRequest,
   type ReturnDates
 } from "@chancery/shared";
@@ -15,6 +14,7 @@ import {
 } from "../../../components/form";
 import { Button, Sheet, Text } from "../../../components/ui";
 import { useApiMutation } from "../../../hooks";
+import { listHalfDayOptions } from "../half-day-options";
 import { useCacheRequest } from "../use-cache-request";
 
 interface EndEarlyProps {
@@ -62,10 +62,7 @@ function EarlyReturnSheet({
           control={control}
           name="half"
           label={t("approvals.earlyReturn.half")}
-          options={leaveHalfSchema.options.map(value => ({
-            value,
-            label: t(`approvals.leave.halves.${value}`)
-          }))}
+          options={listHalfDayOptions(t)}
         />
       )}
       <Button

@@ -1,7 +1,6 @@
 import {
   countLeave,
   getLocalYear,
-  leaveHalfSchema,
   leaveKindSchema,
   type DayHalf,
   type LeaveCount,
@@ -24,6 +23,7 @@ import { Card } from "../../../components/ui";
 import { joinParts } from "../../../i18n";
 import { useFormData, type RequestFormProps } from "../form/form-values";
 import { useEndDateSync } from "../form/use-end-date-sync";
+import { listHalfDayOptions } from "../half-day-options";
 import { useOwnLeaveLedger } from "../use-leave-ledger";
 import { LeaveCountSummary } from "./LeaveCountSummary";
 import type { RequestTypeView } from "./request-type-view";
@@ -51,10 +51,7 @@ function LeaveFields(props: RequestFormProps): ReactNode {
   const ledger = useOwnLeaveLedger().data;
   const count = useLeaveCount(props);
   const earliestDate = ledger && `${getLocalYear(ledger.today) - 1}-01-01`;
-  const halfOptions = leaveHalfSchema.options.map(value => ({
-    value,
-    label: t(`approvals.leave.halves.${value}`)
-  }));
+  const halfOptions = listHalfDayOptions(t);
   useEndDateSync(props, startDate, "formData.endDate");
   // An error on either date describes the whole period, so any change to the period outdates it.
   useEffect(
